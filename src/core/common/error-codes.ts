@@ -1,0 +1,42 @@
+// A comment after a code lists the `params` of its message.
+
+export type CommonErrorCode =
+  | 'saveFailed'
+  | 'totalTooLarge'
+  | 'notFound'
+  | 'required'
+  | 'invalidValue'
+  | 'textTooLong' // maxLength
+  | 'invalidNumber'
+  | 'tooManyDecimals' // decimals
+  | 'numberOutOfRange' // minimum, maximum
+  | 'amountNotPositive'
+  | 'amountNegative'
+  | 'amountTooLarge' // amount
+  | 'invalidDate'
+  | 'dateInFuture';
+
+export type SettingsErrorCode = 'alreadySetUp' | 'accountRequired' | 'currencyDecimalsDiffer';
+
+export type MasterErrorCode =
+  | 'valueTaken'
+  | 'masterInUse'
+  | 'masterArchived' // name
+  | 'systemCategory'
+  | 'categoryTypeFixed'
+  | 'lastAccount'
+  | 'roleRequired'
+  | 'disposalBeforePurchase';
+
+export type LedgerErrorCode =
+  | 'sameAccount'
+  | 'transferHasCategory'
+  | 'toAccountWithoutTransfer'
+  | 'categoryTypeMismatch'
+  | 'subcategoryMismatch'
+  | 'unitWithoutQuantity'
+  | 'labourCategory'
+  | 'ownedByLabour'
+  | 'transactionVoid';
+
+export type ErrorCode = CommonErrorCode | SettingsErrorCode | MasterErrorCode | LedgerErrorCode;

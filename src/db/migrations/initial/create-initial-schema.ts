@@ -1,0 +1,16 @@
+import type { SchemaModule } from 'kysely';
+
+import { createAuditTables } from './create-audit-tables';
+import { createLabourTables } from './create-labour-tables';
+import { createLedgerTables } from './create-ledger-tables';
+import { createMasterTables } from './create-master-tables';
+import { createSettingsTables } from './create-settings-tables';
+
+/** Creates each table after the tables that it references. */
+export async function createInitialSchema(schema: SchemaModule): Promise<void> {
+  await createMasterTables(schema);
+  await createSettingsTables(schema);
+  await createLedgerTables(schema);
+  await createLabourTables(schema);
+  await createAuditTables(schema);
+}

@@ -1,0 +1,82 @@
+import { type SchemaModule, sql } from 'kysely';
+
+import {
+  DUPLICATE_FLAGS,
+  RECORD_STATUSES,
+  TRANSACTION_SOURCES,
+  TRANSACTION_TYPES,
+} from '../../tables/ledger';
+import {
+  allowNull,
+  createEnumType,
+  createIndex,
+  createRangeType,
+  createReferenceType,
+  DATE,
+  defineTable,
+  POSITIVE_AMOUNT,
+  SEQUENCE,
+  TEXT,
+  UNIQUE_TEXT,
+} from '../column-builders';
+
+const INDEXES = [
+  // History pages, whose key is (date, sequence). Every index ends with the rowid, which is `sequence`.
+  { name: 'Date', columns: ['date'] },
+  // Covers balances and serves the duplicate check.
+  { name: 'Account', columns: ['accountId', 'type', 'date', 'amount'], condition: "status = 'active'" },
+  {
+    name: 'ToAccount',
+    columns: ['toAccountId', 'date', 'status', 'amount'],
+    condition: 'toAccountId is not null',
+  },
+  // Covers category totals.
+  { name: 'Category', columns: ['categoryId', 'date', 'status', 'amount'] },
+  {
+    name: 'Subcategory',
+    columns: ['subcategoryId', 'date', 'status', 'amount'],
+    condition: 'subcategoryId is not null',
+  },
+  { name: 'Person', columns: ['personId', 'date'], condition: 'personId is not null' },
+  { name: 'Asset', columns: ['assetId', 'date'], condition: 'assetId is not null' },
+  { name: 'Source', columns: ['sourceRef'], condition: 'sourceRef is not null' },
+  { name: 'SuspectedDate', columns: ['date'], condition: "duplicateFlag = 'suspected'" },
+];
+
+export async function createLedgerTables(schema: SchemaModule): Promise<void> {
+  await defineTable(schema, 'transactions', {
+    sequence: SEQUENCE,
+    id: UNIQUE_TEXT,
+    type: createEnumType(TRANSACTION_TYPES),
+    date: DATE,
+    amount: POSITIVE_AMOUNT,
+    status: createEnumType(RECORD_STATUSES),
+    duplicateFlag: createEnumType(DUPLICATE_FLAGS),
+    accountId: createReferenceType('accounts'),
+    toAccountId: allowNull(createReferenceType('accounts')),
+    categoryId: allowNull(createReferenceType('categories')),
+    subcategoryId: allowNull(createReferenceType('subcategories')),
+    personId: allowNull(createReferenceType('people')),
+    costCentreId: allowNull(createReferenceType('costCentres')),
+    zoneId: allowNull(createReferenceType('zones')),
+    assetId: allowNull(createReferenceType('assets')),
+    reference: allowNull(TEXT),
+    referenceKey: allowNull(TEXT),
+    note: allowNull(TEXT),
+    noteKey: allowNull(TEXT),
+    quantityThousandths: allowNull(createRangeType(1, 1e12)),
+    unit: allowNull(TEXT),
+    source: createEnumType(TRANSACTION_SOURCES),
+    sourceRef: allowNull(TEXT),
+    createdAt: TEXT,
+    updatedAt: TEXT,
+  })
+    .addCheckConstraint('transferHasToAccount', sql`(type = 'transfer') = (toAccountId is not null)`)
+    .addCheckConstraint('transferHasNoCategory', sql`(type = 'transfer') = (categoryId is null)`)
+    .addCheckConstraint('accountsDiffer', sql`toAccountId is not accountId`)
+    .execute();
+
+  for (const { name, columns, condition } of INDEXES) {
+    await createIndex(schema, `transactionsBy${name}`, 'transactions', columns, condition);
+  }
+}

@@ -1,0 +1,22 @@
+import { Kysely, sql } from 'kysely';
+
+import { booleanPlugin } from './boolean-plugin';
+import { createDialect } from './dialect';
+import { applyMigrations } from './migrations/apply-migrations';
+import type { SqliteConnection } from './sqlite-connection';
+import type { Database, Tables } from './tables';
+
+/** Configures and migrates `connection`. On failure it closes `connection` and leaves the file intact. */
+export async function openDatabase(connection: SqliteConnection): Promise<Database> {
+  const database = new Kysely<Tables>({ dialect: createDialect(connection), plugins: [booleanPlugin] });
+  try {
+    await sql`pragma journal_mode = wal`.execute(database);
+    await sql`pragma synchronous = full`.execute(database);
+    await sql`pragma foreign_keys = on`.execute(database);
+    await applyMigrations(database);
+    return database;
+  } catch (error) {
+    await database.destroy();
+    throw error;
+  }
+}
