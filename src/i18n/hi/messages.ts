@@ -1,0 +1,9 @@
+import type { en } from '../en/messages';
+import type { Translation } from '../translation';
+import { common } from './common';
+import { errors } from './errors';
+
+export const hi: Translation<typeof en> = {
+  common,
+  errors,
+};

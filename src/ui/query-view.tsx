@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { UnsafeTotalError } from '@/core/common/money';
+import { InvalidInputError } from '@/core/common/result';
+import { translateError } from '@/i18n/translate-error';
+
+import { ErrorState } from './empty-state';
+import { LIST_CONTENT_STYLE, useIsInScrollingContent } from './screen-body';
+import { ListSkeleton } from './skeleton';
+
+export type QueryState<Data> = { data: Data | undefined; error: Error | null; refetch: () => unknown };
+
+type QueryViewProps<Data> = {
+  query: QueryState<Data>;
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+};
+
+/** A failed refetch shows the error instead of the previous data, which may be out of date. */
+export function QueryView<Data>({
+  query,
+  skeleton = <ListSkeleton />,
+  children,
+}: QueryViewProps<Data>): ReactNode {
+  const isPadded = useIsInScrollingContent();
+  if (query.data !== undefined && !query.error) return children(query.data);
+  return (
+    <View style={!isPadded && LIST_CONTENT_STYLE}>
+      {query.error ? <QueryError error={query.error} onRetry={query.refetch} /> : skeleton}
+    </View>
+  );
+}
+
+function QueryError({ error, onRetry }: { error: Error; onRetry: () => void }): ReactNode {
+  const { t } = useTranslation();
+  let message: string | undefined;
+  if (error instanceof UnsafeTotalError) message = t('errors.totalTooLarge');
+  if (error instanceof InvalidInputError)
+    message = error.errors.map((cause) => translateError(t, cause)).join(' ');
+  return <ErrorState message={message} onRetry={onRetry} />;
+}

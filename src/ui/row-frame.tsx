@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { Pressable, View, type PressableProps } from 'react-native';
+
+import { ListCard, useIsInListCard, type RowPosition } from './card';
+import { createStyles } from './theme/create-styles';
+import { MIN_TOUCH_SIZE } from './theme/metrics';
+
+export type RowFrameProps = Pick<
+  PressableProps,
+  | 'role'
+  | 'aria-checked'
+  | 'accessibilityLabel'
+  | 'accessibilityHint'
+  | 'accessibilityActions'
+  | 'onAccessibilityAction'
+  | 'testID'
+> & {
+  /** Set for an item of a virtualised list, which then draws its own part of the card. */
+  position?: RowPosition;
+  onPress?: () => void;
+};
+
+/** The padding, divider and pressed state of a row. Outside a ListCard it has no padding and no divider. */
+export function RowFrame({ position, ...props }: RowFrameProps & { children: ReactNode }): ReactNode {
+  if (position === undefined) return <RowSurface {...props} />;
+  return (
+    <ListCard position={position}>
+      <RowSurface {...props} />
+    </ListCard>
+  );
+}
+
+function RowSurface({ onPress, children, ...props }: RowFrameProps & { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const isInListCard = useIsInListCard();
+  const rowStyle = [styles.row, isInListCard && styles.rowInCard];
+  const divider = isInListCard && <View style={styles.divider} />;
+  if (!onPress) {
+    return (
+      <View {...props} style={rowStyle}>
+        {divider}
+        {children}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      onPress={() => onPress()}
+      style={({ pressed }) => [rowStyle, pressed && styles.pressed]}
+    >
+      {divider}
+      {children}
+    </Pressable>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  rowInCard: {
+    minHeight: 54,
+    paddingHorizontal: spacing.card,
+    paddingTop: 11,
+    paddingBottom: 10,
+    backgroundColor: colors.surface,
+  },
+  pressed: { backgroundColor: colors.surfaceMuted },
+  divider: {
+    position: 'absolute',
+    top: 0,
+    left: spacing.card,
+    right: spacing.card,
+    height: 1,
+    backgroundColor: colors.divider,
+  },
+}));

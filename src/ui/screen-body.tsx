@@ -1,0 +1,126 @@
+import { createContext, use, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+
+import { createStyles } from './theme/create-styles';
+import { SPACING } from './theme/metrics';
+import { ToastOutlet } from './toast';
+
+export type ViewInstance = ComponentRef<typeof View>;
+
+/** Content padding for a list in a body with `isScrollable={false}`. */
+export const LIST_CONTENT_STYLE = { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.xl };
+
+const ScrollIntoViewContext = createContext<((view: ViewInstance) => void) | null>(null);
+
+/** Returns a function that scrolls the enclosing Screen or Sheet to `view`, or null if it does not scroll. */
+export function useScrollIntoView(): ((view: ViewInstance) => void) | null {
+  return use(ScrollIntoViewContext);
+}
+
+export function useIsInScrollingContent(): boolean {
+  return useScrollIntoView() !== null;
+}
+
+export type ScreenBodyProps = {
+  /** Stays between the header and the scrolling content. */
+  toolbar?: ReactNode;
+  /** Stays below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Draws `footer` on the screen background, without a divider. */
+  isFooterPlain?: boolean;
+  /** Pass false for content that scrolls by itself. Such content gets no padding. */
+  isScrollable?: boolean;
+  children?: ReactNode;
+};
+
+type LayoutProps = { bottomInset: number; isActive: boolean };
+
+export function ScreenBody({
+  toolbar,
+  footer,
+  isFooterPlain = false,
+  isScrollable = true,
+  bottomInset,
+  isActive,
+  children,
+}: ScreenBodyProps & LayoutProps): ReactNode {
+  const styles = useStyles();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      automaticOffset
+      enabled={isActive}
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.fill}
+    >
+      {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+      <View style={[styles.fill, !footer && { marginBottom: bottomInset }]}>
+        {isScrollable ? (
+          <ScrollingContent footerHeight={footerHeight}>{children}</ScrollingContent>
+        ) : (
+          <ScrollIntoViewContext value={null}>{children}</ScrollIntoViewContext>
+        )}
+        {isActive && <ToastOutlet />}
+      </View>
+      {footer && (
+        <View
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[
+            styles.footer,
+            !isFooterPlain && styles.raisedFooter,
+            { paddingBottom: bottomInset + SPACING.md },
+          ]}
+        >
+          {footer}
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+type ScrollingContentProps = { footerHeight: number; children: ReactNode };
+
+function ScrollingContent({ footerHeight, children }: ScrollingContentProps): ReactNode {
+  const styles = useStyles();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<ViewInstance>(null);
+  const [scrollIntoView] = useState(() => (view: ViewInstance) => {
+    if (!contentRef.current) return;
+    view.measureLayout(contentRef.current, (_left, top) => {
+      scrollViewRef.current?.scrollTo({ y: Math.max(top - SPACING.xxl, 0) });
+    });
+  });
+  return (
+    <KeyboardAwareScrollView
+      ref={scrollViewRef}
+      bottomOffset={footerHeight + SPACING.xxl}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.scrollContainer}
+    >
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  // `flexBasis: 'auto'` lets a Sheet take the height of its content.
+  fill: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto', minHeight: 0 },
+  toolbar: { gap: 10, paddingHorizontal: spacing.screen, paddingBottom: 10 },
+  scrollContainer: { flexGrow: 1 },
+  content: { ...LIST_CONTENT_STYLE, flexGrow: 1, gap: spacing.md },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.sm },
+  raisedFooter: {
+    paddingTop: spacing.md,
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

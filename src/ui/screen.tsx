@@ -1,0 +1,69 @@
+import { router, useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ScreenBody, type ScreenBodyProps } from './screen-body';
+import { ScreenHeader } from './screen-header';
+import { createStyles } from './theme/create-styles';
+
+const NAVIGATION_BUTTONS = { stack: 'back', modal: 'close', tab: undefined, root: undefined } as const;
+
+export type ScreenProps = ScreenBodyProps & {
+  /** `stack` has Back, `modal` has Close, `tab` has a large title above the tab bar, `root` has no button. */
+  variant?: keyof typeof NAVIGATION_BUTTONS;
+  title?: string;
+  subtitle?: string;
+  headerRight?: ReactNode;
+  /** Replaces the navigation of the Back or Close button. */
+  onBack?: () => void;
+  /** Omits the header and the top inset, for content that draws behind the status bar. */
+  isEdgeToEdge?: boolean;
+};
+
+/** Goes back, or to the Dashboard when a deep link left no previous screen. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function Screen(props: ScreenProps): ReactNode {
+  return <ScreenFrame {...props} isFocused={useIsFocused()} />;
+}
+
+/** A Screen that is rendered outside the router, such as the database error screen. */
+export function StandaloneScreen(props: ScreenProps): ReactNode {
+  return <ScreenFrame variant="root" {...props} isFocused />;
+}
+
+function ScreenFrame({
+  isFocused,
+  variant = 'stack',
+  title,
+  subtitle,
+  headerRight,
+  onBack = goBack,
+  isEdgeToEdge = false,
+  ...bodyProps
+}: ScreenProps & { isFocused: boolean }): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <SafeAreaView edges={isEdgeToEdge ? ['left', 'right'] : ['top', 'left', 'right']} style={styles.screen}>
+      {!isEdgeToEdge && (
+        <ScreenHeader
+          title={title}
+          subtitle={subtitle}
+          isLarge={variant === 'tab' || variant === 'root'}
+          navigationButton={NAVIGATION_BUTTONS[variant]}
+          onNavigate={onBack}
+          right={headerRight}
+        />
+      )}
+      <ScreenBody {...bodyProps} bottomInset={variant === 'tab' ? 0 : insets.bottom} isActive={isFocused} />
+    </SafeAreaView>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+}));

@@ -1,0 +1,94 @@
+import { use, type ReactNode } from 'react';
+import { Modal, Platform, Pressable, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ContentHiddenContext } from './content-hidden';
+import { ScreenBody, type ScreenBodyProps } from './screen-body';
+import { ScreenHeader } from './screen-header';
+import { createStyles } from './theme/create-styles';
+import { SPACING } from './theme/metrics';
+
+export type SheetProps = ScreenBodyProps & {
+  isVisible?: boolean;
+  title: string;
+  subtitle?: string;
+  headerRight?: ReactNode;
+  onClose: () => void;
+};
+
+/**
+ * A page sheet on iOS and a bottom sheet elsewhere. The children unmount while the content is hidden, so
+ * state that must survive the lock belongs in the component that renders the Sheet.
+ */
+export function Sheet({
+  isVisible = true,
+  title,
+  subtitle,
+  headerRight,
+  onClose,
+  ...bodyProps
+}: SheetProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isContentHidden = use(ContentHiddenContext);
+  const isMotionReduced = useReducedMotion();
+  if (isContentHidden) return null;
+
+  const content = (
+    <>
+      <ScreenHeader
+        title={title}
+        subtitle={subtitle}
+        navigationButton="close"
+        onNavigate={onClose}
+        right={headerRight}
+      />
+      <ScreenBody {...bodyProps} bottomInset={insets.bottom} isActive={isVisible} />
+    </>
+  );
+
+  if (Platform.OS === 'ios') {
+    return (
+      <Modal
+        visible={isVisible}
+        presentationStyle="pageSheet"
+        animationType={isMotionReduced ? 'fade' : 'slide'}
+        onRequestClose={onClose}
+      >
+        <View style={styles.pageSheet}>{content}</View>
+      </Modal>
+    );
+  }
+  return (
+    <Modal
+      visible={isVisible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      onRequestClose={onClose}
+    >
+      <View style={[styles.scrim, { paddingTop: insets.top + SPACING.xl }]}>
+        <Pressable aria-hidden focusable={false} onPress={onClose} style={styles.backdrop} />
+        <View style={[styles.bottomSheet, bodyProps.isScrollable === false && styles.fullHeight]}>
+          {content}
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing, radius }) => ({
+  pageSheet: { flex: 1, paddingTop: spacing.sm, backgroundColor: colors.background },
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  backdrop: { position: 'absolute', inset: 0 },
+  bottomSheet: {
+    flexShrink: 1,
+    paddingTop: spacing.sm,
+    backgroundColor: colors.background,
+    borderTopLeftRadius: radius.hero,
+    borderTopRightRadius: radius.hero,
+  },
+  fullHeight: { flex: 1 },
+}));

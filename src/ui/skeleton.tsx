@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type DimensionValue } from 'react-native';
+
+import { ListCard } from './card';
+import { RowFrame } from './row-frame';
+import { useTheme } from './theme/theme';
+
+type SkeletonProps = { height: number; width?: DimensionValue; radius?: number };
+
+/** A static placeholder: local queries finish too soon for an animation to be seen. */
+export function Skeleton({
+  height,
+  width = '100%',
+  radius = Math.min(height / 2, 16),
+}: SkeletonProps): ReactNode {
+  const { colors } = useTheme();
+  return <View style={{ height, width, borderRadius: radius, backgroundColor: colors.surfaceMuted }} />;
+}
+
+export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View accessible aria-busy aria-label={t('common.loading')}>
+      <ListCard>
+        {Array.from({ length: rowCount }, (_, index) => (
+          <RowFrame key={index}>
+            <Skeleton height={40} width={40} radius={12} />
+            <View style={{ flex: 1, gap: 8 }}>
+              <Skeleton height={14} width="55%" />
+              <Skeleton height={10} width="35%" />
+            </View>
+          </RowFrame>
+        ))}
+      </ListCard>
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { createStyles } from './theme/create-styles';
+
+const MIN_START_WIDTH = 96;
+
+/** `children` at the start and `end` at the end. An `end` that leaves too little width moves to a second line. */
+export function SplitLine({ end, children }: { end?: ReactNode; children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.line}>
+      <View style={[styles.start, { flexBasis: MIN_START_WIDTH * fontScale }]}>{children}</View>
+      {end && <View style={styles.end}>{end}</View>}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
+  start: { flexGrow: 1, flexShrink: 1 },
+  end: { alignItems: 'flex-end' },
+}));

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { useLocale } from './locale';
+import type { ColorRole } from './theme/colors';
+import { useTheme } from './theme/theme';
+import { getTextStyle, type FontWeight, type TextVariant } from './theme/typography';
+
+export type TextProps = NativeTextProps & {
+  variant?: TextVariant;
+  color?: ColorRole;
+  weight?: FontWeight;
+  align?: 'left' | 'center' | 'right';
+};
+
+export function Text({ variant = 'body', color, weight, align, style, ...props }: TextProps): ReactNode {
+  const { colors } = useTheme();
+  const { language } = useLocale();
+  const defaultColor = variant === 'secondary' || variant === 'caption' ? 'textSecondary' : 'text';
+  return (
+    <NativeText
+      {...props}
+      style={[
+        getTextStyle(variant, language, weight),
+        { color: colors[color ?? defaultColor], textAlign: align },
+        style,
+      ]}
+    />
+  );
+}
