@@ -1,0 +1,33 @@
+import { countDaysBetween } from '@/core/common/calendar-date';
+import type { Transaction } from '@/db/tables/ledger';
+
+export const DUPLICATE_WINDOW_DAYS = 1;
+
+export const COMPARED_COLUMNS = ['type', 'accountId', 'amount', 'date', 'personId', 'referenceKey'] as const;
+
+export type DuplicateSubject = Pick<Transaction, (typeof COMPARED_COLUMNS)[number] | 'id' | 'source'>;
+
+/** Two transactions can be duplicates only if this key is equal. */
+export function getDuplicateGroupKey({ type, accountId, amount }: DuplicateSubject): string {
+  return `${type} ${accountId} ${amount}`;
+}
+
+export function isDuplicatePair(first: DuplicateSubject, second: DuplicateSubject): boolean {
+  const hasSameParty = first.personId !== null && first.personId === second.personId;
+  const hasSameReference = first.referenceKey !== null && first.referenceKey === second.referenceKey;
+  // A payroll line has at most one active payment, so two payments always belong to different lines.
+  const areWagePayments = first.source === 'payroll' && second.source === 'payroll';
+  return (
+    (hasSameParty || hasSameReference) &&
+    !areWagePayments &&
+    first.id !== second.id &&
+    first.type === second.type &&
+    first.accountId === second.accountId &&
+    first.amount === second.amount &&
+    Math.abs(countDaysBetween(first.date, second.date)) <= DUPLICATE_WINDOW_DAYS
+  );
+}
+
+export function hasComparedChange(before: DuplicateSubject, after: DuplicateSubject): boolean {
+  return COMPARED_COLUMNS.some((column) => before[column] !== after[column]);
+}

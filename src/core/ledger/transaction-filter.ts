@@ -1,0 +1,121 @@
+import { type RawBuilder, sql } from 'kysely';
+
+import type { CalendarDate } from '@/core/common/calendar-date';
+import { createNameKey } from '@/core/common/name-key';
+import { selectValues } from '@/db/select-values';
+import type { DuplicateFlag, RecordStatus, TransactionSource, TransactionType } from '@/db/tables/ledger';
+
+import { IS_ACTIVE } from './transaction-sql';
+
+/** An absent property does not filter. A null id selects the transactions that have none. */
+export interface TransactionFilter {
+  /** A substring of the note, the reference or the party's name. */
+  search?: string;
+  startDate?: CalendarDate;
+  endDate?: CalendarDate;
+  type?: TransactionType;
+  /** Matches either side of a transfer. */
+  accountIds?: string[];
+  /** Selects exactly what makes up the balance of `accountIds`: no row before an account's opening date. */
+  isBalance?: boolean;
+  categoryId?: string;
+  excludedCategoryIds?: string[];
+  subcategoryId?: string | null;
+  personId?: string | null;
+  costCentreId?: string | null;
+  zoneId?: string | null;
+  assetId?: string | null;
+  isOperating?: boolean;
+  duplicateFlag?: DuplicateFlag;
+  /** Defaults to `active`. */
+  status?: RecordStatus | 'all';
+  excludedSources?: TransactionSource[];
+  sourceRef?: string;
+}
+
+type Condition = RawBuilder<boolean>;
+
+const EQUALITY_COLUMNS = [
+  'type',
+  'categoryId',
+  'subcategoryId',
+  'personId',
+  'costCentreId',
+  'zoneId',
+  'assetId',
+  'sourceRef',
+] as const;
+
+/** True when the side `column` of a transaction is one of the filter's accounts. */
+function matchAccount(
+  column: 'accountId' | 'toAccountId',
+  { accountIds = [], isBalance }: TransactionFilter,
+): Condition {
+  const side = sql.ref(`transactions.${column}`);
+  // The unary plus keeps SQLite on the date index, which needs no sort.
+  const isSelected = sql<boolean>`+${side} in ${selectValues(accountIds)}`;
+  if (!isBalance) return isSelected;
+  return sql`(${isSelected} and transactions.date >= (select openingDate from accounts where id = ${side}))`;
+}
+
+function matchSearch(searchKey: string): Condition {
+  // `instr` has no wildcards, so `%` and `_` need no escaping.
+  return sql`(instr(transactions.noteKey, ${searchKey}) or instr(transactions.referenceKey, ${searchKey})
+    or +transactions.personId in (select id from people where instr(nameKey, ${searchKey})))`;
+}
+
+/** Returns the WHERE condition of `filter` for a query on `transactions`. */
+export function buildFilterCondition(filter: TransactionFilter): Condition {
+  const { status = 'active', startDate, endDate, isOperating, duplicateFlag } = filter;
+  const searchKey = createNameKey(filter.search ?? '');
+  const conditions: Condition[] = [];
+
+  if (status !== 'all') conditions.push(sql`transactions.status = ${sql.lit(status)}`);
+  if (duplicateFlag) conditions.push(sql`transactions.duplicateFlag = ${sql.lit(duplicateFlag)}`);
+  if (startDate) conditions.push(sql`transactions.date >= ${startDate}`);
+  if (endDate) conditions.push(sql`transactions.date <= ${endDate}`);
+  for (const column of EQUALITY_COLUMNS) {
+    const reference = sql.ref(`transactions.${column}`);
+    if (filter[column] === null) conditions.push(sql`${reference} is null`);
+    else if (filter[column] !== undefined) conditions.push(sql`${reference} = ${filter[column]}`);
+  }
+  if (filter.accountIds) {
+    conditions.push(sql`(${matchAccount('accountId', filter)} or ${matchAccount('toAccountId', filter)})`);
+  }
+  if (isOperating !== undefined) {
+    conditions.push(
+      sql`+transactions.categoryId in (select id from categories where isOperating = ${isOperating})`,
+    );
+  }
+  if (filter.excludedCategoryIds) {
+    conditions.push(
+      sql`coalesce(transactions.categoryId, '') not in ${selectValues(filter.excludedCategoryIds)}`,
+    );
+  }
+  if (filter.excludedSources)
+    conditions.push(sql`transactions.source not in ${selectValues(filter.excludedSources)}`);
+  if (searchKey) conditions.push(matchSearch(searchKey));
+
+  return conditions.length > 0 ? sql`(${sql.join(conditions, sql` and `)})` : sql`true`;
+}
+
+export interface FlowConditions {
+  isInflow: Condition;
+  isOutflow: Condition;
+}
+
+/**
+ * Returns the conditions under which a filtered transaction counts as money in or out. A transfer counts only
+ * under an account filter, and only when it crosses the boundary of those accounts. A void transaction counts
+ * only when the filter selects void transactions alone.
+ */
+export function buildFlowConditions(filter: TransactionFilter): FlowConditions {
+  const isCounted = filter.status === 'all' ? IS_ACTIVE : sql`true`;
+  const isFromSelected = filter.accountIds ? matchAccount('accountId', filter) : sql`true`;
+  const isToSelected = filter.accountIds ? matchAccount('toAccountId', filter) : sql`true`;
+  const isTransfer = sql`transactions.type = 'transfer'`;
+  return {
+    isInflow: sql`${isCounted} and (transactions.type = 'income' or (${isTransfer} and not ${isFromSelected}))`,
+    isOutflow: sql`${isCounted} and (transactions.type in ('expense', 'investment') or (${isTransfer} and not ${isToSelected}))`,
+  };
+}

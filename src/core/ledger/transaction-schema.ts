@@ -1,0 +1,77 @@
+import { object } from 'yup';
+
+import { createFailure, type AppError, type Result } from '@/core/common/result';
+import {
+  defineAmount,
+  defineChoice,
+  defineEntryDate,
+  defineOptionalId,
+  defineOptionalText,
+  defineRange,
+  defineRequiredId,
+  type InputOf,
+  MAX_NOTE_LENGTH,
+  validateInput,
+  type ValidationContext,
+} from '@/core/common/validation';
+import { TRANSACTION_TYPES, type TransactionFields } from '@/db/tables/ledger';
+
+export const QUANTITY_DECIMALS = 3;
+export const MAX_UNIT_LENGTH = 20;
+
+export type TransactionInput = InputOf<TransactionFields>;
+
+const transactionSchema = object({
+  type: defineChoice(TRANSACTION_TYPES),
+  amount: defineAmount(),
+  date: defineEntryDate(),
+  accountId: defineRequiredId(),
+  toAccountId: defineOptionalId(),
+  categoryId: defineOptionalId(),
+  subcategoryId: defineOptionalId(),
+  personId: defineOptionalId(),
+  costCentreId: defineOptionalId(),
+  zoneId: defineOptionalId(),
+  assetId: defineOptionalId(),
+  reference: defineOptionalText(),
+  note: defineOptionalText(MAX_NOTE_LENGTH),
+  quantityThousandths: defineRange(1, 1e12, QUANTITY_DECIMALS).nullable().default(null),
+  unit: defineOptionalText(MAX_UNIT_LENGTH),
+});
+
+function checkTransferFields({
+  accountId,
+  toAccountId,
+  categoryId,
+  subcategoryId,
+}: TransactionInput): AppError[] {
+  if (!toAccountId) return [{ code: 'required', field: 'toAccountId' }];
+  if (toAccountId === accountId) return [{ code: 'sameAccount', field: 'toAccountId' }];
+  if (categoryId || subcategoryId) return [{ code: 'transferHasCategory', field: 'categoryId' }];
+  return [];
+}
+
+function checkCategorisedFields({ toAccountId, categoryId }: TransactionInput): AppError[] {
+  if (toAccountId) return [{ code: 'toAccountWithoutTransfer', field: 'toAccountId' }];
+  if (!categoryId) return [{ code: 'required', field: 'categoryId' }];
+  return [];
+}
+
+function checkQuantityFields({ quantityThousandths, unit }: TransactionInput): AppError[] {
+  const isQuantityMissing = unit?.trim() && (quantityThousandths ?? null) === null;
+  return isQuantityMissing ? [{ code: 'unitWithoutQuantity', field: 'quantityThousandths' }] : [];
+}
+
+/** The rules that need no database. The editor, the importer and labour all use them. */
+export function validateTransactionFields(
+  input: TransactionInput,
+  context: ValidationContext,
+): Result<TransactionFields> {
+  const result = validateInput(transactionSchema, input, context);
+  const errors = [
+    ...(result.ok ? [] : result.errors),
+    ...(input.type === 'transfer' ? checkTransferFields(input) : checkCategorisedFields(input)),
+    ...checkQuantityFields(input),
+  ];
+  return errors.length > 0 ? createFailure(...errors) : result;
+}

@@ -1,0 +1,157 @@
+import { writeAuditEntries } from '@/core/common/audit';
+import type { CoreContext, WriteContext } from '@/core/common/context';
+import { createNameKey } from '@/core/common/name-key';
+import { rejectInput } from '@/core/common/result';
+import { insertRows } from '@/db/insert-rows';
+import { selectValues } from '@/db/select-values';
+import type { AuditAction } from '@/db/tables/audit';
+import type { Transaction, TransactionFields, TransactionSource } from '@/db/tables/ledger';
+
+import { hasComparedChange } from './duplicate-rule';
+import { findDuplicates } from './find-duplicates';
+
+// These functions are the only writers of `transactions`. They take validated fields, maintain the duplicate
+// flags and the audit trail, and accept every source; the commands that call them enforce ownership.
+
+export type NewTransaction = Omit<Transaction, 'sequence'>;
+
+export interface TransactionOrigin {
+  source: TransactionSource;
+  sourceRef: string | null;
+}
+
+export const MANUAL_ORIGIN: TransactionOrigin = { source: 'manual', sourceRef: null };
+
+function createSearchKeys({
+  reference,
+  note,
+}: TransactionFields): Pick<Transaction, 'referenceKey' | 'noteKey'> {
+  return {
+    referenceKey: createNameKey(reference ?? '') || null,
+    noteKey: createNameKey(note ?? '') || null,
+  };
+}
+
+/** Returns an unsaved, unflagged record with a new id. */
+export function buildTransaction(
+  context: CoreContext,
+  fields: TransactionFields,
+  origin = MANUAL_ORIGIN,
+): NewTransaction {
+  const now = context.clock.now().toISOString();
+  return {
+    id: context.generateId(),
+    ...fields,
+    ...createSearchKeys(fields),
+    ...origin,
+    status: 'active',
+    duplicateFlag: 'none',
+    createdAt: now,
+    updatedAt: now,
+  };
+}
+
+export async function requireTransaction(context: CoreContext, id: string): Promise<Transaction> {
+  const query = context.database.selectFrom('transactions').selectAll().where('id', '=', id);
+  return (await query.executeTakeFirst()) ?? rejectInput({ code: 'notFound' });
+}
+
+/** Inserts `records` with the duplicate flags that they carry. */
+export async function insertFlaggedTransactions(
+  context: WriteContext,
+  records: NewTransaction[],
+  action: AuditAction = 'create',
+): Promise<void> {
+  await insertRows(context.database, 'transactions', records);
+  await writeAuditEntries(
+    context,
+    records.map((after) => ({ entityType: 'transactions', entityId: after.id, action, after })),
+  );
+}
+
+/** Inserts `records` and flags those that duplicate a stored transaction. They are not compared with each other. */
+export async function insertTransactions(context: WriteContext, records: NewTransaction[]): Promise<void> {
+  const matches = await findDuplicates(context, records);
+  await insertFlaggedTransactions(
+    context,
+    records.map((record, index) => ({
+      ...record,
+      duplicateFlag: matches[index]?.length ? 'suspected' : 'none',
+    })),
+  );
+}
+
+/** Applies the same `changes` to each of `records`, and audits them as `action`. */
+export async function updateTransactions(
+  context: WriteContext,
+  records: Transaction[],
+  changes: Partial<NewTransaction>,
+  action: AuditAction = 'update',
+): Promise<void> {
+  if (records.length === 0) return;
+  await context.database
+    .updateTable('transactions')
+    .set({ ...changes, updatedAt: context.clock.now().toISOString() })
+    .where('sequence', 'in', selectValues(records.map(({ sequence }) => sequence)))
+    .execute();
+  await writeAuditEntries(
+    context,
+    records.map((before) => ({
+      entityType: 'transactions',
+      entityId: before.id,
+      action,
+      before,
+      after: changes,
+    })),
+  );
+}
+
+/** Unflags the suspected records whose only matches were `formerRecords`, which have been edited or voided. */
+async function unflagUnmatched(context: WriteContext, formerRecords: Transaction[]): Promise<void> {
+  const formerMatches = new Set((await findDuplicates(context, formerRecords)).flat());
+  const suspects = [...formerMatches].filter(({ duplicateFlag }) => duplicateFlag === 'suspected');
+  const matches = await findDuplicates(context, suspects);
+  const unmatched = suspects.filter((_, index) => matches[index]?.length === 0);
+  await updateTransactions(context, unmatched, { duplicateFlag: 'none' });
+}
+
+/** Returns the duplicates of `before` with its new `fields`, or null if no compared column changes. */
+export async function findDuplicatesOfEdit(
+  context: CoreContext,
+  before: Transaction,
+  fields: TransactionFields,
+): Promise<Transaction[] | null> {
+  const after = { ...before, ...fields, ...createSearchKeys(fields) };
+  return hasComparedChange(before, after) ? (await findDuplicates(context, [after])).flat() : null;
+}
+
+/** Replaces the fields of the active record `before`. */
+export async function editTransaction(
+  context: WriteContext,
+  before: Transaction,
+  fields: TransactionFields,
+): Promise<void> {
+  const changes = { ...fields, ...createSearchKeys(fields) };
+  const matches = await findDuplicatesOfEdit(context, before, fields);
+  if (matches === null) return updateTransactions(context, [before], changes);
+  await updateTransactions(context, [before], {
+    ...changes,
+    duplicateFlag: matches.length > 0 ? 'suspected' : 'none',
+  });
+  await unflagUnmatched(context, [before]);
+}
+
+/** Voids the active ones of `records`. A void record is never flagged. */
+export async function markTransactionsVoid(context: WriteContext, records: Transaction[]): Promise<void> {
+  const activeRecords = records.filter(({ status }) => status === 'active');
+  await updateTransactions(context, activeRecords, { status: 'void', duplicateFlag: 'none' }, 'void');
+  await unflagUnmatched(context, activeRecords);
+}
+
+/** Restores `record` if it is void, and runs the duplicate check again. */
+export async function markTransactionActive(context: WriteContext, record: Transaction): Promise<void> {
+  if (record.status === 'active') return;
+  const matches = (await findDuplicates(context, [record])).flat();
+  const duplicateFlag = matches.length > 0 ? 'suspected' : 'none';
+  await updateTransactions(context, [record], { status: 'active', duplicateFlag }, 'restore');
+}

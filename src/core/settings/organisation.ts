@@ -1,0 +1,78 @@
+import { type InferType, object } from 'yup';
+
+import { writeAuditEntries } from '@/core/common/audit';
+import type { CoreContext } from '@/core/common/context';
+import { CURRENCIES, DEFAULT_CURRENCY, getCurrency } from '@/core/common/currency';
+import { rejectInput, type Result, unwrapResult } from '@/core/common/result';
+import { runWrite } from '@/core/common/run-write';
+import {
+  defineChoice,
+  defineOptionalId,
+  defineOptionalText,
+  defineRange,
+  defineRequiredText,
+  type InputOf,
+  MAX_NOTE_LENGTH,
+  validateInput,
+} from '@/core/common/validation';
+import type { Organisation } from '@/db/tables/settings';
+
+export const organisationSchema = object({
+  name: defineRequiredText(),
+  address: defineOptionalText(MAX_NOTE_LENGTH),
+  phone: defineOptionalText(),
+  taxId: defineOptionalText(),
+  currencyCode: defineChoice(CURRENCIES.map(({ code }) => code)).default(DEFAULT_CURRENCY.code),
+  fyStartMonth: defineRange(1, 12).default(4),
+  defaultAccountId: defineOptionalId(),
+  workingDayMinutes: defineRange(60, 1440).default(480),
+  overtimePercent: defineRange(100, 1000, 2).default(200),
+});
+
+export type OrganisationInput = InputOf<InferType<typeof organisationSchema>>;
+
+const AMOUNT_TABLES = ['transactions', 'assets', 'wageRates', 'extraPay', 'advances'] as const;
+
+/** Returns null before first run. */
+export async function getOrganisation(context: CoreContext): Promise<Organisation | null> {
+  return (await context.database.selectFrom('organisation').selectAll().executeTakeFirst()) ?? null;
+}
+
+/** For code that runs only after first run. */
+export function requireOrganisation(context: CoreContext): Promise<Organisation> {
+  return context.database.selectFrom('organisation').selectAll().executeTakeFirstOrThrow();
+}
+
+/** True once any amount is stored, after which the currency's decimals are fixed. */
+export async function hasStoredAmounts(context: CoreContext): Promise<boolean> {
+  const row = await context.database
+    .selectNoFrom(({ or, exists, selectFrom }) =>
+      or([
+        exists(selectFrom('accounts').select('id').where('openingBalance', '!=', 0)),
+        ...AMOUNT_TABLES.map((table) => exists(selectFrom(table).select('id'))),
+      ]).as('hasAmounts'),
+    )
+    .executeTakeFirstOrThrow();
+  return Boolean(row.hasAmounts);
+}
+
+/** Changes only the fields that `changes` names. */
+export function updateOrganisation(
+  context: CoreContext,
+  changes: OrganisationInput,
+): Promise<Result<Organisation>> {
+  return runWrite(context, async (writeContext) => {
+    const before = await requireOrganisation(writeContext);
+    const values = unwrapResult(validateInput(organisationSchema, { ...before, ...changes }));
+    const changesDecimals =
+      getCurrency(values.currencyCode).decimals !== getCurrency(before.currencyCode).decimals;
+    if (changesDecimals && (await hasStoredAmounts(writeContext))) {
+      rejectInput({ code: 'currencyDecimalsDiffer', field: 'currencyCode' });
+    }
+    await writeContext.database.updateTable('organisation').set(values).execute();
+    await writeAuditEntries(writeContext, [
+      { entityType: 'organisation', entityId: before.id, action: 'update', before, after: values },
+    ]);
+    return { ...before, ...values };
+  });
+}
