@@ -59,6 +59,8 @@ export interface Advance extends CostAllocation {
   instalment: number | null;
   /** Set for kind `cash`; the transaction holds the account. */
   transactionId: string | null;
+  /** Set for a cancelled advance: the extra pay that returns what payroll deducted. */
+  refundId: string | null;
   note: string | null;
   status: RecordStatus;
   createdAt: string;
@@ -67,6 +69,9 @@ export interface Advance extends CostAllocation {
 export interface AdvanceRecovery extends CostAllocation {
   id: string;
   advanceId: string;
+  personId: string;
+  /** Shared by the rows of one repayment or write-off, which has a row for each advance that it reduces. */
+  settlementId: string | null;
   kind: RecoveryKind;
   date: string;
   amount: number;
@@ -103,6 +108,8 @@ export interface PayrollLine {
   gross: number;
   advances: number;
   net: number;
+  /** What the worker still owed on advances dated up to the period end, at finalisation. */
+  carriedAdvances: number;
   /** The active payment; null while the line is unpaid. */
   transactionId: string | null;
 }

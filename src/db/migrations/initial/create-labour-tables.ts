@@ -100,6 +100,7 @@ async function createPayrollTables(schema: SchemaModule): Promise<void> {
     gross: NON_NEGATIVE_AMOUNT,
     advances: NON_NEGATIVE_AMOUNT,
     net: NON_NEGATIVE_AMOUNT,
+    carriedAdvances: NON_NEGATIVE_AMOUNT,
     transactionId: TRANSACTION_ID,
   })
     .addUniqueConstraint('uniquePayrollLine', ['payrollRunId', 'personId'])
@@ -115,6 +116,7 @@ async function createAdvanceTables(schema: SchemaModule): Promise<void> {
     kind: createEnumType(ADVANCE_KINDS),
     instalment: allowNull(POSITIVE_AMOUNT),
     transactionId: TRANSACTION_ID,
+    refundId: allowNull(createReferenceType('extraPay')),
     note: allowNull(TEXT),
   }).execute();
   await createIndex(schema, 'advancesByPerson', 'advances', ['personId', 'date']);
@@ -122,6 +124,8 @@ async function createAdvanceTables(schema: SchemaModule): Promise<void> {
   await defineTable(schema, 'advanceRecoveries', {
     ...AMOUNT_RECORD_COLUMNS,
     advanceId: createReferenceType('advances'),
+    personId: PERSON_ID,
+    settlementId: allowNull(TEXT),
     kind: createEnumType(RECOVERY_KINDS),
     payrollLineId: allowNull(createReferenceType('payrollLines')),
     transactionId: TRANSACTION_ID,
@@ -129,6 +133,8 @@ async function createAdvanceTables(schema: SchemaModule): Promise<void> {
   }).execute();
   await createIndex(schema, 'recoveriesByAdvance', 'advanceRecoveries', ['advanceId', 'status', 'amount']);
   await createIndex(schema, 'recoveriesByPayrollLine', 'advanceRecoveries', ['payrollLineId']);
+  await createIndex(schema, 'recoveriesByPerson', 'advanceRecoveries', ['personId', 'date']);
+  await createIndex(schema, 'recoveriesBySettlement', 'advanceRecoveries', ['settlementId']);
 }
 
 export async function createLabourTables(schema: SchemaModule): Promise<void> {
