@@ -1,0 +1,6 @@
+/** Best-effort feedback: no method throws or has to be awaited. */
+export interface Haptics {
+  notifySuccess(): void;
+  notifyError(): void;
+  notifySelection(): void;
+}

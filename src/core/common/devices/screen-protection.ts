@@ -1,0 +1,6 @@
+export interface ScreenProtection {
+  /** Keeps the app's content out of the app switcher for the rest of the process. */
+  hideFromAppSwitcher(): Promise<void>;
+  /** Hides or shows open confirmation dialogs that the system draws above the lock screen. */
+  setDialogsHidden(isHidden: boolean): Promise<void>;
+}
