@@ -21,7 +21,7 @@ import { requireOrganisation } from '@/core/settings/organisation';
 
 let nameCount = 0;
 
-function createName(prefix: string) {
+export function createName(prefix: string) {
   nameCount += 1;
   return `${prefix} ${nameCount}`;
 }

@@ -39,4 +39,12 @@ export type LedgerErrorCode =
   | 'ownedByLabour'
   | 'transactionVoid';
 
-export type ErrorCode = CommonErrorCode | SettingsErrorCode | MasterErrorCode | LedgerErrorCode;
+export type AttendanceErrorCode =
+  | 'notWorker'
+  | 'dateFinalised' // start, end
+  | 'overtimeWithoutWork'
+  | 'wageRateDateTaken'
+  | 'repricesFinalisedPay'; // date
+
+export type ErrorCode =
+  CommonErrorCode | SettingsErrorCode | MasterErrorCode | LedgerErrorCode | AttendanceErrorCode;

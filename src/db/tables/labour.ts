@@ -33,7 +33,6 @@ export interface Attendance extends CostAllocation {
   date: string;
   status: AttendanceStatus;
   overtimeMinutes: number;
-  zoneId: string;
 }
 
 export interface ExtraPay extends CostAllocation {

@@ -1,11 +1,13 @@
 import type { ErrorCode } from '@/core/common/error-codes';
 
+import { attendanceErrors } from './errors/attendance';
 import { commonErrors } from './errors/common';
 import { ledgerErrors } from './errors/ledger';
 import { masterErrors } from './errors/masters';
 import { settingsErrors } from './errors/settings';
 
 export const errors: Record<ErrorCode, string> = {
+  ...attendanceErrors,
   ...commonErrors,
   ...ledgerErrors,
   ...masterErrors,

@@ -52,7 +52,7 @@ async function createEarningTables(schema: SchemaModule): Promise<void> {
     personId: PERSON_ID,
     status: createEnumType(ATTENDANCE_STATUSES),
     overtimeMinutes: createRangeType(0, 720),
-    zoneId: createReferenceType('zones'),
+    zoneId: allowNull(createReferenceType('zones')),
     costCentreId: allowNull(createReferenceType('costCentres')),
   })
     .addPrimaryKeyConstraint('attendanceKey', ['date', 'personId'])

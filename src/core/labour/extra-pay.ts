@@ -1,0 +1,131 @@
+import { object } from 'yup';
+
+import { writeAuditEntries } from '@/core/common/audit';
+import { getLatestEntryDate } from '@/core/common/calendar-date';
+import type { CoreContext, WriteContext } from '@/core/common/context';
+import { rejectInput, type Result, unwrapResult } from '@/core/common/result';
+import { runWrite } from '@/core/common/run-write';
+import {
+  defineAmount,
+  defineChoice,
+  defineEntryDate,
+  defineOptionalText,
+  defineRange,
+  defineRequiredId,
+  defineRequiredText,
+  type InputOf,
+  MAX_NOTE_LENGTH,
+  validateInput,
+} from '@/core/common/validation';
+import { MAX_UNIT_LENGTH, QUANTITY_DECIMALS } from '@/core/ledger/transaction-schema';
+import { EXTRA_PAY_KINDS, type ExtraPay } from '@/db/tables/labour';
+import type { RecordStatus } from '@/db/tables/ledger';
+
+import { writeAuditChanges } from './audit-changes';
+import { calculatePieceworkPay } from './calculate-pay';
+import { resolveCostAllocation } from './cost-allocation';
+import { requireOpenDate } from './finalised-runs';
+import { requireWorker } from './workers';
+
+type ExtraPayFields = Omit<ExtraPay, 'id' | 'status' | 'createdAt'>;
+type PieceworkFields = Pick<ExtraPay, 'quantityThousandths' | 'unit' | 'unitRate'>;
+
+/** Piece work takes `quantityThousandths` and `unitRate`; the other kinds take `amount`. */
+export type ExtraPayInput = InputOf<ExtraPayFields> & { id?: string };
+
+const NO_PIECEWORK: PieceworkFields = { quantityThousandths: null, unit: null, unitRate: null };
+
+const sharedSchema = object({
+  personId: defineRequiredId(),
+  date: defineEntryDate(),
+  kind: defineChoice(EXTRA_PAY_KINDS),
+  reason: defineRequiredText(MAX_NOTE_LENGTH),
+});
+const amountSchema = object({ amount: defineAmount() });
+const fixedAmountSchema = sharedSchema.concat(amountSchema);
+const pieceworkSchema = sharedSchema.shape({
+  quantityThousandths: defineRange(1, 1e12, QUANTITY_DECIMALS),
+  unit: defineOptionalText(MAX_UNIT_LENGTH),
+  unitRate: defineAmount(),
+});
+
+function validateExtraPay(
+  context: CoreContext,
+  input: ExtraPayInput,
+): Omit<ExtraPayFields, 'zoneId' | 'costCentreId'> {
+  const limits = { latestDate: getLatestEntryDate(context.clock) };
+  if (input.kind !== 'piecework') {
+    return { ...NO_PIECEWORK, ...unwrapResult(validateInput(fixedAmountSchema, input, limits)) };
+  }
+  const values = unwrapResult(validateInput(pieceworkSchema, input, limits));
+  const amount = calculatePieceworkPay(values.quantityThousandths, values.unitRate);
+  return { ...values, ...unwrapResult(validateInput(amountSchema, { amount })) };
+}
+
+export async function findExtraPay(context: CoreContext, id: string): Promise<ExtraPay | null> {
+  const query = context.database.selectFrom('extraPay').selectAll().where('id', '=', id);
+  return (await query.executeTakeFirst()) ?? null;
+}
+
+/** Rejects the input unless the record exists and no finalised run includes it. */
+async function requireOpenExtraPay(context: CoreContext, id: string): Promise<ExtraPay> {
+  const extraPay = (await findExtraPay(context, id)) ?? rejectInput({ code: 'notFound' });
+  await requireOpenDate(context, extraPay.date);
+  return extraPay;
+}
+
+/** Inserts and audits validated `fields`. Rejects a date in a finalised period. */
+export async function insertExtraPayRecord(
+  context: WriteContext,
+  fields: Omit<ExtraPayFields, keyof PieceworkFields> & Partial<PieceworkFields>,
+): Promise<ExtraPay> {
+  await requireOpenDate(context, fields.date);
+  const createdAt = context.clock.now().toISOString();
+  const after: ExtraPay = {
+    ...NO_PIECEWORK,
+    ...fields,
+    id: context.generateId(),
+    status: 'active',
+    createdAt,
+  };
+  await context.database.insertInto('extraPay').values(after).execute();
+  await writeAuditChanges(context, 'extraPay', [{ after }]);
+  return after;
+}
+
+/** Adds extra pay, or edits the record `input.id`. An absent zone or cost centre is the worker's. */
+export function saveExtraPay(context: CoreContext, input: ExtraPayInput): Promise<Result<ExtraPay>> {
+  return runWrite(context, async (writeContext) => {
+    const values = validateExtraPay(writeContext, input);
+    const fields = { ...values, ...(await resolveCostAllocation(writeContext, values.personId, input)) };
+    const before = input.id ? await requireOpenExtraPay(writeContext, input.id) : null;
+    if (fields.personId !== before?.personId) await requireWorker(writeContext, fields.personId);
+    if (!before) return insertExtraPayRecord(writeContext, fields);
+
+    await requireOpenDate(writeContext, fields.date);
+    const after = { ...before, ...fields };
+    await writeContext.database.updateTable('extraPay').set(fields).where('id', '=', before.id).execute();
+    await writeAuditChanges(writeContext, 'extraPay', [{ before, after }]);
+    return after;
+  });
+}
+
+function setExtraPayStatus(context: CoreContext, id: string, status: RecordStatus): Promise<Result<void>> {
+  return runWrite(context, async (writeContext) => {
+    const before = await requireOpenExtraPay(writeContext, id);
+    if (before.status === status) return;
+    await writeContext.database.updateTable('extraPay').set({ status }).where('id', '=', id).execute();
+    const action = status === 'void' ? 'void' : 'restore';
+    await writeAuditEntries(writeContext, [
+      { entityType: 'extraPay', entityId: id, action, before, after: { status } },
+    ]);
+  });
+}
+
+export function voidExtraPay(context: CoreContext, id: string): Promise<Result<void>> {
+  return setExtraPayStatus(context, id, 'void');
+}
+
+export function restoreExtraPay(context: CoreContext, id: string): Promise<Result<void>> {
+  return setExtraPayStatus(context, id, 'active');
+}
