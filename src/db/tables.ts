@@ -1,12 +1,13 @@
 import type { Kysely } from 'kysely';
 
 import type { AuditTables } from './tables/audit';
+import type { ImportTables } from './tables/import';
 import type { LabourTables } from './tables/labour';
 import type { LedgerTables } from './tables/ledger';
 import type { MasterTables } from './tables/masters';
 import type { SettingsTables } from './tables/settings';
 
 /** Amounts are integers in minor units, dates are `YYYY-MM-DD`, and timestamps are ISO 8601. */
-export type Tables = AuditTables & SettingsTables & MasterTables & LedgerTables & LabourTables;
+export type Tables = AuditTables & SettingsTables & MasterTables & LedgerTables & ImportTables & LabourTables;
 
 export type Database = Kysely<Tables>;

@@ -46,5 +46,41 @@ export type AttendanceErrorCode =
   | 'wageRateDateTaken'
   | 'repricesFinalisedPay'; // date
 
+export type ImportErrorCode =
+  | 'importTooLarge' // megabytes
+  | 'tooManyRows' // maxRowCount
+  | 'fileIsWorkbook'
+  | 'fileIsPdf'
+  | 'fileNotUtf8'
+  | 'fileEmpty'
+  | 'fileHasNoRows'
+  | 'headerNotFound'
+  | 'columnsMissing' // rowNumber, columns
+  | 'columnRepeated' // rowNumber, column
+  | 'unclosedQuote' // rowNumber
+  | 'tooManyCells'
+  | 'dateUnreadable' // value
+  | 'dateDoesNotExist' // value
+  | 'dateOrderDiffers' // value
+  | 'dateIsSerialNumber' // value
+  | 'numberUnreadable' // value
+  | 'decimalMarkDiffers' // value
+  | 'cellHasTooManyDecimals' // value, decimals
+  | 'amountSigned' // value
+  | 'choiceUnknown' // value, choices
+  | 'nameUnknown' // value, noun
+  | 'nameAmbiguous' // value, candidates
+  | 'nameIndistinct' // value, noun
+  | 'totalRow'
+  | 'rowVoid'
+  | 'nothingToImport'
+  | 'previewOutdated'
+  | 'importNotUndoable';
+
 export type ErrorCode =
-  CommonErrorCode | SettingsErrorCode | MasterErrorCode | LedgerErrorCode | AttendanceErrorCode;
+  | CommonErrorCode
+  | SettingsErrorCode
+  | MasterErrorCode
+  | LedgerErrorCode
+  | AttendanceErrorCode
+  | ImportErrorCode;

@@ -2,6 +2,7 @@ import type { ErrorCode } from '@/core/common/error-codes';
 
 import { attendanceErrors } from './errors/attendance';
 import { commonErrors } from './errors/common';
+import { importErrors } from './errors/import';
 import { ledgerErrors } from './errors/ledger';
 import { masterErrors } from './errors/masters';
 import { settingsErrors } from './errors/settings';
@@ -9,6 +10,7 @@ import { settingsErrors } from './errors/settings';
 export const errors: Record<ErrorCode, string> = {
   ...attendanceErrors,
   ...commonErrors,
+  ...importErrors,
   ...ledgerErrors,
   ...masterErrors,
   ...settingsErrors,

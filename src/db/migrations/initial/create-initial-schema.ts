@@ -1,6 +1,7 @@
 import type { SchemaModule } from 'kysely';
 
 import { createAuditTables } from './create-audit-tables';
+import { createImportTables } from './create-import-tables';
 import { createLabourTables } from './create-labour-tables';
 import { createLedgerTables } from './create-ledger-tables';
 import { createMasterTables } from './create-master-tables';
@@ -11,6 +12,7 @@ export async function createInitialSchema(schema: SchemaModule): Promise<void> {
   await createMasterTables(schema);
   await createSettingsTables(schema);
   await createLedgerTables(schema);
+  await createImportTables(schema);
   await createLabourTables(schema);
   await createAuditTables(schema);
 }

@@ -1,0 +1,90 @@
+import { writeAuditEntries } from '@/core/common/audit';
+import type { CoreContext, WriteContext } from '@/core/common/context';
+import { processInChunks, type ProgressListener } from '@/core/common/progress';
+import { rejectInput, type Result } from '@/core/common/result';
+import { runWrite } from '@/core/common/run-write';
+import { IS_ACTIVE } from '@/core/ledger/transaction-sql';
+import { markTransactionsVoid } from '@/core/ledger/write-transactions';
+import { selectValues } from '@/db/select-values';
+import type { ImportBatch } from '@/db/tables/import';
+
+const UNDO_CHUNK_SIZE = 250;
+
+/** Records an import. Its transactions have the source `import` and the batch's id as `sourceRef`. */
+export async function insertImportBatch(
+  context: WriteContext,
+  values: Pick<ImportBatch, 'target' | 'fileName' | 'rowsTotal' | 'rowsImported'>,
+): Promise<ImportBatch> {
+  const batch = {
+    ...values,
+    id: context.generateId(),
+    at: context.clock.now().toISOString(),
+    undoneAt: null,
+  };
+  await context.database.insertInto('importBatches').values(batch).execute();
+  await writeAuditEntries(context, [
+    { entityType: 'importBatches', entityId: batch.id, action: 'import', after: values },
+  ]);
+  return batch;
+}
+
+/** Returns every batch, newest first. */
+export function listImportBatches(context: CoreContext): Promise<ImportBatch[]> {
+  return context.database
+    .selectFrom('importBatches')
+    .selectAll()
+    .orderBy('at', 'desc')
+    .orderBy('id', 'desc')
+    .execute();
+}
+
+/** Masters are deleted or archived one by one, because other records may use them by now. */
+export function canUndoImport({ target, undoneAt }: ImportBatch): boolean {
+  return undoneAt === null && (target === 'transactions' || target === 'statement');
+}
+
+async function voidBatchTransactions(
+  context: WriteContext,
+  batchId: string,
+  onProgress?: ProgressListener,
+): Promise<number> {
+  const transactions = context.database.selectFrom('transactions');
+  const keys = await transactions
+    .select('sequence')
+    .where('sourceRef', '=', batchId)
+    .where(IS_ACTIVE)
+    .execute();
+  async function voidChunk(sequences: number[]): Promise<void> {
+    const records = await transactions.selectAll().where('sequence', 'in', selectValues(sequences)).execute();
+    await markTransactionsVoid(context, records);
+  }
+  // Later rows go first: they carry the flags, which voiding an earlier row would otherwise have to clear.
+  const sequences = keys.map(({ sequence }) => sequence).sort((first, second) => second - first);
+  await processInChunks(sequences, UNDO_CHUNK_SIZE, voidChunk, onProgress);
+  return sequences.length;
+}
+
+/** Voids the active transactions of the batch `batchId` and returns their count. */
+export function undoImport(
+  context: CoreContext,
+  batchId: string,
+  onProgress?: ProgressListener,
+): Promise<Result<number>> {
+  return runWrite(context, async (writeContext) => {
+    const { database, clock } = writeContext;
+    const before = await database
+      .selectFrom('importBatches')
+      .selectAll()
+      .where('id', '=', batchId)
+      .executeTakeFirst();
+    if (!before) rejectInput({ code: 'notFound' });
+    if (!canUndoImport(before)) rejectInput({ code: 'importNotUndoable' });
+
+    const after = { undoneAt: clock.now().toISOString() };
+    await database.updateTable('importBatches').set(after).where('id', '=', batchId).execute();
+    await writeAuditEntries(writeContext, [
+      { entityType: 'importBatches', entityId: batchId, action: 'void', before, after },
+    ]);
+    return voidBatchTransactions(writeContext, batchId, onProgress);
+  });
+}
