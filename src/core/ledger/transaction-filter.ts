@@ -33,6 +33,8 @@ export interface TransactionFilter {
   sourceRef?: string;
 }
 
+// A unary plus hides a column from the query planner. It marks conditions that match much of the table, where an
+// index would cost a random table read for each row and a sort.
 type Condition = RawBuilder<boolean>;
 
 const EQUALITY_COLUMNS = [
@@ -52,7 +54,6 @@ function matchAccount(
   { accountIds = [], isBalance }: TransactionFilter,
 ): Condition {
   const side = sql.ref(`transactions.${column}`);
-  // The unary plus keeps SQLite on the date index, which needs no sort.
   const isSelected = sql<boolean>`+${side} in ${selectValues(accountIds)}`;
   if (!isBalance) return isSelected;
   return sql`(${isSelected} and transactions.date >= (select openingDate from accounts where id = ${side}))`;
@@ -70,7 +71,7 @@ export function buildFilterCondition(filter: TransactionFilter): Condition {
   const searchKey = createNameKey(filter.search ?? '');
   const conditions: Condition[] = [];
 
-  if (status !== 'all') conditions.push(sql`transactions.status = ${sql.lit(status)}`);
+  if (status !== 'all') conditions.push(sql`+transactions.status = ${sql.lit(status)}`);
   if (duplicateFlag) conditions.push(sql`transactions.duplicateFlag = ${sql.lit(duplicateFlag)}`);
   if (startDate) conditions.push(sql`transactions.date >= ${startDate}`);
   if (endDate) conditions.push(sql`transactions.date <= ${endDate}`);
