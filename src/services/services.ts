@@ -4,6 +4,7 @@ import type { CoreContext } from '@/core/common/context';
 import type { Authenticator } from '@/core/common/devices/authenticator';
 import type { Confirm } from '@/core/common/devices/confirm';
 import type { Cryptography } from '@/core/common/devices/cryptography';
+import type { DocumentPicker, FileCache, ShareSheet } from '@/core/common/devices/files';
 import type { Haptics } from '@/core/common/devices/haptics';
 import type { KeyValueStorage } from '@/core/common/devices/key-value-storage';
 import type { ScreenProtection } from '@/core/common/devices/screen-protection';
@@ -18,11 +19,14 @@ export interface Services extends CoreContext {
   DatePicker: ComponentType<DatePickerProps>;
   /** The ISO 639 code of the device's first language. */
   deviceLanguageCode: string | null;
+  documentPicker: DocumentPicker;
+  fileCache: FileCache;
   haptics: Haptics;
   /** For values that are not secret and describe this phone: theme, language, time of the last backup. */
   preferenceStorage: KeyValueStorage;
   screenProtection: ScreenProtection;
   secureStorage: KeyValueStorage;
+  shareSheet: ShareSheet;
   /** Makes system dialogs, pickers and the keyboard follow the app's theme. */
   setNativeTheme: (preference: ThemePreference) => void;
 }

@@ -2,6 +2,9 @@
 
 export type CommonErrorCode =
   | 'saveFailed'
+  | 'fileReadFailed'
+  | 'fileWriteFailed'
+  | 'fileShareFailed'
   | 'totalTooLarge'
   | 'notFound'
   | 'required'

@@ -2,6 +2,10 @@ import type { CommonErrorCode } from '@/core/common/error-codes';
 
 export const commonErrors: Record<CommonErrorCode, string> = {
   saveFailed: 'Could not save; nothing was changed.',
+  fileReadFailed:
+    'Could not open the file. Save it on this phone, check the free storage and choose it again.',
+  fileWriteFailed: 'Could not create the file. Free some storage on this phone and try again.',
+  fileShareFailed: 'Could not open the sharing options. Try again.',
   totalTooLarge:
     'The total is too large to show exactly. Choose a shorter period, or correct any amount that was entered wrongly.',
   notFound: 'This record no longer exists.',

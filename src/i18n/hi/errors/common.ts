@@ -2,6 +2,9 @@ import type { CommonErrorCode } from '@/core/common/error-codes';
 
 export const commonErrors: Record<CommonErrorCode, string> = {
   saveFailed: 'सेव नहीं हो पाया; कुछ नहीं बदला।',
+  fileReadFailed: 'फ़ाइल नहीं खुल पाई। उसे इस फ़ोन में सेव करें, खाली जगह देख लें और फिर से चुनें।',
+  fileWriteFailed: 'फ़ाइल नहीं बन पाई। फ़ोन में कुछ जगह खाली करें और फिर कोशिश करें।',
+  fileShareFailed: 'भेजने के विकल्प नहीं खुल पाए। फिर कोशिश करें।',
   totalTooLarge: 'कुल रकम इतनी बड़ी है कि सही-सही नहीं दिखाई जा सकती। छोटी अवधि चुनें, या ग़लत भरी हुई रकम ठीक करें।',
   notFound: 'यह रिकॉर्ड अब मौजूद नहीं है।',
   required: 'यह भरना ज़रूरी है।',
