@@ -82,8 +82,8 @@ export async function insertTransaction(context: CoreContext, input: Transaction
       date: getToday(context.clock),
       amount: 100_00,
       accountId: (await requireOrganisation(context)).defaultAccountId,
-      categoryId: needsCategory ? (await insertCategory(context, { appliesTo: type })).id : null,
       ...input,
+      categoryId: needsCategory ? (await insertCategory(context, { appliesTo: type })).id : input.categoryId,
       allowsDuplicate: true,
     }),
   );
