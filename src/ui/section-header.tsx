@@ -30,11 +30,13 @@ export function SectionHeader({ title, action, trailing }: SectionHeaderProps): 
   );
 }
 
+type GroupHeaderProps = { title: string; value?: string; isFirst?: boolean };
+
 /** A small heading above a group of rows in a virtualised list, such as a day and its total. */
-export function GroupHeader({ title, value }: { title: string; value?: string }): ReactNode {
+export function GroupHeader({ title, value, isFirst }: GroupHeaderProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.group}>
+    <View style={[styles.group, isFirst && styles.firstGroup]}>
       <SplitLine end={value !== undefined && <Text variant="secondary">{value}</Text>}>
         <Text variant="secondaryStrong" weight={700} role="heading">
           {title}
@@ -47,4 +49,5 @@ export function GroupHeader({ title, value }: { title: string; value?: string })
 const useStyles = createStyles(({ spacing }) => ({
   section: { marginTop: spacing.xs, marginBottom: -spacing.xs },
   group: { paddingTop: spacing.card, paddingBottom: 6, paddingHorizontal: 2 },
+  firstGroup: { paddingTop: spacing.xs },
 }));

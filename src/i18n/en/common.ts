@@ -25,6 +25,7 @@ export const common = {
   save: 'Save',
   saved: 'Saved',
   search: 'Search',
+  toggleSign: 'Switch between plus and minus',
   undo: 'Undo',
   yes: 'Yes',
   no: 'No',

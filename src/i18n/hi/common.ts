@@ -28,6 +28,7 @@ export const common: Translation<typeof english> = {
   save: 'सेव करें',
   saved: 'सेव हो गया',
   search: 'खोजें',
+  toggleSign: 'प्लस और माइनस बदलें',
   undo: 'वापस लें',
   yes: 'हाँ',
   no: 'नहीं',

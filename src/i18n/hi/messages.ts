@@ -2,8 +2,10 @@ import type { en } from '../en/messages';
 import type { Translation } from '../translation';
 import { common } from './common';
 import { errors } from './errors';
+import { masters } from './masters';
 
 export const hi: Translation<typeof en> = {
   common,
   errors,
+  masters,
 };

@@ -1,0 +1,29 @@
+import { keepPreviousData, type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+
+import type { Services } from '@/services/services';
+import { useServices } from '@/services/services-context';
+
+type CoreQueryOptions = {
+  isEnabled?: boolean;
+  /** Shows the result of the previous key until that of the new key arrives. */
+  keepsPreviousData?: boolean;
+};
+
+/** Runs `query` only while its screen has the focus; an invalidated query runs when the focus returns. */
+export function useCoreQuery<Data>(
+  queryKey: QueryKey,
+  query: (context: Services) => Promise<Data>,
+  { isEnabled = true, keepsPreviousData = false }: CoreQueryOptions = {},
+): UseQueryResult<Data> {
+  const services = useServices();
+  const isFocused = useIsFocused();
+  return useQuery({
+    queryKey,
+    queryFn: () => query(services),
+    // A result is dropped with its last observer, so that a form never opens with a cached record.
+    gcTime: 0,
+    enabled: isFocused && isEnabled,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+  });
+}
