@@ -24,14 +24,22 @@ export type AllocatedEarnings = Earnings & CostAllocation;
 
 type EarningsRow = Omit<Earnings, 'rate'> & PayRate & { effectiveFrom: CalendarDate | null };
 
+interface RateInterval {
+  personId: string;
+  dailyWage: number | null;
+  overtimeRate: number | null;
+  startDate: CalendarDate;
+  endDate: CalendarDate;
+}
+
 /**
- * Each person's rates as half-open date intervals that cover all dates: the first rate also covers earlier
+ * Each person's rates as inclusive date intervals that cover all dates: the first rate also covers earlier
  * dates, and a person with no rate has one interval with null rate columns.
  */
-const RATE_INTERVALS = sql`(
+export const RATE_INTERVALS = sql<RateInterval>`(
   select people.id as personId, effectiveFrom, dailyWage, overtimeRate,
     iif(row_number() over personRates = 1, '0000-01-01', effectiveFrom) as startDate,
-    lead(effectiveFrom, 1, '9999-12-31') over personRates as endDate
+    date(lead(effectiveFrom, 1, '9999-12-31') over personRates, '-1 day') as endDate
   from people left join wageRates on wageRates.personId = people.id
   window personRates as (partition by people.id order by effectiveFrom)
 )`;
@@ -54,7 +62,7 @@ async function queryEarnings<Column extends keyof CostAllocation>(
       sum(overtimeMinutes) as overtimeMinutes
     from ${RATE_INTERVALS} as rates
     cross join attendance on attendance.personId = rates.personId
-      and date between max(startDate, ${range.start}) and min(date(endDate, '-1 day'), ${range.end})
+      and date between max(startDate, ${range.start}) and min(endDate, ${range.end})
     ${personId ? sql`where rates.personId = ${personId}` : sql``}
     group by ${groupColumns}
     order by ${groupColumns}
