@@ -80,10 +80,23 @@ export type ImportErrorCode =
   | 'previewOutdated'
   | 'importNotUndoable';
 
+export type ReconciliationErrorCode =
+  | 'dateBeforeOpening' // date
+  | 'dateBeforeReconciliation' // date
+  | 'differenceChanged' // amount
+  | 'statementRowHasNoDate'
+  | 'statementRowHasNoAmount'
+  | 'statementRowHasTwoAmounts'
+  | 'directionUnreadable' // value
+  | 'directionUnknown'
+  | 'balanceMismatch' // expected, actual
+  | 'statementHasNoMovements';
+
 export type ErrorCode =
   | CommonErrorCode
   | SettingsErrorCode
   | MasterErrorCode
   | LedgerErrorCode
+  | ReconciliationErrorCode
   | AttendanceErrorCode
   | ImportErrorCode;

@@ -5,6 +5,7 @@ import { commonErrors } from './errors/common';
 import { importErrors } from './errors/import';
 import { ledgerErrors } from './errors/ledger';
 import { masterErrors } from './errors/masters';
+import { reconciliationErrors } from './errors/reconciliation';
 import { settingsErrors } from './errors/settings';
 
 export const errors: Record<ErrorCode, string> = {
@@ -13,5 +14,6 @@ export const errors: Record<ErrorCode, string> = {
   ...importErrors,
   ...ledgerErrors,
   ...masterErrors,
+  ...reconciliationErrors,
   ...settingsErrors,
 };

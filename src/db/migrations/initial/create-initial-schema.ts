@@ -5,6 +5,7 @@ import { createImportTables } from './create-import-tables';
 import { createLabourTables } from './create-labour-tables';
 import { createLedgerTables } from './create-ledger-tables';
 import { createMasterTables } from './create-master-tables';
+import { createReconciliationTables } from './create-reconciliation-tables';
 import { createSettingsTables } from './create-settings-tables';
 
 /** Creates each table after the tables that it references. */
@@ -14,5 +15,6 @@ export async function createInitialSchema(schema: SchemaModule): Promise<void> {
   await createLedgerTables(schema);
   await createImportTables(schema);
   await createLabourTables(schema);
+  await createReconciliationTables(schema);
   await createAuditTables(schema);
 }

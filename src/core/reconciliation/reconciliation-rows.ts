@@ -1,0 +1,51 @@
+import { sql } from 'kysely';
+
+import type { CoreContext } from '@/core/common/context';
+import type { Money } from '@/core/common/money';
+import { HISTORY_PAGE_SIZE, type HistoryCursor } from '@/core/ledger/history';
+import { selectTransactionViews, type TransactionView } from '@/core/ledger/transaction-views';
+import { requireMaster } from '@/core/masters/master-records';
+
+import { buildEntryConditions, selectAccountEntries } from './account-entries';
+import { findDraft } from './drafts';
+
+export interface ReconciliationRow extends TransactionView {
+  reference: string | null;
+  /** The change to the balance of the account being reconciled. */
+  netAmount: Money;
+  isCleared: boolean;
+}
+
+export interface ReconciliationPage {
+  rows: ReconciliationRow[];
+  nextCursor: HistoryCursor | null;
+}
+
+/** Returns one page of the transactions that the unfinished reconciliation lists, oldest first like a passbook. */
+export async function getReconciliationPage(
+  context: CoreContext,
+  accountId: string,
+  cursor: HistoryCursor | null = null,
+): Promise<ReconciliationPage> {
+  const draft = await findDraft(context, accountId);
+  if (!draft) return { rows: [], nextCursor: null };
+  const account = await requireMaster(context, 'accounts', accountId);
+  const { isListed, isCleared } = buildEntryConditions(account, draft.date);
+  const isAfterCursor = cursor
+    ? sql`(entries.date, entries.sequence) > (${cursor.date}, ${cursor.sequence})`
+    : sql`true`;
+  const page = sql<{ sequence: number; netAmount: Money; isCleared: boolean }>`(
+    select entries.sequence, entries.netAmount, ${isCleared} as isCleared
+    from ${selectAccountEntries(account)} where ${isAfterCursor} and ${isListed}
+    order by entries.date, entries.sequence limit ${sql.lit(HISTORY_PAGE_SIZE + 1)}
+  )`;
+  const rows = await selectTransactionViews(context)
+    .innerJoin(page.as('page'), (join) => join.onRef('page.sequence', '=', 'transactions.sequence'))
+    .select(['transactions.reference', 'page.netAmount', 'page.isCleared'])
+    .orderBy('transactions.date')
+    .orderBy('transactions.sequence')
+    .execute();
+  const [nextRow] = rows.splice(HISTORY_PAGE_SIZE);
+  const lastRow = rows.at(-1);
+  return { rows, nextCursor: nextRow && lastRow ? { date: lastRow.date, sequence: lastRow.sequence } : null };
+}

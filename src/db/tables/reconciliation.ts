@@ -1,0 +1,66 @@
+import type { Generated, Selectable } from 'kysely';
+
+/** What the bank's records, or a cash count, show for an account at the end of `date`. */
+export interface StatedBalance {
+  accountId: string;
+  date: string;
+  balance: number;
+}
+
+/** The unfinished reconciliation of an account. */
+export interface ReconciliationDraft extends StatedBalance {
+  /** The statement import that supplied `balance`; null when the user entered it. */
+  importBatchId: string | null;
+}
+
+interface ReconciliationTable extends StatedBalance {
+  /** Finishing order. */
+  sequence: Generated<number>;
+  id: string;
+  createdAt: string;
+}
+
+export type Reconciliation = Selectable<ReconciliationTable>;
+
+/**
+ * A tick on one side of a transaction. It applies only while the transaction is active and changes the balance
+ * of `accountId` by `netAmount`, so the ledger can edit, void and restore without updating this table.
+ */
+export interface Clearance {
+  accountId: string;
+  /** `transactions.sequence`, which the ledger's balance indexes cover and `id` is not. */
+  transactionSequence: number;
+  netAmount: number;
+  clearedDate: string;
+  /** Null until a reconciliation that counts the tick is finished. */
+  reconciliationId: string | null;
+  /** The statement import that set the tick; null when the user did. */
+  importBatchId: string | null;
+}
+
+/** An imported row of a bank statement, with the transaction that it matched or created. */
+export interface StatementLine {
+  accountId: string;
+  importBatchId: string;
+  transactionSequence: number;
+  date: string;
+  netAmount: number;
+  balance: number | null;
+  narrationKey: string;
+}
+
+export interface StatementMapping {
+  accountId: string;
+  /** Identifies the header row to which `columnIndexes` applies. */
+  headerSignature: string;
+  /** JSON object that maps each statement field to its column index. */
+  columnIndexes: string;
+}
+
+export interface ReconciliationTables {
+  reconciliationDrafts: ReconciliationDraft;
+  reconciliations: ReconciliationTable;
+  clearances: Clearance;
+  statementLines: StatementLine;
+  statementMappings: StatementMapping;
+}
