@@ -1,12 +1,54 @@
 const ESM_PACKAGES = ['kysely', 'uuid', 'fast-check', 'pure-rand'];
+const NATIVE_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@shopify',
+  'lucide-react-native',
+  'standard-navigation',
+];
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
+
+function createIgnorePattern(transformedPackages) {
+  return `/node_modules/(?!(${transformedPackages.join('|')}))`;
+}
 
 const coreProject = {
   displayName: 'core',
   testEnvironment: 'node',
-  testMatch: ['<rootDir>/src/{core,db,i18n}/**/*.test.ts', '<rootDir>/test/**/*.test.ts'],
+  testMatch: ['<rootDir>/{src,test,dev}/**/*.test.ts'],
   moduleNameMapper,
-  transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')}))`],
+  transformIgnorePatterns: [createIgnorePattern(ESM_PACKAGES)],
 };
 
-module.exports = { projects: [coreProject] };
+function createScreenProject(platform) {
+  const [babelJest, babelOptions] = require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'];
+  // Every test file loads its modules again. Lazy imports limit that to the modules that it uses.
+  const transformer = [
+    babelJest,
+    { ...babelOptions, presets: [['babel-preset-expo', { lazyImports: true }]] },
+  ];
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
+    moduleNameMapper,
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFiles: ['<rootDir>/test/support/native-module-mocks.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/screen-setup.ts'],
+    // Lucide ships .mjs files, which the pattern of the preset omits.
+    transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
+    transformIgnorePatterns: [
+      createIgnorePattern([...ESM_PACKAGES, ...NATIVE_PACKAGES]),
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+module.exports = {
+  projects: [coreProject, createScreenProject('ios'), createScreenProject('android')],
+  // With an empty cache, the first test of a file includes the transformation of the modules that it loads.
+  testTimeout: 180_000,
+};

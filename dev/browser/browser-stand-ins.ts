@@ -1,0 +1,19 @@
+import type { DeviceServices } from '@/services/services';
+
+import { showConfirmationDialog } from './confirm';
+import { BrowserDatePicker } from './date-picker';
+import { createLocalStorage } from './local-storage';
+
+/** Replacements for the services that a browser lacks. */
+export function createBrowserStandIns(): Partial<DeviceServices> {
+  return {
+    confirm: showConfirmationDialog,
+    DatePicker: BrowserDatePicker,
+    preferenceStorage: createLocalStorage('preferences'),
+    screenProtection: { hideFromAppSwitcher: async () => {}, setDialogsHidden: async () => {} },
+    secureStorage: createLocalStorage('secure'),
+    setNativeTheme: (preference) => {
+      document.documentElement.style.colorScheme = preference === 'system' ? 'light dark' : preference;
+    },
+  };
+}

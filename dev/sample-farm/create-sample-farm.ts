@@ -1,0 +1,12 @@
+import type { CoreContext } from '@/core/common/context';
+
+import { createSampleLedger } from './ledger';
+import { createSampleMasters } from './masters';
+import { createSampleContext, type SampleOptions } from './sample-context';
+
+/** Fills an empty database. Apart from ids, the result depends only on today's date and `options`. */
+export async function createSampleFarm(coreContext: CoreContext, options: SampleOptions): Promise<void> {
+  const context = createSampleContext(coreContext, options);
+  const masters = await createSampleMasters(context);
+  await createSampleLedger(context, masters);
+}

@@ -1,0 +1,98 @@
+import path from 'node:path';
+
+import { test as baseTest, expect, type Locator, type Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import { createI18n } from '@/i18n/create-i18n';
+
+const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
+const DEFAULT_START_TIME = '2026-04-28T10:00';
+const TIME_ZONE_OFFSET = '+05:30';
+/** Lets a sheet finish its transition and a chart draw. */
+const SETTLE_MILLISECONDS = 500;
+
+interface OpenOptions {
+  /** Without it, the app starts at first run. */
+  sample?: 'farm' | 'stress';
+  /** `YYYY-MM-DDTHH:mm` in India. The clock runs on from it. */
+  startTime?: string;
+  authentication?: 'success' | 'failure' | 'not-enrolled';
+}
+
+export class AppDriver {
+  constructor(
+    readonly page: Page,
+    /** Translates into the language of the Playwright project. */
+    readonly t: TFunction,
+    private readonly projectName: string,
+  ) {}
+
+  /** Loads the app at `url` and waits for its first screen. Data persists between calls within a test. */
+  async open(url = '/', { startTime = DEFAULT_START_TIME, ...parameters }: OpenOptions = {}) {
+    await this.page.clock.setSystemTime(`${startTime}${TIME_ZONE_OFFSET}`);
+    await this.page.goto(`${url}${url.includes('?') ? '&' : '?'}${new URLSearchParams(parameters)}`);
+    await this.page.getByRole('button').first().waitFor({ timeout: 120_000 });
+  }
+
+  /** The last visible control with the accessible name `name`: a sheet follows its screen in the document. */
+  getControl(name: string | RegExp, role: Parameters<Page['getByRole']>[0] = 'button'): Locator {
+    const exactMatches = this.page.getByRole(role, { name, exact: true });
+    return exactMatches.filter({ visible: true }).last();
+  }
+
+  getText(text: string | RegExp): Locator {
+    return this.page.getByText(text).filter({ visible: true }).first();
+  }
+
+  async press(name: string | RegExp, role?: Parameters<Page['getByRole']>[0]) {
+    await this.getControl(name, role).click();
+  }
+
+  async fill(label: string | RegExp, text: string) {
+    await this.page.getByRole('textbox', { name: label }).filter({ visible: true }).last().fill(text);
+  }
+
+  /** Answers the date picker that is open with a `YYYY-MM-DD` date. */
+  async pickDate(date: string) {
+    const input = this.page.locator('dialog input[type=date]');
+    await input.fill(date);
+    await this.page.locator('dialog button[value=confirm]').click();
+    await input.waitFor({ state: 'detached' });
+  }
+
+  async answerConfirmation(isConfirmed: boolean) {
+    await this.page
+      .getByRole('alertdialog')
+      .getByRole('button')
+      .nth(isConfirmed ? 1 : 0)
+      .click();
+  }
+
+  /** Writes `screenshots/PROJECT/name.png`. */
+  async capture(name: string) {
+    await this.page.waitForTimeout(SETTLE_MILLISECONDS);
+    await this.page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, this.projectName, `${name}.png`) });
+  }
+}
+
+/** Each test also fails on an uncaught error in the page, and on a request to another origin. */
+export const test = baseTest.extend<{ app: AppDriver }>({
+  app: async ({ page, locale, baseURL }, use, testInfo) => {
+    const problems: string[] = [];
+    page.on('pageerror', (error) => problems.push(`uncaught error: ${error.stack}`));
+    page.on('console', (message) => {
+      if (message.type() === 'error') console.error(`[browser] ${message.text()}`);
+    });
+    await page.route(
+      (url) => url.origin !== baseURL,
+      (route) => {
+        problems.push(`network request: ${route.request().url()}`);
+        return route.abort();
+      },
+    );
+
+    const { t } = createI18n(locale?.startsWith('hi') ? 'hi' : 'en');
+    await use(new AppDriver(page, t, testInfo.project.name));
+    expect(problems).toEqual([]);
+  },
+});

@@ -1,0 +1,32 @@
+const { mkdir, writeFile } = require('node:fs/promises');
+const path = require('node:path');
+const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
+
+const RESOURCE_NAME = 'no_data_extraction';
+const EXCLUSIONS = ['root', 'file', 'database', 'sharedpref', 'external']
+  .map((domain) => `<exclude domain="${domain}" path="." />`)
+  .join('');
+const RULES_XML = `<?xml version="1.0" encoding="utf-8"?>
+<data-extraction-rules>
+  <cloud-backup>${EXCLUSIONS}</cloud-backup>
+  <device-transfer>${EXCLUSIONS}</device-transfer>
+</data-extraction-rules>
+`;
+
+async function writeRules(config) {
+  const directory = path.join(config.modRequest.platformProjectRoot, 'app/src/main/res/xml');
+  await mkdir(directory, { recursive: true });
+  await writeFile(path.join(directory, `${RESOURCE_NAME}.xml`), RULES_XML);
+  return config;
+}
+
+function referenceRules(config) {
+  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(config.modResults);
+  application.$['android:dataExtractionRules'] = `@xml/${RESOURCE_NAME}`;
+  return config;
+}
+
+/** From Android 12, `allowBackup="false"` stops cloud backup but not a transfer to another device. */
+module.exports = function withNoDataExtraction(config) {
+  return withAndroidManifest(withDangerousMod(config, ['android', writeRules]), referenceRules);
+};

@@ -1,0 +1,78 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { hideAsync as hideSplashScreen } from 'expo-splash-screen';
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { getCurrency } from '@/core/common/currency';
+import { DatabaseTooNewError } from '@/db/errors';
+import type { Database } from '@/db/tables';
+import { preloadOrganisation, useOptionalOrganisation } from '@/features/settings/use-organisation';
+import type { DeviceServices, Services } from '@/services/services';
+import { ServicesContext } from '@/services/services-context';
+import { TodayProvider } from '@/services/today';
+import { LocaleProvider } from '@/ui/locale';
+
+import { FailureScreen } from './failure-screen';
+
+export interface DatabaseProviderProps {
+  services: DeviceServices;
+  /** Called at launch, and again each time the user retries after it failed. */
+  openDatabase: () => Promise<Database>;
+  children: ReactNode;
+}
+
+type Startup =
+  | { status: 'ready'; services: Services; queryClient: QueryClient }
+  | { status: 'cannotOpen' | 'databaseTooNew' };
+
+/** Data is local and changes only through the app, so a query runs again only when it is invalidated. */
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, staleTime: Infinity },
+      mutations: { networkMode: 'always', retry: false },
+    },
+  });
+}
+
+async function startApp(
+  deviceServices: DeviceServices,
+  openDatabase: () => Promise<Database>,
+): Promise<Startup> {
+  try {
+    const services = { ...deviceServices, database: await openDatabase() };
+    const queryClient = createQueryClient();
+    await preloadOrganisation(queryClient, services);
+    return { status: 'ready', services, queryClient };
+  } catch (error) {
+    console.error(error);
+    return { status: error instanceof DatabaseTooNewError ? 'databaseTooNew' : 'cannotOpen' };
+  }
+}
+
+function CurrencyProvider({ children }: { children: ReactNode }): ReactNode {
+  const organisation = useOptionalOrganisation();
+  const currency = organisation ? getCurrency(organisation.currencyCode) : undefined;
+  return <LocaleProvider currency={currency}>{children}</LocaleProvider>;
+}
+
+/** Opens the database, then provides the services and everything that is read from it. */
+export function DatabaseProvider({ services, openDatabase, children }: DatabaseProviderProps): ReactNode {
+  const [startup, setStartup] = useState<Startup | null>(null);
+  useEffect(() => {
+    if (startup === null) void startApp(services, openDatabase).then(setStartup);
+    else void hideSplashScreen();
+  }, [startup, services, openDatabase]);
+
+  if (startup === null) return null;
+  if (startup.status !== 'ready')
+    return <FailureScreen failure={startup.status} onRetry={() => setStartup(null)} />;
+  return (
+    <ServicesContext value={startup.services}>
+      <QueryClientProvider client={startup.queryClient}>
+        <TodayProvider>
+          <CurrencyProvider>{children}</CurrencyProvider>
+        </TodayProvider>
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,39 @@
+import { type NativeStackNavigationOptions, Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useOptionalOrganisation } from '@/features/settings/use-organisation';
+import { useTheme } from '@/ui/theme/theme';
+
+import { useRouteNames } from './use-route-names';
+
+const TABS_ROUTE_NAME = '(tabs)';
+const FIRST_RUN_ROUTE_PATTERN = /^first-run(\/|$)/;
+const EDITOR_ROUTE_PATTERN = /(^|\/)(edit|new)$/;
+const EDITOR_OPTIONS: NativeStackNavigationOptions = {
+  presentation: 'fullScreenModal',
+  animation: 'slide_from_bottom',
+};
+
+function renderScreen(name: string): ReactNode {
+  return (
+    <Stack.Screen key={name} name={name} options={EDITOR_ROUTE_PATTERN.test(name) ? EDITOR_OPTIONS : {}} />
+  );
+}
+
+/** Routes under `first-run` exist only before the organisation does, and all others only after. */
+export function RootLayout(): ReactNode {
+  const { colors } = useTheme();
+  const hasOrganisation = useOptionalOrganisation() !== null;
+  // The first route is the one that replaces a route whose guard fails.
+  const routeNames = [TABS_ROUTE_NAME, ...useRouteNames().filter((name) => name !== TABS_ROUTE_NAME)];
+  return (
+    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}>
+      <Stack.Protected guard={hasOrganisation}>
+        {routeNames.filter((name) => !FIRST_RUN_ROUTE_PATTERN.test(name)).map(renderScreen)}
+      </Stack.Protected>
+      <Stack.Protected guard={!hasOrganisation}>
+        {routeNames.filter((name) => FIRST_RUN_ROUTE_PATTERN.test(name)).map(renderScreen)}
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,50 @@
+import { renderApp } from '@test/support/render-app';
+import { takeNetworkCalls } from '@test/support/network-guard';
+import { createFakeServices } from '@test/support/fake-services';
+import { createTestContext } from '@test/support/test-context';
+import { screen } from '@testing-library/react-native';
+
+import { DatabaseTooNewError, StorageError } from '@/db/errors';
+
+afterEach(() => jest.restoreAllMocks());
+
+test('opens the Home tab', async () => {
+  await renderApp(await createTestContext());
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+test('uses Hindi on a phone whose language is Hindi', async () => {
+  const context = await createTestContext();
+
+  await renderApp(context, { services: { ...createFakeServices(context), deviceLanguageCode: 'hi' } });
+
+  expect(await screen.findByRole('tab', { name: 'होम' })).toBeOnTheScreen();
+});
+
+test('explains a database that cannot be opened, and opens it on retry', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const context = await createTestContext();
+  const openDatabase = jest.fn(async () => context.database);
+  openDatabase.mockRejectedValueOnce(new StorageError('pragma journal_mode = wal', 'disk I/O error'));
+  const { user } = await renderApp(context, { openDatabase });
+  await screen.findByText('Could not open your books');
+
+  await user.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByText('Green Valley Farm')).toBeOnTheScreen();
+});
+
+test('asks for an update when the database is newer than the app', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const openDatabase = () => Promise.reject(new DatabaseTooNewError(2, 1));
+
+  await renderApp(await createTestContext(), { openDatabase });
+
+  expect(await screen.findByText('Update the app to open your books')).toBeOnTheScreen();
+});
+
+test.each(['fetch', 'XMLHttpRequest', 'WebSocket'])('the network guard records a call of %s', (name) => {
+  expect(() => new globalThis[name]()).toThrow('must not use the network');
+  expect(takeNetworkCalls()).toEqual([name]);
+});

@@ -1,0 +1,22 @@
+/** Replaces the native modules that the jest-expo presets do not mock. */
+import 'react-native-gesture-handler/jestSetup';
+import '@shopify/flash-list/jestSetup';
+
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
+// Charts draw on a Skia canvas, which has no accessibility tree. The e2e suite renders them.
+jest.mock('@shopify/react-native-skia', () => ({ useFont: () => null }));
+jest.mock('victory-native', () => ({ CartesianChart: () => null }));
+
+// The native module supplies the launch URL, and the app's manifest supplies the scheme.
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path: string) => `farmfinance://${path}`,
+  getLinkingURL: jest.fn(() => null),
+  addEventListener: jest.fn(() => ({ remove: () => {} })),
+}));

@@ -1,0 +1,15 @@
+import './network-guard';
+
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
+
+// A `findBy` query may wait for a screen's modules to be transformed and loaded.
+configure({ asyncUtilTimeout: 15_000 });
+
+// Garbage collection timers of the query cache would otherwise keep the process alive for minutes.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timeoutId) => clearTimeout(timeoutId),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (intervalId) => clearInterval(intervalId),
+});
