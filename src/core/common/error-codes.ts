@@ -80,6 +80,30 @@ export type ImportErrorCode =
   | 'previewOutdated'
   | 'importNotUndoable';
 
+export type PayrollErrorCode =
+  | 'recordVoid'
+  | 'fixedByLabour'
+  | 'fixedByRecovery'
+  | 'amountBelowRecovered' // amount
+  | 'advanceRecovered' // amount
+  | 'advanceCancelled'
+  | 'noPaidRecovery'
+  | 'advanceSettled'
+  | 'exceedsOutstanding' // amount, date
+  | 'periodReversed'
+  | 'periodTooLong' // maximum
+  | 'periodOverlaps' // start, end
+  | 'periodNotOver'
+  | 'runEmpty'
+  | 'wageMissing' // name
+  | 'runNotDraft'
+  | 'runNotFinalised'
+  | 'runNotPaid'
+  | 'runPaid'
+  | 'laterRunFinalised'
+  | 'paidBeforePeriod' // date
+  | 'linePaidAgain';
+
 export type ReconciliationErrorCode =
   | 'dateBeforeOpening' // date
   | 'dateBeforeReconciliation' // date
@@ -99,4 +123,5 @@ export type ErrorCode =
   | LedgerErrorCode
   | ReconciliationErrorCode
   | AttendanceErrorCode
+  | PayrollErrorCode
   | ImportErrorCode;

@@ -46,7 +46,10 @@ async function rejectAdvanceCategory(
   }
 }
 
-async function createDuplicateOutcome(context: WriteContext, matches: Transaction[]): Promise<SaveOutcome> {
+export async function createDuplicateOutcome(
+  context: WriteContext,
+  matches: Transaction[],
+): Promise<SaveOutcome> {
   return {
     status: 'duplicate',
     matches: await listTransactionViews(

@@ -5,6 +5,7 @@ import { commonErrors } from './errors/common';
 import { importErrors } from './errors/import';
 import { ledgerErrors } from './errors/ledger';
 import { masterErrors } from './errors/masters';
+import { payrollErrors } from './errors/payroll';
 import { reconciliationErrors } from './errors/reconciliation';
 import { settingsErrors } from './errors/settings';
 
@@ -14,6 +15,7 @@ export const errors: Record<ErrorCode, string> = {
   ...importErrors,
   ...ledgerErrors,
   ...masterErrors,
+  ...payrollErrors,
   ...reconciliationErrors,
   ...settingsErrors,
 };

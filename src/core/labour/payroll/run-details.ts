@@ -1,0 +1,98 @@
+import type { CoreContext } from '@/core/common/context';
+import { groupBy } from '@/core/common/group-by';
+import { type Money, sumMoney } from '@/core/common/money';
+import { selectPersonLabel } from '@/core/masters/person-label-sql';
+import type { ExtraPay, PayrollRun } from '@/db/tables/labour';
+
+import type { Allocation } from '../advances/allocate-recoveries';
+import { requireRecord } from '../audited-records';
+import { type Earnings, listEarnings } from '../earnings';
+import type { LineFigures } from './calculate-line';
+import { calculateDraftLines, listPeriodExtraPay } from './draft-lines';
+import { getLastFinalisationIndex, getRunPeriod } from './run-commands';
+
+export interface RunLine extends LineFigures {
+  /** Null in a draft, whose lines are not stored. */
+  id: string | null;
+  personId: string;
+  personName: string;
+  hasWage: boolean;
+  recoveries: Allocation[];
+  /** The active payment and its account's name. */
+  transactionId: string | null;
+  accountName: string | null;
+}
+
+export interface RunDetails {
+  run: PayrollRun;
+  /** In name order. */
+  lines: RunLine[];
+  totals: Record<'gross' | 'advances' | 'net', Money>;
+  canReopen: boolean;
+}
+
+/** What the gross of one line consists of. */
+export interface LineEarnings {
+  work: Earnings[];
+  extraPay: ExtraPay[];
+}
+
+async function listDraftLines(context: CoreContext, run: PayrollRun): Promise<RunLine[]> {
+  const lines = await calculateDraftLines(context, getRunPeriod(run));
+  return lines.map(({ figures, ...line }) => ({
+    ...line,
+    ...figures,
+    id: null,
+    transactionId: null,
+    accountName: null,
+  }));
+}
+
+async function listStoredLines(context: CoreContext, run: PayrollRun): Promise<RunLine[]> {
+  const lines = await context.database
+    .selectFrom('payrollLines')
+    .innerJoin('people', 'people.id', 'payrollLines.personId')
+    .leftJoin('transactions', 'transactions.id', 'payrollLines.transactionId')
+    .leftJoin('accounts', 'accounts.id', 'transactions.accountId')
+    .selectAll('payrollLines')
+    .select([selectPersonLabel().as('personName'), 'accounts.name as accountName'])
+    .where('payrollRunId', '=', run.id)
+    .orderBy('people.nameKey')
+    .execute();
+  const recoveries = await context.database
+    .selectFrom('payrollLines')
+    .innerJoin('advanceRecoveries', 'payrollLineId', 'payrollLines.id')
+    .select(['payrollLineId', 'advanceId', 'amount'])
+    .where('payrollRunId', '=', run.id)
+    .execute();
+  const recoveriesByLineId = groupBy(recoveries, ({ payrollLineId }) => payrollLineId);
+  return lines.map((line) => ({ ...line, hasWage: true, recoveries: recoveriesByLineId.get(line.id) ?? [] }));
+}
+
+/** A draft is calculated on every call; a finalised or paid run returns its stored lines. */
+export async function getRunDetails(context: CoreContext, id: string): Promise<RunDetails> {
+  const run = await requireRecord(context, 'payrollRuns', id);
+  const lines = await (run.status === 'draft' ? listDraftLines(context, run) : listStoredLines(context, run));
+  const totals = {
+    gross: sumMoney(lines.map(({ gross }) => gross)),
+    advances: sumMoney(lines.map(({ advances }) => advances)),
+    net: sumMoney(lines.map(({ net }) => net)),
+  };
+  const canReopen =
+    run.status === 'finalised' && run.finalisationIndex === (await getLastFinalisationIndex(context));
+  return { run, lines, totals, canReopen };
+}
+
+/** Also exact for a finalised run, because finalising locks the attendance, rates and extra pay of its period. */
+export async function getLineEarnings(
+  context: CoreContext,
+  run: PayrollRun,
+  personId: string,
+): Promise<LineEarnings> {
+  const range = getRunPeriod(run);
+  const extraPay = await listPeriodExtraPay(context, range);
+  return {
+    work: await listEarnings(context, { range, personId }),
+    extraPay: extraPay.filter((record) => record.personId === personId),
+  };
+}
