@@ -2,6 +2,7 @@ import type { DeviceServices } from '@/services/services';
 
 import { showConfirmationDialog } from './confirm';
 import { BrowserDatePicker } from './date-picker';
+import { browserDocumentPicker, browserFileCache, browserShareSheet } from './files';
 import { createLocalStorage } from './local-storage';
 
 /** Replacements for the services that a browser lacks. */
@@ -9,11 +10,14 @@ export function createBrowserStandIns(): Partial<DeviceServices> {
   return {
     confirm: showConfirmationDialog,
     DatePicker: BrowserDatePicker,
+    documentPicker: browserDocumentPicker,
+    fileCache: browserFileCache,
     preferenceStorage: createLocalStorage('preferences'),
     screenProtection: { hideFromAppSwitcher: async () => {}, setDialogsHidden: async () => {} },
     secureStorage: createLocalStorage('secure'),
     setNativeTheme: (preference) => {
       document.documentElement.style.colorScheme = preference === 'system' ? 'light dark' : preference;
     },
+    shareSheet: browserShareSheet,
   };
 }

@@ -9,9 +9,12 @@ import { deviceAuthenticator } from './authenticator';
 import { showConfirmationAlert } from './confirm';
 import { deviceCryptography } from './cryptography';
 import { NativeDatePicker } from './date-picker';
+import { deviceDocumentPicker } from './document-picker';
+import { deviceFileCache } from './file-cache';
 import { deviceHaptics } from './haptics';
 import { deviceScreenProtection } from './screen-protection';
 import { deviceSecureStorage } from './secure-storage';
+import { deviceShareSheet } from './share-sheet';
 
 export function createDeviceServices(): DeviceServices {
   return {
@@ -21,11 +24,14 @@ export function createDeviceServices(): DeviceServices {
     cryptography: deviceCryptography,
     DatePicker: NativeDatePicker,
     deviceLanguageCode: getLocales()[0].languageCode,
+    documentPicker: deviceDocumentPicker,
+    fileCache: deviceFileCache,
     generateId: () => generateUuid(),
     haptics: deviceHaptics,
     preferenceStorage: Storage,
     screenProtection: deviceScreenProtection,
     secureStorage: deviceSecureStorage,
     setNativeTheme: (preference) => Appearance.setColorScheme(preference === 'system' ? 'auto' : preference),
+    shareSheet: deviceShareSheet,
   };
 }

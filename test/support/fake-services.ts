@@ -2,12 +2,14 @@ import type { ConfirmationRequest } from '@/core/common/devices/confirm';
 import type { Services } from '@/services/services';
 
 import { FakeDatePicker } from './fake-date-picker';
+import { createFakeFileServices } from './fake-files';
 import { createLockContext, createMemoryStorage } from './fake-lock-context';
 import type { TestContext } from './test-context';
 
 /** Each confirmation is accepted and each authentication succeeds, until a test says otherwise. */
 export function createFakeServices({ database, clock, generateId }: TestContext) {
   return {
+    ...createFakeFileServices(),
     ...createLockContext(),
     database,
     clock,

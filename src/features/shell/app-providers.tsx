@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -13,6 +13,9 @@ import { ErrorBoundary } from './error-boundary';
 export type AppProvidersProps = DatabaseProviderProps;
 
 export function AppProviders({ services, openDatabase, children }: AppProvidersProps): ReactNode {
+  // Not right after sharing, when the receiving app may still be reading the file.
+  useEffect(() => void services.fileCache.deleteFiles().catch(console.error), [services]);
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
