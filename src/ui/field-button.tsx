@@ -1,19 +1,26 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { FieldFrame, useControlStyles, type FieldMessages } from './field-frame';
 import { Icon, type IconComponent } from './icon';
+import { IconButton } from './icon-button';
 import type { ViewInstance } from './screen-body';
 import { Text } from './text';
 import { MIN_TOUCH_SIZE } from './theme/metrics';
 import { Touchable } from './touchable';
+
+const CLEAR_BUTTON_STYLE = { position: 'absolute', top: 4, right: 0 } as const;
 
 export type FieldButtonProps = FieldMessages & {
   label: string;
   value?: string | null;
   placeholder?: string;
   onPress: () => void;
+  /** Replaces the trailing icon with a button that empties the field. */
+  onClear?: () => void;
   /** The trailing icon; null for none. */
   icon?: IconComponent | null;
   /** Shows only the value, for a toolbar. */
@@ -28,6 +35,7 @@ export function FieldButton({
   value,
   placeholder = '',
   onPress,
+  onClear,
   icon = ChevronDown,
   isLabelHidden = false,
   isReadOnly = false,
@@ -36,6 +44,7 @@ export function FieldButton({
   ref,
 }: FieldButtonProps): ReactNode {
   const styles = useControlStyles();
+  const { t } = useTranslation();
   const text = value || placeholder;
   const accessibleName = `${label}: ${text}`;
   const boxStyle = [
@@ -68,8 +77,13 @@ export function FieldButton({
           style={boxStyle}
         >
           {body}
-          {icon && <Icon icon={icon} size={18} color="textSecondary" />}
+          {icon && !onClear && <Icon icon={icon} size={18} color="textSecondary" />}
         </Touchable>
+      )}
+      {onClear && (
+        <View style={CLEAR_BUTTON_STYLE}>
+          <IconButton icon={X} size={20} label={t('common.remove', { name: label })} onPress={onClear} />
+        </View>
       )}
     </FieldFrame>
   );

@@ -19,6 +19,7 @@ export type DateFieldProps = Omit<FieldButtonProps, 'value' | 'onPress'> & {
 export function DateField({
   value,
   onChange,
+  onClear,
   minimumDate,
   maximumDate,
   ...props
@@ -36,6 +37,7 @@ export function DateField({
         {...props}
         value={value && formatDayLabel(value, today)}
         onPress={() => setIsOpen(true)}
+        onClear={value ? onClear : undefined}
       />
       {isOpen && (
         <DatePicker

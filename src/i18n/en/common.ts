@@ -43,6 +43,7 @@ export const common = {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
+  organisation: { currency: 'Currency', fyStartMonth: 'Financial year starts in' },
   period: {
     title: 'Period',
     previous: 'Previous period',

@@ -178,7 +178,10 @@ export const masters = {
   acres_one: '{{area}} acre',
   acres_other: '{{area}} acres',
   notOperating: 'Other money',
-  builtIn: 'Built in',
+  sections: {
+    work: 'Work',
+    contact: 'Contact and tax',
+  },
   detail: {
     balance: 'Balance',
     transactions: 'See transactions',
@@ -190,9 +193,6 @@ export const masters = {
     deleteMessage: 'Nothing uses it. This cannot be undone.',
     inUseTitle: '“{{name}}” cannot be deleted',
     inUseMessage: 'It is used in your records. Archive it to hide it from pickers; old records keep it.',
-    archiveBalanceTitle: 'Archive “{{name}}”?',
-    archiveBalanceMessage:
-      'Its balance of {{amount, money}} will leave the total and show on a line below it.',
     saved: '“{{name}}” saved',
     archived: '“{{name}}” archived',
     unarchived: '“{{name}}” unarchived',

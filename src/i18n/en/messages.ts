@@ -1,11 +1,15 @@
 import { common } from './common';
 import { errors } from './errors';
+import { firstRun } from './first-run';
+import { manage } from './manage';
 import { masters } from './masters';
 import { shell } from './shell';
 
 export const en = {
   common,
   errors,
+  firstRun,
+  manage,
   masters,
   shell,
 };

@@ -46,6 +46,7 @@ export const common: Translation<typeof english> = {
     confirm: 'छोड़ दें',
     cancel: 'भरते रहें',
   },
+  organisation: { currency: 'मुद्रा', fyStartMonth: 'वित्त वर्ष का पहला महीना' },
   period: {
     title: 'अवधि',
     previous: 'पिछली अवधि',

@@ -181,7 +181,10 @@ export const masters: Translation<typeof english> = {
   acres_one: '{{area}} एकड़',
   acres_other: '{{area}} एकड़',
   notOperating: 'अन्य पैसा',
-  builtIn: 'ऐप की अपनी',
+  sections: {
+    work: 'काम',
+    contact: 'संपर्क और टैक्स',
+  },
   detail: {
     balance: 'बैलेंस',
     transactions: 'लेन-देन देखें',
@@ -194,8 +197,6 @@ export const masters: Translation<typeof english> = {
     inUseTitle: '“{{name}}” मिटाया नहीं जा सकता',
     inUseMessage:
       'यह आपके रिकॉर्ड में इस्तेमाल हुआ है। आर्काइव करने पर यह चुनने की सूची से हट जाएगा और पुराने रिकॉर्ड में बना रहेगा।',
-    archiveBalanceTitle: '“{{name}}” आर्काइव करें?',
-    archiveBalanceMessage: 'इसका {{amount, money}} का बैलेंस कुल में नहीं जुड़ेगा और उसके नीचे अलग दिखेगा।',
     saved: '“{{name}}” सेव हो गया',
     archived: '“{{name}}” आर्काइव हो गया',
     unarchived: '“{{name}}” आर्काइव से निकल गया',

@@ -2,12 +2,16 @@ import type { en } from '../en/messages';
 import type { Translation } from '../translation';
 import { common } from './common';
 import { errors } from './errors';
+import { firstRun } from './first-run';
+import { manage } from './manage';
 import { masters } from './masters';
 import { shell } from './shell';
 
 export const hi: Translation<typeof en> = {
   common,
   errors,
+  firstRun,
+  manage,
   masters,
   shell,
 };

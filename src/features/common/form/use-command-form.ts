@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import {
   type DefaultValues,
   type FieldPath,
@@ -44,6 +44,7 @@ export type FormStatus = {
   isSaving: boolean;
   /** The errors that belong to no mounted field. */
   formError: { message: string } | undefined;
+  clearFormError: () => void;
   confirmDiscard: () => Promise<boolean>;
 };
 
@@ -64,12 +65,13 @@ export function useCommandForm<Values extends FieldValues, Value, Argument = voi
   const form = useForm<Values>({ defaultValues: defaultValues as DefaultValues<Values> });
   const { subscribe } = form;
   const [formError, setFormError] = useState<FormStatus['formError']>();
+  const clearFormError = useCallback(() => setFormError(undefined), []);
   const [{ revealFunctions, registerField }] = useState(createFieldRegistry);
   const { confirmDiscard, allowLeaving } = useDiscardGuard(
     asksBeforeLeaving && form.formState.isDirty,
     () => {
       form.reset();
-      setFormError(undefined);
+      clearFormError();
     },
   );
 
@@ -117,11 +119,11 @@ export function useCommandForm<Values extends FieldValues, Value, Argument = voi
   async function submit(argument: Argument): Promise<void> {
     if (isUnchangedSinceSaveRef.current) return;
     form.clearErrors();
-    setFormError(undefined);
+    clearFormError();
     await run(argument);
   }
 
-  return { ...form, registerField, submit, isSaving: isPending, formError, confirmDiscard };
+  return { ...form, registerField, submit, isSaving: isPending, formError, clearFormError, confirmDiscard };
 }
 
 function createFieldRegistry(): Pick<FormHandle<FieldValues>, 'registerField'> & {

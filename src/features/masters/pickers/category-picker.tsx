@@ -72,7 +72,7 @@ export function CategoryField(props: CategoryFieldProps): ReactNode {
 export function FormCategoryField<Values extends FieldValues>(
   props: BoundProps<Values, CategoryFieldProps> & { subcategoryName: FieldPath<Values> },
 ): ReactNode {
-  const category = useFieldBinding<string | null, Values>(props);
+  const { ref, ...category } = useFieldBinding<string | null, Values>(props);
   const subcategory = useFieldBinding<string | null, Values>({
     form: props.form,
     name: props.subcategoryName,
@@ -80,7 +80,7 @@ export function FormCategoryField<Values extends FieldValues>(
   return (
     <CategoryField
       {...props}
-      ref={category.ref}
+      ref={ref}
       error={category.error ?? subcategory.error}
       value={{ categoryId: category.value, subcategoryId: subcategory.value }}
       onChange={(selection) => {

@@ -1,0 +1,1 @@
+export { MasterDetailScreen as default } from '@/features/masters/details/master-detail-screen';

@@ -1,0 +1,1 @@
+export { MasterEditorScreen as default } from '@/features/masters/editors/master-editor-screen';

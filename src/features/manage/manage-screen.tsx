@@ -1,0 +1,39 @@
+import { type Href, router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard } from '@/ui/card';
+import type { IconComponent } from '@/ui/icon';
+import { IconBadge } from '@/ui/icon-badge';
+import { ListRow } from '@/ui/list-row';
+import { Screen } from '@/ui/screen';
+import { SectionHeader } from '@/ui/section-header';
+import type { TintName } from '@/ui/theme/colors';
+
+import { MasterTiles } from './master-tiles';
+
+type ManageEntry = { title: string; subtitle: string; icon: IconComponent; tint: TintName; href: Href };
+
+export function ManageScreen(): ReactNode {
+  const { t } = useTranslation();
+  const entries: ManageEntry[] = [];
+  return (
+    <Screen title={t('manage.title')}>
+      <SectionHeader title={t('masters.title')} />
+      <MasterTiles />
+      <SectionHeader title={t('manage.tools')} />
+      <ListCard>
+        {entries.map(({ title, subtitle, icon, tint, href }) => (
+          <ListRow
+            key={title}
+            title={title}
+            subtitle={subtitle}
+            leading={<IconBadge icon={icon} tint={tint} />}
+            hasChevron
+            onPress={() => router.push(href)}
+          />
+        ))}
+      </ListCard>
+    </Screen>
+  );
+}

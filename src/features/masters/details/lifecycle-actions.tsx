@@ -1,0 +1,71 @@
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  archiveMaster,
+  deleteMaster,
+  type MasterReference,
+  unarchiveMaster,
+} from '@/core/masters/master-lifecycle';
+import { useCommand } from '@/features/common/use-command';
+import { useConfirm } from '@/features/common/use-confirm';
+import { Button } from '@/ui/button';
+import { goBack } from '@/ui/screen';
+import { EqualColumns } from '@/ui/stack';
+
+type LifecycleActionsProps = { master: MasterReference; name: string; isArchived: boolean; isInUse: boolean };
+
+export function LifecycleActions({ master, name, isArchived, isInUse }: LifecycleActionsProps): ReactNode {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const unarchive = useCommand(unarchiveMaster, { successMessage: t('masters.detail.unarchived', { name }) });
+  const archive = useCommand(archiveMaster, { successMessage: t('masters.detail.archived', { name }) });
+  const remove = useCommand(deleteMaster, {
+    successMessage: t('masters.detail.deleted', { name }),
+    onSuccess: goBack,
+  });
+
+  async function offerArchive(): Promise<void> {
+    const isAccepted = await confirm({
+      title: t('masters.detail.inUseTitle', { name }),
+      message: t('masters.detail.inUseMessage'),
+      confirmLabel: t('masters.detail.archive'),
+    });
+    if (isAccepted) await archive.run(master);
+  }
+
+  async function confirmDelete(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('masters.detail.deleteTitle', { name }),
+      message: t('masters.detail.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await remove.run(master);
+  }
+
+  const toggle = isArchived ? unarchive : archive;
+  return (
+    <EqualColumns>
+      <Button
+        variant="secondary"
+        icon={isArchived ? ArchiveRestore : Archive}
+        label={t(isArchived ? 'masters.detail.unarchive' : 'masters.detail.archive')}
+        isLoading={toggle.isPending}
+        onPress={() => toggle.run(master)}
+      />
+      {!(isArchived && isInUse) && (
+        <Button
+          variant="danger"
+          icon={Trash}
+          label={t('common.delete')}
+          isLoading={remove.isPending}
+          onPress={isInUse ? offerArchive : confirmDelete}
+        />
+      )}
+    </EqualColumns>
+  );
+}

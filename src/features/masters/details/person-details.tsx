@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getPersonLabel } from '@/core/masters/people';
+import { ListCard } from '@/ui/card';
+import { useFormatter } from '@/ui/locale';
+
+import { useMasterLabel } from '../master-queries';
+import { type DetailsProps, FieldsCard, HistoryRow } from './detail-parts';
+
+export function PersonDetails({ record }: DetailsProps<'people'>): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const zoneName = useMasterLabel('zones', record.zoneId);
+  return (
+    <>
+      <FieldsCard
+        fields={[
+          [t('masters.fields.taxId'), record.taxId],
+          [t('masters.tables.zones.singular'), record.isWorker && zoneName],
+          [t('masters.fields.joinDate'), record.isWorker && record.joinDate && formatDate(record.joinDate)],
+        ]}
+      />
+      <ListCard>
+        <HistoryRow name={getPersonLabel(record)} filter={{ personId: record.id }} />
+      </ListCard>
+    </>
+  );
+}

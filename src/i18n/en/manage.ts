@@ -1,0 +1,4 @@
+export const manage = {
+  title: 'Manage',
+  tools: 'Data and settings',
+} as const;

@@ -1,0 +1,7 @@
+import type { manage as english } from '../en/manage';
+import type { Translation } from '../translation';
+
+export const manage: Translation<typeof english> = {
+  title: 'प्रबंधन',
+  tools: 'डेटा और सेटिंग',
+};
