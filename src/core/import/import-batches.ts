@@ -8,6 +8,8 @@ import { markTransactionsVoid } from '@/core/ledger/write-transactions';
 import { selectValues } from '@/db/select-values';
 import type { ImportBatch } from '@/db/tables/import';
 
+import { deleteStatementImport } from './statement/delete-statement-import';
+
 const UNDO_CHUNK_SIZE = 250;
 
 /** Records an import. Its transactions have the source `import` and the batch's id as `sourceRef`. */
@@ -85,6 +87,7 @@ export function undoImport(
     await writeAuditEntries(writeContext, [
       { entityType: 'importBatches', entityId: batchId, action: 'void', before, after },
     ]);
+    if (before.target === 'statement') await deleteStatementImport(writeContext, batchId);
     return voidBatchTransactions(writeContext, batchId, onProgress);
   });
 }
