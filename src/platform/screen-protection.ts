@@ -11,10 +11,16 @@ const appPrivacy = requireOptionalNativeModule<{ setAlertsHidden(isHidden: boole
   'AppPrivacy',
 );
 
+let protectedActivityCount = 0;
+
+function hideFromAppSwitcher(): Promise<void> {
+  if (Platform.OS === 'ios') return enableAppSwitcherProtectionAsync(FULL_BLUR_INTENSITY);
+  // Android can recreate the activity within one process, and the module ignores a key that it has seen.
+  protectedActivityCount += 1;
+  return preventScreenCaptureAsync(`activity-${protectedActivityCount}`);
+}
+
 export const deviceScreenProtection: ScreenProtection = {
-  hideFromAppSwitcher: () =>
-    Platform.OS === 'ios'
-      ? enableAppSwitcherProtectionAsync(FULL_BLUR_INTENSITY)
-      : preventScreenCaptureAsync(),
+  hideFromAppSwitcher,
   setDialogsHidden: async (isHidden) => appPrivacy?.setAlertsHidden(isHidden),
 };

@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** True while no data may be visible. Sheets have their own native window, so they read this flag. */
+/** True while no data may be visible. Each native window and modal wraps its content in `Concealable`. */
 export const ContentHiddenContext = createContext(false);

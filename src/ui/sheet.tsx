@@ -1,9 +1,9 @@
-import { use, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Modal, Platform, Pressable, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ContentHiddenContext } from './content-hidden';
+import { Concealable } from './concealable';
 import { ScreenBody, type ScreenBodyProps } from './screen-body';
 import { ScreenHeader } from './screen-header';
 import { createStyles } from './theme/create-styles';
@@ -17,10 +17,7 @@ export type SheetProps = ScreenBodyProps & {
   onClose: () => void;
 };
 
-/**
- * A page sheet on iOS and a bottom sheet elsewhere. The children unmount while the content is hidden, so
- * state that must survive the lock belongs in the component that renders the Sheet.
- */
+/** A page sheet on iOS and a bottom sheet elsewhere. */
 export function Sheet({
   isVisible = true,
   title,
@@ -31,9 +28,7 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isContentHidden = use(ContentHiddenContext);
   const isMotionReduced = useReducedMotion();
-  if (isContentHidden) return null;
 
   const content = (
     <>
@@ -56,7 +51,9 @@ export function Sheet({
         animationType={isMotionReduced ? 'fade' : 'slide'}
         onRequestClose={onClose}
       >
-        <View style={styles.pageSheet}>{content}</View>
+        <Concealable>
+          <View style={styles.pageSheet}>{content}</View>
+        </Concealable>
       </Modal>
     );
   }
@@ -69,12 +66,14 @@ export function Sheet({
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
-      <View style={[styles.scrim, { paddingTop: insets.top + SPACING.xl }]}>
-        <Pressable aria-hidden focusable={false} onPress={onClose} style={styles.backdrop} />
-        <View style={[styles.bottomSheet, bodyProps.isScrollable === false && styles.fullHeight]}>
-          {content}
+      <Concealable>
+        <View style={[styles.scrim, { paddingTop: insets.top + SPACING.xl }]}>
+          <Pressable aria-hidden focusable={false} onPress={onClose} style={styles.backdrop} />
+          <View style={[styles.bottomSheet, bodyProps.isScrollable === false && styles.fullHeight]}>
+            {content}
+          </View>
         </View>
-      </View>
+      </Concealable>
     </Modal>
   );
 }

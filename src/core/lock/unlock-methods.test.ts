@@ -3,7 +3,7 @@ import { createLockContext } from '@test/support/fake-lock-context';
 import { getLockTimeout, setLockTimeout } from './lock-timeout';
 import { resetLock } from './reset-lock';
 import { setPin } from './set-pin';
-import { removePin, resolveUnlockMethods } from './unlock-methods';
+import { removePin, resolveUnlockMethods, startAuthentication } from './unlock-methods';
 import { verifySecret } from './verify-secret';
 
 const PIN = '482913';
@@ -87,4 +87,25 @@ test('clears the PIN and the timeout of an earlier install', async () => {
 
   expect((await resolveUnlockMethods(context)).hasPin).toBe(false);
   expect(await getLockTimeout(context)).toBe(5);
+});
+
+test.each([
+  ['success', false, { next: 'authenticated' }],
+  ['success', true, { next: 'authenticated' }],
+  ['failure', false, { next: 'retryPrompt' }],
+  ['failure', true, { next: 'enterPin', canRetryPrompt: true }],
+  ['not-enrolled', false, { next: 'createPin' }],
+  ['not-enrolled', true, { next: 'enterPin', canRetryPrompt: false }],
+])('follows the device result %s (hasPin: %s) with %j', async (result, hasPin, expected) => {
+  const context = createLockContext(result);
+  if (hasPin) await setPin(context, PIN);
+
+  expect(await startAuthentication(context, 'Unlock')).toEqual(expected);
+});
+
+test('shows no prompt for a device lock that is not trusted', async () => {
+  const context = await createContextWithLaterDeviceLock();
+
+  expect(await startAuthentication(context, 'Unlock')).toEqual({ next: 'enterPin', canRetryPrompt: false });
+  expect(context.authenticator.authenticate).not.toHaveBeenCalled();
 });

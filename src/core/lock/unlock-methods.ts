@@ -27,3 +27,19 @@ export async function removePin(context: LockContext): Promise<boolean> {
   if (hasTrustedDeviceLock) await deletePinRecord(context);
   return hasTrustedDeviceLock;
 }
+
+export type AuthenticationOutcome =
+  { next: 'authenticated' | 'retryPrompt' | 'createPin' } | { next: 'enterPin'; canRetryPrompt: boolean };
+
+/** Shows the device prompt if the device lock is trusted. A failed prompt never leads to `createPin`. */
+export async function startAuthentication(
+  context: LockContext,
+  promptMessage: string,
+): Promise<AuthenticationOutcome> {
+  const { hasPin, hasTrustedDeviceLock } = await resolveUnlockMethods(context);
+  if (hasTrustedDeviceLock && (await context.authenticator.authenticate(promptMessage)) === 'success') {
+    return { next: 'authenticated' };
+  }
+  if (hasPin) return { next: 'enterPin', canRetryPrompt: hasTrustedDeviceLock };
+  return { next: hasTrustedDeviceLock ? 'retryPrompt' : 'createPin' };
+}

@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { LockGate } from '@/features/lock/lock-gate';
 import { PreferencesProvider } from '@/services/preferences';
 import { ToastProvider } from '@/ui/toast';
 
@@ -25,7 +26,7 @@ export function AppProviders({ services, openDatabase, children }: AppProvidersP
               <ErrorBoundary>
                 <ToastProvider>
                   <DatabaseProvider services={services} openDatabase={openDatabase}>
-                    {children}
+                    <LockGate>{children}</LockGate>
                   </DatabaseProvider>
                 </ToastProvider>
               </ErrorBoundary>

@@ -3,6 +3,7 @@ import { hideAsync as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { getCurrency } from '@/core/common/currency';
+import { resetLock } from '@/core/lock/reset-lock';
 import { DatabaseTooNewError } from '@/db/errors';
 import type { Database } from '@/db/tables';
 import { preloadOrganisation, useOptionalOrganisation } from '@/features/settings/use-organisation';
@@ -41,7 +42,8 @@ async function startApp(
   try {
     const services = { ...deviceServices, database: await openDatabase() };
     const queryClient = createQueryClient();
-    await preloadOrganisation(queryClient, services);
+    const organisation = await preloadOrganisation(queryClient, services);
+    if (organisation === null) await resetLock(services);
     return { status: 'ready', services, queryClient };
   } catch (error) {
     console.error(error);

@@ -1,7 +1,8 @@
 import { type NativeStackNavigationOptions, Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { useOptionalOrganisation } from '@/features/settings/use-organisation';
+import { Concealable } from '@/ui/concealable';
 import { useTheme } from '@/ui/theme/theme';
 
 import { useRouteNames } from './use-route-names';
@@ -13,6 +14,11 @@ const EDITOR_OPTIONS: NativeStackNavigationOptions = {
   presentation: 'fullScreenModal',
   animation: 'slide_from_bottom',
 };
+
+/** On iOS a modal screen is outside the root view, so hiding that view does not hide it. */
+function renderScreenLayout({ children }: { children: ReactNode }): ReactElement {
+  return <Concealable>{children}</Concealable>;
+}
 
 function renderScreen(name: string): ReactNode {
   return (
@@ -27,7 +33,10 @@ export function RootLayout(): ReactNode {
   // The first route is the one that replaces a route whose guard fails.
   const routeNames = [TABS_ROUTE_NAME, ...useRouteNames().filter((name) => name !== TABS_ROUTE_NAME)];
   return (
-    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}>
+    <Stack
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+    >
       <Stack.Protected guard={hasOrganisation}>
         {routeNames.filter((name) => !FIRST_RUN_ROUTE_PATTERN.test(name)).map(renderScreen)}
       </Stack.Protected>

@@ -4,6 +4,7 @@ import { firstRun } from './first-run';
 import { manage } from './manage';
 import { masters } from './masters';
 import { shell } from './shell';
+import { lock } from './lock';
 
 export const en = {
   common,
@@ -12,4 +13,5 @@ export const en = {
   manage,
   masters,
   shell,
+  lock,
 };

@@ -6,6 +6,7 @@ import { firstRun } from './first-run';
 import { manage } from './manage';
 import { masters } from './masters';
 import { shell } from './shell';
+import { lock } from './lock';
 
 export const hi: Translation<typeof en> = {
   common,
@@ -14,4 +15,5 @@ export const hi: Translation<typeof en> = {
   manage,
   masters,
   shell,
+  lock,
 };

@@ -1,5 +1,5 @@
 export interface ScreenProtection {
-  /** Keeps the app's content out of the app switcher for the rest of the process. */
+  /** Keeps the app's content out of the app switcher for as long as the root view is mounted. */
   hideFromAppSwitcher(): Promise<void>;
   /** Hides or shows open confirmation dialogs that the system draws above the lock screen. */
   setDialogsHidden(isHidden: boolean): Promise<void>;
