@@ -12,6 +12,8 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
   try {
     await sql`pragma journal_mode = wal`.execute(database);
     await sql`pragma synchronous = full`.execute(database);
+    // A restore grows the write-ahead log to the size of the data. This shrinks it afterwards.
+    await sql`pragma journal_size_limit = 8388608`.execute(database);
     await sql`pragma foreign_keys = on`.execute(database);
     await applyMigrations(database);
     return database;

@@ -1,6 +1,7 @@
 import type { Kysely } from 'kysely';
 
 import type { AuditTables } from './tables/audit';
+import type { BackupTables } from './tables/backup';
 import type { ImportTables } from './tables/import';
 import type { LabourTables } from './tables/labour';
 import type { LedgerTables } from './tables/ledger';
@@ -10,6 +11,7 @@ import type { SettingsTables } from './tables/settings';
 
 /** Amounts are integers in minor units, dates are `YYYY-MM-DD`, and timestamps are ISO 8601. */
 export type Tables = AuditTables &
+  BackupTables &
   SettingsTables &
   MasterTables &
   LedgerTables &

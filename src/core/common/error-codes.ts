@@ -116,7 +116,28 @@ export type ReconciliationErrorCode =
   | 'balanceMismatch' // expected, actual
   | 'statementHasNoMovements';
 
+export type BackupErrorCode =
+  | 'backupTooLarge' // gigabytes
+  | 'backupUnrecognised'
+  | 'backupIsConfiguration'
+  | 'configurationIsBackup'
+  | 'backupVersionUnknown' // version
+  | 'backupTruncated'
+  | 'backupNotUtf8'
+  | 'backupReformatted' // megabytes
+  | 'backupMalformed'
+  | 'backupTableMissing' // table
+  | 'backupContentUnknown' // name
+  | 'backupRowCountDiffers' // table, rowCount, expectedCount
+  | 'backupFieldMissing' // table, rowNumber, column
+  | 'backupFieldWrongType' // table, rowNumber, column
+  | 'backupRowInvalid' // table, rowNumber
+  | 'backupRowRepeated' // table
+  | 'backupReferenceDangling' // table, parent
+  | 'backupRecordMissing'; // table
+
 export type ErrorCode =
+  | BackupErrorCode
   | CommonErrorCode
   | SettingsErrorCode
   | MasterErrorCode

@@ -1,6 +1,7 @@
 import type { ErrorCode } from '@/core/common/error-codes';
 
 import { attendanceErrors } from './errors/attendance';
+import { backupErrors } from './errors/backup';
 import { commonErrors } from './errors/common';
 import { importErrors } from './errors/import';
 import { ledgerErrors } from './errors/ledger';
@@ -11,6 +12,7 @@ import { settingsErrors } from './errors/settings';
 
 export const errors: Record<ErrorCode, string> = {
   ...attendanceErrors,
+  ...backupErrors,
   ...commonErrors,
   ...importErrors,
   ...ledgerErrors,

@@ -1,6 +1,7 @@
 import type { SchemaModule } from 'kysely';
 
 import { createAuditTables } from './create-audit-tables';
+import { createBackupTables } from './create-backup-tables';
 import { createImportTables } from './create-import-tables';
 import { createLabourTables } from './create-labour-tables';
 import { createLedgerTables } from './create-ledger-tables';
@@ -17,4 +18,5 @@ export async function createInitialSchema(schema: SchemaModule): Promise<void> {
   await createLabourTables(schema);
   await createReconciliationTables(schema);
   await createAuditTables(schema);
+  await createBackupTables(schema);
 }

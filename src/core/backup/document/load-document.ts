@@ -1,0 +1,111 @@
+import { sql } from 'kysely';
+
+import type { CoreContext, WriteContext } from '@/core/common/context';
+import { CURRENCIES } from '@/core/common/currency';
+import { createNameKey } from '@/core/common/name-key';
+import type { ProgressListener } from '@/core/common/progress';
+import { rejectInput, type Result } from '@/core/common/result';
+import { runWrite } from '@/core/common/run-write';
+import { listMasters } from '@/core/masters/master-records';
+import { requireOrganisation } from '@/core/settings/organisation';
+import type { Database } from '@/db/tables';
+import { SYSTEM_CATEGORY_KEYS } from '@/db/tables/masters';
+
+import type { RowBatch } from './check-rows';
+import { type DocumentFormat, ORGANISATION_TABLE } from './format';
+import { type DocumentSource, readDocument } from './read-document';
+import { listTableSchemas } from './table-schemas';
+
+/** One array of values for each row: those of `table.columns`, then the keys of `table.keySourceNames`. */
+function serialiseRows({ table, rows }: RowBatch): string {
+  const valueLists = rows.map((row) => [
+    ...table.columns.map(({ name }) => row[name]),
+    ...table.keySourceNames.map((name) => createNameKey((row[name] as string | null) ?? '') || null),
+  ]);
+  return JSON.stringify(valueLists);
+}
+
+/** Rejects the first row of `batch` that was not inserted. If all are present, one occurs twice. */
+async function rejectSkippedRow(database: Database, batch: RowBatch): Promise<never> {
+  const { name: table, columns } = batch.table;
+  const isSameRow = columns
+    .map(({ name }, index) => `"${name}" is fileRows.value ->> ${index}`)
+    .join(' and ');
+  const { rows } = await sql<{ rowIndex: number }>`
+    select key as rowIndex from json_each(${serialiseRows(batch)}) as fileRows
+    where not exists (select 1 from ${sql.id(table)} where ${sql.raw(isSameRow)})
+    limit 1`.execute(database);
+  const [skippedRow] = rows;
+  if (!skippedRow) rejectInput({ code: 'backupRowRepeated', params: { table } });
+  const rowNumber = batch.firstRowNumber + skippedRow.rowIndex;
+  return rejectInput({ code: 'backupRowInvalid', params: { table, rowNumber } });
+}
+
+async function insertBatch(database: Database, batch: RowBatch): Promise<void> {
+  const { name, columns, keySourceNames } = batch.table;
+  const names = [...columns.map((column) => column.name), ...keySourceNames.map((source) => `${source}Key`)];
+  const values = sql.raw(names.map((_, index) => `value ->> ${index}`).join(', '));
+  // `or ignore` skips a row that breaks a constraint. An error could not be told from a storage failure.
+  const { numInsertedOrUpdatedRows } = await database
+    .insertInto(name as never)
+    .orIgnore()
+    .columns(names as never[])
+    .expression(sql`select ${values} from json_each(${serialiseRows(batch)})`)
+    .executeTakeFirstOrThrow();
+  if (Number(numInsertedOrUpdatedRows) !== batch.rows.length) await rejectSkippedRow(database, batch);
+}
+
+async function checkReferences(database: Database): Promise<void> {
+  const { rows } = await sql<{ table: string; parent: string }>`
+    select "table", parent from pragma_foreign_key_check limit 1`.execute(database);
+  if (rows[0]) rejectInput({ code: 'backupReferenceDangling', params: { ...rows[0] } });
+}
+
+/** Checks what first run guarantees and the screens rely on. */
+async function checkRequiredRecords(context: WriteContext): Promise<void> {
+  const { currencyCode } = await requireOrganisation(context);
+  if (!CURRENCIES.some(({ code }) => code === currencyCode)) {
+    rejectInput({ code: 'backupRowInvalid', params: { table: ORGANISATION_TABLE, rowNumber: 1 } });
+  }
+  if ((await listMasters(context, 'accounts')).length === 0) {
+    rejectInput({ code: 'backupRecordMissing', params: { table: 'accounts' } });
+  }
+  const systemCategories = (await listMasters(context, 'categories')).filter(({ systemKey }) => systemKey);
+  if (systemCategories.length < SYSTEM_CATEGORY_KEYS.length) {
+    rejectInput({ code: 'backupRecordMissing', params: { table: 'categories' } });
+  }
+}
+
+/** Replaces the tables of `format` with the rows of `source`. It must run inside `runLoad`. */
+export async function loadDocument(
+  context: WriteContext,
+  source: DocumentSource,
+  format: DocumentFormat,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const { database } = context;
+  for (const { name } of await listTableSchemas(database, format)) {
+    await database.deleteFrom(name as never).execute();
+  }
+  await readDocument(database, source, format, (batch) => insertBatch(database, batch), onProgress);
+  await checkReferences(database);
+  await checkRequiredRecords(context);
+}
+
+/**
+ * `runWrite` with foreign keys off, so that tables can be emptied at once and filled in any order. The pragma
+ * has no effect inside a transaction. Holding the connection keeps other statements out while it is off.
+ */
+export function runLoad<Value>(
+  context: CoreContext,
+  operation: (writeContext: WriteContext) => Promise<Value>,
+): Promise<Result<Value>> {
+  return context.database.connection().execute(async (database) => {
+    await sql`pragma foreign_keys = off`.execute(database);
+    try {
+      return await runWrite({ ...context, database }, operation);
+    } finally {
+      await sql`pragma foreign_keys = on`.execute(database);
+    }
+  });
+}

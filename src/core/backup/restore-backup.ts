@@ -1,0 +1,49 @@
+import type { CoreContext } from '@/core/common/context';
+import type { ProgressListener } from '@/core/common/progress';
+import type { Result } from '@/core/common/result';
+import { getOrganisation } from '@/core/settings/organisation';
+
+import { BACKUP_FORMAT } from './document/format';
+import { loadDocument, runLoad } from './document/load-document';
+import type { InspectedDocument } from './inspect-backup';
+import { appendReplacedData, deleteReplacedData, getLastChunkSequence } from './replaced-data';
+
+/** The share of the progress that keeping the replaced data takes. */
+const KEEP_PERCENT = 20;
+
+function scaleProgress(
+  startPercent: number,
+  endPercent: number,
+  onProgress?: ProgressListener,
+): ProgressListener {
+  return ({ completedCount, totalCount }) =>
+    onProgress?.({
+      completedCount: startPercent + Math.floor(((endPercent - startPercent) * completedCount) / totalCount),
+      totalCount: 100,
+    });
+}
+
+/**
+ * Replaces all data with `backup` and keeps the replaced data for "Undo restore". Both happen in one database
+ * transaction, so a failure or a kill leaves the data and the previously kept data as they were.
+ */
+export function restoreBackup(
+  context: CoreContext,
+  backup: InspectedDocument,
+  onProgress?: ProgressListener,
+): Promise<Result<void>> {
+  return runLoad(context, async (writeContext) => {
+    const previousLastSequence = await getLastChunkSequence(writeContext);
+    if (await getOrganisation(writeContext)) {
+      await appendReplacedData(writeContext, scaleProgress(0, KEEP_PERCENT, onProgress));
+    }
+    await loadDocument(
+      writeContext,
+      backup.source,
+      BACKUP_FORMAT,
+      scaleProgress(KEEP_PERCENT, 100, onProgress),
+    );
+    // Last, because an undo reads these chunks.
+    await deleteReplacedData(writeContext, previousLastSequence);
+  });
+}

@@ -1,0 +1,139 @@
+import Papa from 'papaparse';
+
+import { addDays } from '@/core/common/calendar-date';
+import { unwrapResult } from '@/core/common/result';
+import { voidTransaction } from '@/core/ledger/transaction-commands';
+import { insertRows } from '@/db/insert-rows';
+import {
+  insertAccount,
+  insertAsset,
+  insertCategory,
+  insertCostCentre,
+  insertExpense,
+  insertPerson,
+  insertSubcategory,
+  insertTransfer,
+  insertZone,
+} from '@test/support/factories';
+import { createWritableFile } from '@test/support/fake-files';
+import { createTestContext } from '@test/support/test-context';
+
+import { listExportParts, writeTransactionsCsv } from './transactions-csv';
+
+const HEADER =
+  'date,type,amount,account,to_account,category,subcategory,party,cost_centre,zone,reference,note,asset_tag,quantity,unit,id,status';
+
+async function exportText(context, filter = {}, range?) {
+  const file = createWritableFile();
+  await writeTransactionsCsv(context, { filter, range }, file);
+  return file.text;
+}
+
+async function exportRows(context, filter = {}, range?) {
+  return Papa.parse(await exportText(context, filter, range), { header: true, skipEmptyLines: true }).data;
+}
+
+/** 2,500 expenses, 7 on each date from 1 January 2025, whose ids are their indexes. */
+async function createLargeLedger() {
+  const context = await createTestContext();
+  const { sequence: _, ...expense } = await insertExpense(context);
+  await context.database.deleteFrom('transactions').execute();
+  const ids = Array.from({ length: 2500 }, (_value, index) => String(index));
+  const rows = ids.map((id, index) => ({
+    ...expense,
+    id,
+    date: addDays('2025-01-01', Math.floor(index / 7)),
+  }));
+  await insertRows(context.database, 'transactions', rows);
+  return { context, ids };
+}
+
+test('writes a byte-order mark and the header for an empty ledger', async () => {
+  expect(await exportText(await createTestContext())).toBe(`\uFEFF${HEADER}\r\n`);
+});
+
+test('writes every column of an expense', async () => {
+  const context = await createTestContext();
+  const category = await insertCategory(context, { name: 'Fuel' });
+  const { id } = await insertExpense(context, {
+    amount: 1_200_50,
+    categoryId: category.id,
+    subcategoryId: (await insertSubcategory(context, { name: 'Diesel', categoryId: category.id })).id,
+    personId: (await insertPerson(context, { name: 'Ramesh', disambiguationLabel: 'Wadi' })).id,
+    costCentreId: (await insertCostCentre(context, { name: 'Rice' })).id,
+    zoneId: (await insertZone(context, { name: 'North' })).id,
+    assetId: (await insertAsset(context, { tag: 'T1' })).id,
+    reference: 'B7',
+    note: 'डीज़ल',
+    quantityThousandths: 12_500,
+    unit: 'litre',
+  });
+
+  expect((await exportText(context)).split('\r\n')[1]).toBe(
+    `2026-04-30,expense,1200.50,Cash,,Fuel,Diesel,Ramesh (Wadi),Rice,North,B7,डीज़ल,T1,12.5,litre,${id},active`,
+  );
+});
+
+test('writes both accounts of a transfer', async () => {
+  const context = await createTestContext();
+  await insertTransfer(context, { toAccountId: (await insertAccount(context, { name: 'Bank' })).id });
+
+  expect(await exportRows(context)).toMatchObject([{ account: 'Cash', to_account: 'Bank', category: '' }]);
+});
+
+test('escapes formulas in notes and names', async () => {
+  const context = await createTestContext({ name: '@Cash' });
+  await insertExpense(context, { note: '=SUM(A1)' });
+
+  expect(await exportRows(context)).toMatchObject([{ account: "'@Cash", note: "'=SUM(A1)" }]);
+});
+
+test('writes only the rows of the filter', async () => {
+  const context = await createTestContext();
+  const seeds = await insertExpense(context, { note: 'Seeds' });
+  await insertExpense(context, { note: 'Diesel' });
+
+  const filter = { search: 'seed', accountIds: [context.cash.id], isBalance: true };
+  expect(await exportRows(context, filter)).toMatchObject([{ id: seeds.id }]);
+});
+
+test('marks a void transaction', async () => {
+  const context = await createTestContext();
+  unwrapResult(await voidTransaction(context, (await insertExpense(context)).id));
+
+  expect(await exportRows(context, { status: 'all' })).toMatchObject([{ status: 'void' }]);
+});
+
+test('writes the oldest date first', async () => {
+  const context = await createTestContext();
+  await insertExpense(context, { date: '2026-04-02' });
+  await insertExpense(context, { date: '2026-04-01' });
+
+  expect(await exportRows(context)).toMatchObject([{ date: '2026-04-01' }, { date: '2026-04-02' }]);
+});
+
+test('writes each row once when chunks end inside a date', async () => {
+  const { context, ids } = await createLargeLedger();
+
+  expect((await exportRows(context)).map(({ id }) => id)).toEqual(ids);
+});
+
+test('splits rows into parts that together hold each row once', async () => {
+  const { context, ids } = await createLargeLedger();
+
+  const parts = await listExportParts(context, {}, 1200);
+
+  const partRows = await Promise.all(parts.map((part) => exportRows(context, {}, part)));
+  expect(partRows.map((rows) => rows.length)).toEqual([1200, 1200, 100]);
+  expect(partRows.flat().map(({ id }) => id)).toEqual(ids);
+  expect(parts[0]).toMatchObject({ startDate: '2025-01-01', endDate: '2025-06-21' });
+});
+
+test.each([
+  [2500, 1],
+  [2499, 2],
+])('splits 2,500 rows at a limit of %i into %i parts', async (partRowCount, partCount) => {
+  const { context } = await createLargeLedger();
+
+  expect(await listExportParts(context, {}, partRowCount)).toHaveLength(partCount);
+});
