@@ -98,7 +98,7 @@ export async function rejectMalformedFile(file: ReadableFile, format: DocumentFo
 
   const end = await readSample(file, file.byteCount - SAMPLE_BYTE_COUNT);
   if (!DOCUMENT_END_PATTERN.test(end)) rejectInput({ code: 'backupTruncated' });
-  const [firstLine = ''] = start.split('\n');
+  const firstLine = start.slice(0, start.indexOf('\n') + 1);
   if (file.byteCount > MAX_REFORMATTED_BYTE_COUNT && !HEADER_LINE_PATTERN.test(firstLine.trim())) {
     rejectInput({ code: 'backupReformatted', params: { megabytes: MAX_REFORMATTED_BYTE_COUNT / 1e6 } });
   }
