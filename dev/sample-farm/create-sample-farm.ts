@@ -1,5 +1,6 @@
 import type { CoreContext } from '@/core/common/context';
 
+import { createSampleAttendance } from './attendance';
 import { createSampleLedger } from './ledger';
 import { createSampleMasters } from './masters';
 import { createSampleContext, type SampleOptions } from './sample-context';
@@ -9,4 +10,5 @@ export async function createSampleFarm(coreContext: CoreContext, options: Sample
   const context = createSampleContext(coreContext, options);
   const masters = await createSampleMasters(context);
   await createSampleLedger(context, masters);
+  await createSampleAttendance(context, masters);
 }

@@ -52,6 +52,16 @@ export function applyStatus(
   return { status, overtimeMinutes, zoneId: zoneId ?? mark.zoneId };
 }
 
+/** Returns `mark` with `overtimeMinutes`. Overtime makes a worker present who has no worked status. */
+export function applyOvertime(
+  mark: AttendanceMark,
+  overtimeMinutes: number,
+  zoneId: SheetZoneId,
+): AttendanceMark {
+  const needsStatus = overtimeMinutes > 0 && !isWorkedStatus(mark.status);
+  return { ...(needsStatus ? applyStatus(mark, 'present', zoneId) : mark), overtimeMinutes };
+}
+
 /** Gives each unmarked one of `sheetWorkers` the result of `getStatus`, unless that is null. */
 export function fillUnmarked(
   sheetWorkers: readonly SheetWorker[],

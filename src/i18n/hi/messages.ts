@@ -1,19 +1,29 @@
 import type { en } from '../en/messages';
 import type { Translation } from '../translation';
+import { attendance } from './attendance';
 import { common } from './common';
 import { errors } from './errors';
+import { extraPay } from './extra-pay';
 import { firstRun } from './first-run';
+import { labour } from './labour';
 import { manage } from './manage';
 import { masters } from './masters';
 import { shell } from './shell';
 import { lock } from './lock';
+import { wages } from './wages';
+import { workers } from './workers';
 
 export const hi: Translation<typeof en> = {
+  attendance,
   common,
   errors,
+  extraPay,
   firstRun,
+  labour,
   manage,
   masters,
   shell,
   lock,
+  wages,
+  workers,
 };

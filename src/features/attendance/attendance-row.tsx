@@ -1,0 +1,116 @@
+import { router } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { SheetWorker } from '@/core/labour/attendance-day';
+import { applyStatus, isMarkedElsewhere } from '@/core/labour/attendance-sheet';
+import { formatHours } from '@/core/labour/format-work';
+import { getWorkerHref } from '@/features/labour/labour-href';
+import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Chip } from '@/ui/chip';
+import { Avatar } from '@/ui/icon-badge';
+import { Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { createStyles } from '@/ui/theme/create-styles';
+import { MIN_TOUCH_SIZE } from '@/ui/theme/metrics';
+import { Touchable } from '@/ui/touchable';
+
+import { describeMark } from './describe-mark';
+import type { SheetScope } from './sheet-scope';
+import { StatusButtons } from './status-buttons';
+import { useWorkerMark } from './use-worker-mark';
+
+type AttendanceRowProps = {
+  worker: SheetWorker;
+  scope: SheetScope;
+  onOpenMark: (worker: SheetWorker) => void;
+};
+
+export const AttendanceRow = memo(function AttendanceRow(props: AttendanceRowProps): ReactNode {
+  const { worker, scope, onOpenMark } = props;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [mark, setMark] = useWorkerMark(worker, scope);
+  const { label: name, rate } = worker;
+  const { zoneId, isReadOnly } = scope;
+  const isElsewhere = isMarkedElsewhere(mark, zoneId);
+  const wageText = rate ? t('wages.perDay', { amount: rate.dailyWage }) : t('wages.none');
+  const zoneName = zoneId === null && scope.getZoneName(mark.zoneId);
+  const hoursText =
+    mark.overtimeMinutes > 0 && t('attendance.hours', { hours: formatHours(mark.overtimeMinutes) });
+  return (
+    <Card style={styles.card}>
+      <Row>
+        <Touchable
+          aria-label={name}
+          onPress={() => router.push(getWorkerHref(worker.personId))}
+          style={styles.identity}
+        >
+          <Avatar name={name} />
+          <View style={styles.fill}>
+            <Text variant="bodyStrong">{name}</Text>
+            <Text variant="secondary" color={rate ? 'textSecondary' : 'warning'}>
+              {[wageText, zoneName].filter(Boolean).join(' · ')}
+            </Text>
+          </View>
+        </Touchable>
+        {isReadOnly && hoursText && <Badge tint="green" label={`+${hoursText}`} />}
+        {!isReadOnly && !isElsewhere && (
+          <Chip
+            icon={Clock}
+            variant={hoursText ? 'tinted' : 'outlined'}
+            label={hoursText || t('attendance.overtime')}
+            accessibilityLabel={`${name}: ${t('attendance.overtime')} ${hoursText || ''}`.trim()}
+            onPress={() => onOpenMark(worker)}
+          />
+        )}
+      </Row>
+      {isElsewhere ? (
+        <Row style={styles.elsewhere}>
+          <Text variant="secondaryStrong" style={styles.fill}>
+            {describeMark(t, mark, scope)}
+          </Text>
+          {!isReadOnly && (
+            <Button
+              variant="text"
+              label={t('attendance.moveHere')}
+              accessibilityLabel={`${name}: ${t('attendance.moveHere')}`}
+              onPress={() => setMark({ ...mark, zoneId })}
+            />
+          )}
+        </Row>
+      ) : (
+        <StatusButtons
+          workerName={name}
+          value={mark.status}
+          isReadOnly={isReadOnly}
+          onPress={(status) =>
+            status === mark.status ? onOpenMark(worker) : setMark(applyStatus(mark, status, zoneId))
+          }
+        />
+      )}
+    </Card>
+  );
+});
+
+const useStyles = createStyles(({ colors, spacing, radius }) => ({
+  card: { padding: spacing.md, paddingTop: spacing.sm, gap: spacing.xs, marginBottom: spacing.sm },
+  identity: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  fill: { flex: 1 },
+  elsewhere: {
+    minHeight: MIN_TOUCH_SIZE,
+    paddingLeft: spacing.md,
+    borderRadius: radius.icon,
+    backgroundColor: colors.background,
+  },
+}));

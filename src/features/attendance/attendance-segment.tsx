@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import Gift from 'lucide-react-native/icons/gift';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getAttendanceDay } from '@/core/labour/attendance-day';
+import { listMasters } from '@/core/masters/master-records';
+import { useCoreQuery } from '@/features/common/use-core-query';
+import { LabourFrame } from '@/features/labour/labour-frame';
+import { Chip } from '@/ui/chip';
+import { QueryView } from '@/ui/query-view';
+import { Row } from '@/ui/stack';
+
+import { AttendanceFooter } from './attendance-footer';
+import { AttendanceList } from './attendance-list';
+import { AttendanceSkeleton } from './attendance-skeleton';
+import { DayStepper } from './day-stepper';
+import { useSheetDate } from './use-sheet-date';
+import { ZoneFilter } from './zone-filter';
+
+export function AttendanceSegment(): ReactNode {
+  const { t } = useTranslation();
+  const { date, changeDate } = useSheetDate();
+  const [selectedZoneId, setSelectedZoneId] = useState<string | null>(null);
+  const query = useCoreQuery(['attendanceDay', date], async (context) => ({
+    ...(await getAttendanceDay(context, date)),
+    zones: await listMasters(context, 'zones'),
+  }));
+  const day = query.error ? undefined : query.data;
+  const scope = useMemo(() => {
+    const zoneNames = new Map<string | null, string>(day?.zones.map(({ id, name }) => [id, name]));
+    return {
+      date,
+      // The selected zone may have been deleted on another screen.
+      zoneId: zoneNames.has(selectedZoneId) ? selectedZoneId : null,
+      isReadOnly: Boolean(day?.finalisedRun),
+      getZoneName: (zoneId: string | null) => zoneNames.get(zoneId),
+    };
+  }, [date, selectedZoneId, day]);
+
+  return (
+    <LabourFrame
+      isScrollable={false}
+      headerRight={<Chip icon={Gift} label={t('extraPay.title')} onPress={() => router.push('/extra-pay')} />}
+      toolbar={
+        <Row>
+          <DayStepper date={date} onChange={changeDate} />
+          <ZoneFilter zoneId={selectedZoneId} onChange={setSelectedZoneId} />
+        </Row>
+      }
+      footer={day && day.workers.length > 0 && <AttendanceFooter workers={day.workers} scope={scope} />}
+    >
+      <QueryView query={query} skeleton={<AttendanceSkeleton />}>
+        {(loadedDay) => <AttendanceList key={scope.zoneId} day={loadedDay} scope={scope} />}
+      </QueryView>
+    </LabourFrame>
+  );
+}

@@ -1,0 +1,44 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { addDays, type CalendarDate } from '@/core/common/calendar-date';
+import { useServices } from '@/services/services-context';
+import { useToday } from '@/services/today';
+import { useFormatter } from '@/ui/locale';
+import { Stepper } from '@/ui/stepper';
+
+type DayStepperProps = { date: CalendarDate; onChange: (date: CalendarDate) => void };
+
+export function DayStepper({ date, onChange }: DayStepperProps): ReactNode {
+  const { t } = useTranslation();
+  const { DatePicker } = useServices();
+  const { formatDayLabel } = useFormatter();
+  const today = useToday();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const latestDate = addDays(today, 1);
+  return (
+    <View style={{ flex: 3 }}>
+      <Stepper
+        label={formatDayLabel(date, today)}
+        previousLabel={t('attendance.previousDay')}
+        nextLabel={t('attendance.nextDay')}
+        onPrevious={() => onChange(addDays(date, -1))}
+        onNext={date < latestDate ? () => onChange(addDays(date, 1)) : undefined}
+        onPressLabel={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <DatePicker
+          title={t('labour.date')}
+          value={date}
+          maximumDate={latestDate}
+          onCancel={() => setIsPickerOpen(false)}
+          onConfirm={(newDate) => {
+            setIsPickerOpen(false);
+            onChange(newDate);
+          }}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import { createContext, use, useSyncExternalStore } from 'react';
+
+import type { CalendarDate } from '@/core/common/calendar-date';
+import { applyMarkChanges, type DraftMarks, type MarkChange } from '@/core/labour/attendance-sheet';
+
+export type Draft = {
+  /** The date of `marks`; null while there are none. */
+  date: CalendarDate | null;
+  marks: DraftMarks;
+};
+
+/** The unsaved marks. They live outside React state, so that a change re-renders only its subscribers. */
+export type DraftStore = {
+  getDraft: () => Draft;
+  subscribe: (listener: () => void) => () => void;
+  changeMarks: (date: CalendarDate, changes: MarkChange[]) => void;
+  /** Removes each of `marks` that has not been changed since. */
+  removeMarks: (marks: DraftMarks) => void;
+};
+
+export function createDraftStore(): DraftStore {
+  const listeners = new Set<() => void>();
+  let draft: Draft = { date: null, marks: new Map() };
+
+  function setDraft(date: CalendarDate | null, marks: DraftMarks): void {
+    draft = { date: marks.size > 0 ? date : null, marks };
+    listeners.forEach((listener) => listener());
+  }
+
+  return {
+    getDraft: () => draft,
+    subscribe: (listener) => {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    changeMarks: (date, changes) => setDraft(date, applyMarkChanges(draft.marks, changes)),
+    removeMarks: (marks) => {
+      const keptEntries = [...draft.marks].filter(([personId, mark]) => marks.get(personId) !== mark);
+      setDraft(draft.date, new Map(keptEntries));
+    },
+  };
+}
+
+export const DraftStoreContext = createContext<DraftStore | null>(null);
+
+export function useDraftStore(): DraftStore {
+  const store = use(DraftStoreContext);
+  if (!store) throw new Error('useDraftStore must be called under a DraftStoreContext');
+  return store;
+}
+
+/** Re-renders when the result of `select` changes. That result must be a primitive or a part of the draft. */
+export function useDraftSelector<Value>(select: (draft: Draft) => Value): Value {
+  const store = useDraftStore();
+  return useSyncExternalStore(store.subscribe, () => select(store.getDraft()));
+}

@@ -1,0 +1,9 @@
+import type { AttendanceStatus } from '@/db/tables/labour';
+import type { TintName } from '@/ui/theme/colors';
+
+export const STATUS_TINTS: Record<AttendanceStatus, TintName> = {
+  present: 'green',
+  half: 'amber',
+  absent: 'clay',
+  leave: 'blue',
+};

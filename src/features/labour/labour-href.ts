@@ -1,0 +1,17 @@
+import type { Href } from 'expo-router';
+
+import type { CalendarDate } from '@/core/common/calendar-date';
+
+export const LABOUR_SEGMENTS = ['attendance'] as const;
+export type LabourSegment = (typeof LABOUR_SEGMENTS)[number];
+
+/** `date` is that of the attendance sheet, which otherwise shows today. */
+export type LabourParams = { segment?: LabourSegment; date?: CalendarDate };
+
+export function getLabourHref(params: LabourParams): Href {
+  return { pathname: '/labour', params };
+}
+
+export function getWorkerHref(personId: string): Href {
+  return `/workers/${personId}`;
+}

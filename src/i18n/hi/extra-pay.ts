@@ -1,0 +1,39 @@
+import type { extraPay as english } from '../en/extra-pay';
+import type { Translation } from '../translation';
+
+export const extraPay: Translation<typeof english> = {
+  title: 'अतिरिक्त मज़दूरी',
+  add: 'अतिरिक्त मज़दूरी जोड़ें',
+  newTitle: 'नई अतिरिक्त मज़दूरी',
+  kind: 'प्रकार',
+  kinds: {
+    piecework: 'ठेके का काम',
+    bonus: 'बोनस',
+    correction: 'भूल सुधार',
+  },
+  reasonExamples: {
+    piecework: 'मिर्च की तुड़ाई',
+    bonus: 'दिवाली',
+    correction: 'पिछले हफ़्ते का छूटा दिन',
+  },
+  quantity: 'मात्रा',
+  unit: 'इकाई',
+  unitExample: 'किलो',
+  unitRate: 'एक इकाई का भाव',
+  amount: 'रकम',
+  reason: 'किस लिए',
+  dateHint: 'यह इस तारीख़ वाले हिसाब के साथ मिलेगी।',
+  total: '{{month, monthName}} का कुल',
+  saved: 'अतिरिक्त मज़दूरी सेव हुई',
+  void: 'इसे रद्द करें',
+  voidBadge: 'रद्द',
+  voided: 'अतिरिक्त मज़दूरी रद्द हुई',
+  voidTitle: 'यह अतिरिक्त मज़दूरी रद्द करें?',
+  voidMessage: '{{amount, money}} हिसाब में नहीं जुड़ेंगे। इसे बाद में बहाल कर सकते हैं।',
+  voidConfirm: 'हाँ, रद्द करें',
+  voidNotice: 'यह रद्द है, इसलिए हिसाब में नहीं जुड़ती।',
+  restore: 'बहाल करें',
+  restored: 'अतिरिक्त मज़दूरी बहाल हुई',
+  emptyTitle: '{{month, monthName}} में कोई अतिरिक्त मज़दूरी नहीं',
+  emptyMessage: 'ठेके का काम, बोनस या पहले कम मिला पैसा मज़दूर के अगले हिसाब में जुड़ता है।',
+};

@@ -1,0 +1,20 @@
+import type { labour as english } from '../en/labour';
+import type { Translation } from '../translation';
+
+export const labour: Translation<typeof english> = {
+  title: 'मज़दूरी',
+  segments: {
+    attendance: 'हाज़िरी',
+    advances: 'पेशगी',
+    payroll: 'हिसाब',
+  },
+  date: 'तारीख़',
+  worker: 'मज़दूर',
+  previousMonth: 'पिछला महीना',
+  nextMonth: 'अगला महीना',
+  unsavedAttendance: '{{date, shortDate}} की हाज़िरी सेव नहीं हुई है।',
+  review: 'देखें',
+  openRun: 'हिसाब खोलें',
+  lockedByFinalisedRun: 'बदलाव बंद है: {{period}} का हिसाब पक्का हो चुका है। बदलने के लिए उसे फिर से खोलें।',
+  lockedByPaidRun: 'बदलाव बंद है: {{period}} का भुगतान हो चुका है। भूल हो तो अतिरिक्त मज़दूरी या ज़्यादा भुगतान दर्ज करें।',
+};
