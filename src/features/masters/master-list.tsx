@@ -56,6 +56,7 @@ export function MasterList({ table, sections, getRowProps, ...listProps }: Maste
           <GroupHeader title={item.title} isFirst={index === 0} />
         ) : (
           <ListRow
+            testID="master-row"
             position={item.position}
             title={getMasterLabel(item.record)}
             subtitle={describeMaster(t, item.record)}

@@ -1,0 +1,110 @@
+import { pickDate } from '@test/support/fake-date-picker';
+import { renderApp } from '@test/support/render-app';
+import { createEmptyContext } from '@test/support/test-context';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { listMasters } from '@/core/masters/master-records';
+import { getOrganisation } from '@/core/settings/organisation';
+
+async function startFirstRun() {
+  const context = await createEmptyContext();
+  const { user } = await renderApp(context);
+  const press = async (name, role = 'button') => user.press(await screen.findByRole(role, { name }));
+  await screen.findByRole('button', { name: 'Get started' });
+
+  async function openCategoriesStep() {
+    await press('Get started');
+    await user.paste(await screen.findByLabelText('Farm name'), 'Green Valley Farm');
+    await press('Continue');
+    await screen.findByText('Choose categories');
+  }
+
+  async function finishSetup() {
+    await press('Finish setup');
+    await waitFor(() => expect(screen.queryByText('Where is your money?')).not.toBeOnTheScreen());
+  }
+
+  return { context, user, press, openCategoriesStep, finishSetup };
+}
+
+test('saves the organisation and an account in the chosen currency', async () => {
+  const { context, user, press, finishSetup } = await startFirstRun();
+  await press('Get started');
+  await user.paste(await screen.findByLabelText('Farm name'), 'Green Valley Farm');
+  await press(/^Currency/);
+  await press(/KWD/, 'radio');
+  await press(/^Financial year/);
+  await press('January', 'radio');
+  await press('Continue');
+  await screen.findByText('Choose categories');
+  await press('Continue');
+  await press('Add Cash');
+  await user.paste(screen.getByLabelText('Opening balance'), '12.345');
+  await press(/^Opening date/);
+  await pickDate('2026-04-01');
+
+  await finishSetup();
+
+  expect(await getOrganisation(context)).toMatchObject({
+    name: 'Green Valley Farm',
+    currencyCode: 'KWD',
+    fyStartMonth: 1,
+  });
+  expect(await listMasters(context, 'accounts')).toMatchObject([
+    { name: 'Cash', kind: 'cash', openingBalance: 12_345, openingDate: '2026-04-01' },
+  ]);
+});
+
+test('creates only the chosen starter categories', async () => {
+  const { context, press, openCategoriesStep, finishSetup } = await startFirstRun();
+  await openCategoriesStep();
+  await press('Use the starter list', 'switch');
+  await press('Loan received', 'checkbox');
+  await press('Continue');
+  await press('Add Cash');
+
+  await finishSetup();
+
+  const categories = await listMasters(context, 'categories');
+  expect(categories.filter(({ systemKey }) => !systemKey)).toMatchObject([
+    { name: 'Loan received', appliesTo: 'income', isOperating: false },
+  ]);
+});
+
+test('stays on the first step without a farm name', async () => {
+  const { press } = await startFirstRun();
+  await press('Get started');
+
+  await press('Continue');
+
+  expect(await screen.findByText('This is required.')).toBeOnTheScreen();
+  expect(screen.getByText('Step 1 of 3')).toBeOnTheScreen();
+});
+
+test('requires an account', async () => {
+  const { context, press, openCategoriesStep } = await startFirstRun();
+  await openCategoriesStep();
+  await press('Continue');
+
+  await press('Finish setup');
+
+  expect(await screen.findByText('Add at least one account.')).toBeOnTheScreen();
+  expect(await getOrganisation(context)).toBeNull();
+});
+
+test('keeps the farm name after going back', async () => {
+  const { press, openCategoriesStep } = await startFirstRun();
+  await openCategoriesStep();
+
+  await press('Back');
+
+  expect(await screen.findByLabelText('Farm name')).toHaveDisplayValue('Green Valley Farm');
+});
+
+test('switches to Hindi on the welcome view', async () => {
+  const { press } = await startFirstRun();
+
+  await press('हिन्दी', 'tab');
+
+  expect(await screen.findByRole('button', { name: 'शुरू करें' })).toBeOnTheScreen();
+});

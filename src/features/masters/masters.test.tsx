@@ -1,0 +1,161 @@
+import {
+  insertAccount,
+  insertCategory,
+  insertCostCentre,
+  insertSubcategory,
+  insertZone,
+} from '@test/support/factories';
+import { navigateTo, renderApp } from '@test/support/render-app';
+import { createTestContext } from '@test/support/test-context';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { sql } from 'kysely';
+
+import { archiveMaster } from '@/core/masters/master-lifecycle';
+import { listMasters } from '@/core/masters/master-records';
+
+async function press(name, role = 'button') {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function fill(label, text) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+describe('hub', () => {
+  test('lists a new account after it is saved', async () => {
+    await renderApp(await createTestContext(), { url: '/masters?table=accounts' });
+    await press('Add account');
+    await fill('Name', 'Kisan card');
+    await fill('Opening balance', '2500.50');
+    await press('Switch between plus and minus');
+
+    await press('Save');
+
+    expect(await screen.findByRole('button', { name: /Kisan card.*−₹2,500\.50/ })).toBeOnTheScreen();
+  });
+
+  test('finds a category by the name of its subcategory', async () => {
+    const context = await createTestContext();
+    const fuel = await insertCategory(context, { name: 'Fuel' });
+    await insertSubcategory(context, { categoryId: fuel.id, name: 'Diesel' });
+    await renderApp(context, { url: '/masters?table=categories' });
+    await screen.findByText('Fuel');
+
+    await fill('Search categories', 'DIES');
+
+    expect(screen.getAllByTestId('master-row')).toHaveLength(2);
+    expect(screen.getByText('Diesel')).toBeOnTheScreen();
+  });
+
+  test('deletes an unused zone and shows the empty state', async () => {
+    const context = await createTestContext();
+    await insertZone(context, { name: 'North field' });
+    await renderApp(context, { url: '/masters?table=zones' });
+    await press('North field');
+
+    await press('Delete');
+
+    expect(await screen.findByText('No zones yet')).toBeOnTheScreen();
+  });
+
+  test('unarchives an account', async () => {
+    const context = await createTestContext();
+    const { id } = await insertAccount(context);
+    await archiveMaster(context, { table: 'accounts', id });
+    await renderApp(context, { url: `/masters/detail?table=accounts&id=${id}` });
+
+    await press('Unarchive');
+
+    expect(await screen.findByRole('button', { name: 'Archive' })).toBeOnTheScreen();
+  });
+});
+
+describe('form', () => {
+  test.each([
+    ['Name', 'cash ', /This already exists/],
+    ['Opening balance', '1.234', /at most 2 digits/],
+  ])('shows an error and keeps the text when %s is "%s"', async (label, text, expectedMessage) => {
+    await renderApp(await createTestContext(), { url: '/masters/edit?table=accounts' });
+    await fill(label, text);
+
+    await press('Save');
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
+  });
+
+  test('reports a storage failure and keeps the text', async () => {
+    const context = await createTestContext();
+    await renderApp(context, { url: '/masters/edit?table=zones' });
+    await fill('Name', 'North field');
+    await sql`pragma query_only = on`.execute(context.database);
+
+    await press('Save');
+
+    expect(await screen.findByText(/Could not save; nothing was changed/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('North field');
+  });
+
+  test('saves once when Save is pressed twice', async () => {
+    const context = await createTestContext();
+    await renderApp(context, { url: '/masters?table=people' });
+    await navigateTo('/masters/edit?table=people&role=isSupplier');
+    await fill('Name', 'Patil Fuels');
+    const { onClick } = screen.getByRole('button', { name: 'Save' }).props;
+
+    await act(async () => [onClick({ nativeEvent: {} }), onClick({ nativeEvent: {} })]);
+
+    await screen.findByRole('button', { name: /Patil Fuels/ });
+    expect(await listMasters(context, 'people')).toHaveLength(1);
+  });
+
+  test('stays open when the user declines to discard changes', async () => {
+    const { services } = await renderApp(await createTestContext(), { url: '/masters?table=zones' });
+    await press('Add zone');
+    await fill('Name', 'North field');
+    services.confirm.mockResolvedValueOnce(false);
+
+    await press('Close');
+
+    await waitFor(() => expect(services.confirm).toHaveBeenCalledTimes(1));
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('North field');
+  });
+
+  test('closes when the user discards changes', async () => {
+    await renderApp(await createTestContext(), { url: '/masters?table=zones' });
+    await press('Add zone');
+    await fill('Name', 'North field');
+
+    await press('Close');
+
+    expect(await screen.findByText('No zones yet')).toBeOnTheScreen();
+  });
+});
+
+describe('picker', () => {
+  test('adds and selects a record without leaving the form', async () => {
+    await renderApp(await createTestContext(), { url: '/masters/edit?table=zones' });
+    await press(/^Current cost centre/);
+    await fill('Search cost centres', 'Tomato');
+    await press('Add “Tomato”');
+    await fill('Code', 'TOM');
+
+    await press('Add and choose');
+
+    expect(await screen.findByRole('button', { name: 'Current cost centre: Tomato' })).toBeOnTheScreen();
+  });
+
+  test('names an archived value but does not offer it', async () => {
+    const context = await createTestContext();
+    const tomato = await insertCostCentre(context, { name: 'Tomato' });
+    await insertCostCentre(context, { name: 'Onion' });
+    const zone = await insertZone(context, { currentCostCentreId: tomato.id });
+    await archiveMaster(context, { table: 'costCentres', id: tomato.id });
+    await renderApp(context, { url: `/masters/edit?table=zones&id=${zone.id}` });
+
+    await press('Current cost centre: Tomato');
+
+    expect(await screen.findByRole('radio', { name: /Onion/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: /Tomato/ })).not.toBeOnTheScreen();
+  });
+});
