@@ -15,6 +15,8 @@ export type QueryState<Data> = { data: Data | undefined; error: Error | null; re
 type QueryViewProps<Data> = {
   query: QueryState<Data>;
   skeleton?: ReactNode;
+  /** Set inside a list that has its own padding. A scrolling Screen implies it. */
+  isPadded?: boolean;
   children: (data: Data) => ReactNode;
 };
 
@@ -22,12 +24,13 @@ type QueryViewProps<Data> = {
 export function QueryView<Data>({
   query,
   skeleton = <ListSkeleton />,
+  isPadded = false,
   children,
 }: QueryViewProps<Data>): ReactNode {
-  const isPadded = useIsInScrollingContent();
+  const hasPadding = useIsInScrollingContent() || isPadded;
   if (query.data !== undefined && !query.error) return children(query.data);
   return (
-    <View style={!isPadded && LIST_CONTENT_STYLE}>
+    <View style={!hasPadding && LIST_CONTENT_STYLE}>
       {query.error ? <QueryError error={query.error} onRetry={query.refetch} /> : skeleton}
     </View>
   );

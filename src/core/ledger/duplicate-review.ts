@@ -49,6 +49,30 @@ export async function findDuplicatePair(
   return match ? { suspect, match } : null;
 }
 
+/** Selects the pair of `suspectId` while that record is flagged, and otherwise the pair at `index`. */
+export interface ReviewPosition {
+  index: number;
+  suspectId?: string;
+}
+
+export interface ReviewStep extends DuplicatePair {
+  index: number;
+  pairCount: number;
+}
+
+/** Returns null when no record is flagged. An index past the end selects the last pair. */
+export async function findReviewStep(
+  context: CoreContext,
+  position: ReviewPosition,
+): Promise<ReviewStep | null> {
+  const ids = await listSuspectedIds(context);
+  const suspectIndex = ids.indexOf(position.suspectId ?? '');
+  const index = suspectIndex >= 0 ? suspectIndex : Math.min(position.index, ids.length - 1);
+  const suspectId = ids[index];
+  const pair = suspectId ? await findDuplicatePair(context, suspectId) : null;
+  return pair && { ...pair, index, pairCount: ids.length };
+}
+
 /** Records the user's decision that the flagged record `id` is not a duplicate. */
 export function clearDuplicateFlag(context: CoreContext, id: string): Promise<Result<void>> {
   return runWrite(context, async (writeContext) => {

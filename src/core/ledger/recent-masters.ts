@@ -1,4 +1,7 @@
+import { sql } from 'kysely';
+
 import type { CoreContext } from '@/core/common/context';
+import type { Category } from '@/db/tables/masters';
 
 import type { ReferenceField } from './transaction-references';
 
@@ -14,4 +17,19 @@ export async function listRecentMasterIds(context: CoreContext, field: Reference
     .limit(RECENT_TRANSACTION_COUNT)
     .execute();
   return [...new Set(rows.flatMap((row) => row[field] ?? []))];
+}
+
+/** Returns the unarchived categories that the user defined: recently used ones first, then in creation order. */
+export async function listSuggestedCategories(context: CoreContext): Promise<Category[]> {
+  const recentIds = await listRecentMasterIds(context, 'categoryId');
+  const categories = await context.database
+    .selectFrom('categories')
+    .selectAll()
+    .where('isArchived', '=', false)
+    .where('systemKey', 'is', null)
+    .orderBy(sql`rowid`)
+    .execute();
+  const getRank = ({ id }: Category): number =>
+    recentIds.includes(id) ? recentIds.indexOf(id) : recentIds.length;
+  return categories.sort((first, second) => getRank(first) - getRank(second));
 }

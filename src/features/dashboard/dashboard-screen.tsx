@@ -1,8 +1,90 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { getToday } from '@/core/common/calendar-date';
+import { type Dashboard, getDashboard } from '@/core/ledger/dashboard';
+import { useCoreQuery } from '@/features/common/use-core-query';
 import { useOrganisation } from '@/features/settings/use-organisation';
+import { NoTransactions } from '@/features/transactions/no-transactions';
+import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
+import { ListSkeleton } from '@/ui/skeleton';
+import { createStyles } from '@/ui/theme/create-styles';
+
+import { DashboardHeader, ManageButton } from './dashboard-header';
+import {
+  AccountsSection,
+  DuplicatesSection,
+  OtherMoneySection,
+  TopExpensesSection,
+} from './dashboard-sections';
+import { MonthlyChartSection } from './monthly-chart-section';
+
+/** The height of `DashboardHeader` below the status bar, at the default font size. */
+const HEADER_HEIGHT = 218;
+
+function DashboardContent({ dashboard }: { dashboard: Dashboard }): ReactNode {
+  return (
+    <>
+      <DashboardHeader dashboard={dashboard} />
+      <AccountsSection dashboard={dashboard} />
+      <DuplicatesSection dashboard={dashboard} />
+      {dashboard.hasTransactions ? (
+        <>
+          <TopExpensesSection dashboard={dashboard} />
+          <MonthlyChartSection />
+          <OtherMoneySection dashboard={dashboard} />
+        </>
+      ) : (
+        <NoTransactions />
+      )}
+    </>
+  );
+}
 
 export function DashboardScreen(): ReactNode {
-  return <Screen variant="tab" title={useOrganisation().name} />;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const { name } = useOrganisation();
+  const query = useCoreQuery(['dashboard'], (context) => getDashboard(context, getToday(context.clock)));
+
+  // Manage stays reachable after a failed query, since it leads to backup and restore.
+  if (query.error) {
+    return (
+      <Screen variant="tab" title={name} headerRight={<ManageButton />}>
+        <QueryView query={query}>{() => null}</QueryView>
+      </Screen>
+    );
+  }
+  return (
+    <View style={styles.container}>
+      {isFocused && <StatusBar style="light" />}
+      <Screen variant="tab" isEdgeToEdge>
+        {query.data ? (
+          <DashboardContent dashboard={query.data} />
+        ) : (
+          <>
+            <View style={[styles.headerSkeleton, { height: insets.top + HEADER_HEIGHT }]} />
+            <ListSkeleton rowCount={3} />
+          </>
+        )}
+      </Screen>
+      <View style={[styles.statusBarBackground, { height: insets.top }]} />
+    </View>
+  );
 }
+
+const useStyles = createStyles(({ colors, spacing, radius }) => ({
+  container: { flex: 1 },
+  statusBarBackground: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.header },
+  headerSkeleton: {
+    marginHorizontal: -spacing.screen,
+    backgroundColor: colors.header,
+    borderBottomLeftRadius: radius.hero,
+    borderBottomRightRadius: radius.hero,
+  },
+}));

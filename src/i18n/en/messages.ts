@@ -1,27 +1,35 @@
 import { attendance } from './attendance';
 import { common } from './common';
+import { dashboard } from './dashboard';
+import { duplicates } from './duplicates';
 import { errors } from './errors';
 import { extraPay } from './extra-pay';
 import { firstRun } from './first-run';
 import { labour } from './labour';
 import { manage } from './manage';
+import { history } from './history';
 import { masters } from './masters';
 import { shell } from './shell';
 import { lock } from './lock';
 import { wages } from './wages';
 import { workers } from './workers';
+import { transactions } from './transactions';
 
 export const en = {
   attendance,
   common,
+  dashboard,
+  duplicates,
   errors,
   extraPay,
   firstRun,
   labour,
   manage,
+  history,
   masters,
   shell,
   lock,
   wages,
   workers,
+  transactions,
 };

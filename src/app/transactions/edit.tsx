@@ -1,0 +1,1 @@
+export { TransactionEditorScreen as default } from '@/features/transactions/editor/transaction-editor-screen';

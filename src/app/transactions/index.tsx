@@ -1,0 +1,1 @@
+export { FilteredHistoryScreen as default } from '@/features/history/history-screen';

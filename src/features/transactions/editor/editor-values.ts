@@ -1,0 +1,89 @@
+import { getToday, isCalendarDate } from '@/core/common/calendar-date';
+import type { CoreContext } from '@/core/common/context';
+import { type Currency, getCurrency } from '@/core/common/currency';
+import { formatDecimal } from '@/core/common/decimal';
+import { findTransactionDetail } from '@/core/ledger/transaction-detail';
+import type { ReferenceField } from '@/core/ledger/transaction-references';
+import { QUANTITY_DECIMALS } from '@/core/ledger/transaction-schema';
+import { findMaster, listMasters } from '@/core/masters/master-records';
+import { requireOrganisation } from '@/core/settings/organisation';
+import { type Transaction, TRANSACTION_TYPES, type TransactionFields } from '@/db/tables/ledger';
+import { formatMoneyInput } from '@/features/common/form/form-text-fields';
+import type { FormHandle } from '@/features/common/form/use-command-form';
+
+export type EditorValues = Omit<TransactionFields, 'amount' | 'accountId' | 'quantityThousandths'> & {
+  amount: string;
+  accountId: string | null;
+  quantityThousandths: string;
+};
+
+export type EditorProps = { form: FormHandle<EditorValues> };
+
+/** `id` edits a record and `repeatId` copies one. The others prefill a new one; `amount` is in minor units. */
+export type EditorParameters = Partial<
+  Record<'id' | 'repeatId' | 'type' | 'amount' | 'date' | ReferenceField, string>
+>;
+
+export type EditorState = { defaultValues: EditorValues; editedTransaction: Transaction | null };
+
+export function createEditorValues(
+  fields: Partial<TransactionFields> & Pick<TransactionFields, 'date'>,
+  currency: Currency,
+): EditorValues {
+  const { quantityThousandths } = fields;
+  return {
+    type: fields.type ?? 'expense',
+    date: fields.date,
+    amount: formatMoneyInput(fields.amount, currency),
+    accountId: fields.accountId ?? null,
+    toAccountId: fields.toAccountId ?? null,
+    categoryId: fields.categoryId ?? null,
+    subcategoryId: fields.subcategoryId ?? null,
+    personId: fields.personId ?? null,
+    costCentreId: fields.costCentreId ?? null,
+    zoneId: fields.zoneId ?? null,
+    assetId: fields.assetId ?? null,
+    reference: fields.reference ?? null,
+    note: fields.note ?? null,
+    quantityThousandths: quantityThousandths ? formatDecimal(quantityThousandths, QUANTITY_DECIMALS) : '',
+    unit: fields.unit ?? null,
+  };
+}
+
+async function loadPrefilledValues(
+  context: CoreContext,
+  parameters: EditorParameters,
+): Promise<EditorValues> {
+  const { defaultAccountId, currencyCode } = await requireOrganisation(context);
+  const accounts = (await listMasters(context, 'accounts')).filter(({ isArchived }) => !isArchived);
+  const defaultAccount = accounts.find(({ id }) => id === defaultAccountId) ?? accounts[0];
+  const zone = parameters.zoneId ? await findMaster(context, 'zones', parameters.zoneId) : null;
+  const { type, amount = '', date = '' } = parameters;
+  const fields = {
+    accountId: defaultAccount?.id,
+    costCentreId: zone?.currentCostCentreId,
+    ...parameters,
+    type: TRANSACTION_TYPES.find((candidate) => candidate === type),
+    amount: /^\d{1,13}$/.test(amount) ? Number(amount) : undefined,
+    date: isCalendarDate(date) ? date : getToday(context.clock),
+  };
+  return createEditorValues(fields, getCurrency(currencyCode));
+}
+
+/** Returns null when `id` or `repeatId` names no record. */
+export async function loadEditorState(
+  context: CoreContext,
+  parameters: EditorParameters,
+  currency: Currency,
+): Promise<EditorState | null> {
+  const sourceId = parameters.id ?? parameters.repeatId;
+  if (!sourceId)
+    return { defaultValues: await loadPrefilledValues(context, parameters), editedTransaction: null };
+
+  const source = await findTransactionDetail(context, sourceId);
+  if (!source) return null;
+  if (parameters.id)
+    return { defaultValues: createEditorValues(source, currency), editedTransaction: source };
+  const copy = { ...source, date: getToday(context.clock), reference: null };
+  return { defaultValues: createEditorValues(copy, currency), editedTransaction: null };
+}

@@ -1,0 +1,88 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { TRANSACTION_TYPES, type TransactionType } from '@/db/tables/ledger';
+import { FormErrorBanner } from '@/features/common/form/form-containers';
+import { useCoreQuery } from '@/features/common/use-core-query';
+import { useCurrency } from '@/ui/locale';
+import { QueryView } from '@/ui/query-view';
+import { Screen } from '@/ui/screen';
+import { SegmentedControl } from '@/ui/segmented-control';
+
+import { MissingTransaction } from '../missing-transaction';
+import { AmountDisplay } from './amount-display';
+import { DuplicatePrompt } from './duplicate-prompt';
+import { EditorFields } from './editor-fields';
+import { EditorKeypad } from './editor-keypad';
+import { type EditorParameters, type EditorProps, type EditorState, loadEditorState } from './editor-values';
+import { useTransactionForm } from './use-transaction-form';
+
+const MIN_REGULAR_WINDOW_HEIGHT = 760;
+
+function TypeControl({ form }: EditorProps): ReactNode {
+  const { t } = useTranslation();
+  const type = useWatch({ control: form.control, name: 'type' });
+
+  function changeType(newType: TransactionType): void {
+    if (newType === type) return;
+    form.setValue('type', newType, { shouldDirty: true });
+    for (const name of ['categoryId', 'subcategoryId', 'toAccountId'] as const) form.setValue(name, null);
+    form.clearErrors();
+  }
+
+  const options = TRANSACTION_TYPES.map((value) => ({ value, label: t(`transactions.types.${value}`) }));
+  return (
+    <SegmentedControl
+      label={t('transactions.fields.type')}
+      options={options}
+      value={type}
+      onChange={changeType}
+    />
+  );
+}
+
+function TransactionEditor({ title, state }: { title: string; state: EditorState }): ReactNode {
+  const { form, duplicatePrompt } = useTransactionForm(state);
+  const { editedTransaction } = state;
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const toolbar = (
+    <>
+      <TypeControl form={form} />
+      <AmountDisplay form={form} editedTransaction={editedTransaction} isCompact={isCompact} />
+    </>
+  );
+  const footer = (
+    <>
+      <FormErrorBanner form={form} />
+      {duplicatePrompt ? (
+        <DuplicatePrompt {...duplicatePrompt} isSaving={form.isSaving} />
+      ) : (
+        <EditorKeypad form={form} isNew={!editedTransaction} />
+      )}
+    </>
+  );
+  return (
+    <Screen variant="modal" title={title} toolbar={toolbar} footer={footer} isFooterPlain={!duplicatePrompt}>
+      <EditorFields form={form} editedTransaction={editedTransaction} isCompact={isCompact} />
+    </Screen>
+  );
+}
+
+export function TransactionEditorScreen(): ReactNode {
+  const { t } = useTranslation();
+  const currency = useCurrency();
+  const parameters = useLocalSearchParams<EditorParameters>();
+  const query = useCoreQuery(['transactionEditor', parameters], (context) =>
+    loadEditorState(context, parameters, currency),
+  );
+  const title = t(parameters.id ? 'transactions.editor.editTitle' : 'transactions.editor.newTitle');
+  if (query.data) return <TransactionEditor title={title} state={query.data} />;
+  return (
+    <Screen variant="modal" title={title}>
+      <QueryView query={query}>{() => <MissingTransaction />}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/ui/empty-state';
+
+export function NoTransactions(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      title={t('dashboard.empty.title')}
+      message={t('dashboard.empty.message')}
+      action={{
+        label: t('dashboard.empty.action'),
+        icon: Plus,
+        onPress: () => router.push('/transactions/edit'),
+      }}
+    />
+  );
+}

@@ -1,0 +1,131 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Repeat from 'lucide-react-native/icons/repeat';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { isOwnedByLabour } from '@/core/ledger/transaction-commands';
+import { findTransactionDetail, type TransactionDetail } from '@/core/ledger/transaction-detail';
+import { useCoreQuery } from '@/features/common/use-core-query';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { ListCard } from '@/ui/card';
+import { KeyValueRow } from '@/ui/key-value-row';
+import { useFormatter } from '@/ui/locale';
+import { QueryView } from '@/ui/query-view';
+import { Screen } from '@/ui/screen';
+import { Column, EqualColumns } from '@/ui/stack';
+import { Text } from '@/ui/text';
+
+import { AuditTrail } from './audit-trail';
+import { MissingTransaction } from './missing-transaction';
+import { listDisplayFields } from './transaction-fields';
+import { getTransactionTitle, TransactionAmount, TransactionBadge } from './transaction-row';
+import { useTransactionActions } from './use-transaction-actions';
+
+type DetailProps = { transaction: TransactionDetail };
+
+function Notices({ transaction }: DetailProps): ReactNode {
+  const { t } = useTranslation();
+  const openReview = (): void => router.push({ pathname: '/duplicates', params: { id: transaction.id } });
+  return (
+    <>
+      {transaction.status === 'void' && (
+        <Banner tone="error" icon={Ban} message={t('transactions.detail.voidNotice')} />
+      )}
+      {transaction.duplicateFlag === 'suspected' && (
+        <Banner
+          message={t('transactions.detail.duplicateNotice')}
+          action={{ label: t('transactions.detail.review'), onPress: openReview }}
+        />
+      )}
+      {transaction.isBeforeOpening && (
+        <Banner tone="info" message={t('transactions.detail.beforeOpeningNotice')} />
+      )}
+    </>
+  );
+}
+
+function DetailContent({ transaction }: DetailProps): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { confirmAndVoid, isPending } = useTransactionActions();
+  return (
+    <>
+      <Column gap="xs" style={{ alignItems: 'center', paddingVertical: 8 }}>
+        <TransactionBadge transaction={transaction} size={56} />
+        <Text variant="section" align="center" style={{ marginTop: 4 }}>
+          {getTransactionTitle(t, transaction)}
+        </Text>
+        <TransactionAmount transaction={transaction} size="total" />
+      </Column>
+      <Notices transaction={transaction} />
+      <ListCard>
+        {listDisplayFields(t, formatter, transaction).map(
+          ({ label, value }) => value !== null && <KeyValueRow key={label} label={label} value={value} />,
+        )}
+      </ListCard>
+      <AuditTrail transactionId={transaction.id} />
+      {transaction.status === 'active' && (
+        <Button
+          variant="danger"
+          icon={Ban}
+          label={t('transactions.void.action')}
+          isLoading={isPending}
+          onPress={() => confirmAndVoid(transaction)}
+        />
+      )}
+    </>
+  );
+}
+
+function DetailFooter({ transaction }: DetailProps): ReactNode {
+  const { t } = useTranslation();
+  const { openEditor, restore, isPending } = useTransactionActions();
+  const repeatTransaction = (): void =>
+    router.push({ pathname: '/transactions/edit', params: { repeatId: transaction.id } });
+  if (transaction.status === 'void') {
+    return (
+      <Button
+        icon={RotateCcw}
+        label={t('transactions.restore.action')}
+        isLoading={isPending}
+        onPress={() => restore(transaction)}
+      />
+    );
+  }
+  return (
+    <EqualColumns>
+      {!isOwnedByLabour(transaction) && (
+        <Button
+          variant="secondary"
+          icon={Repeat}
+          label={t('transactions.detail.repeat')}
+          onPress={repeatTransaction}
+          style={{ flexGrow: 1 }}
+        />
+      )}
+      <Button icon={Pencil} label={t('common.edit')} onPress={() => openEditor(transaction)} />
+    </EqualColumns>
+  );
+}
+
+export function TransactionDetailScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useCoreQuery(['transaction', id], (context) => findTransactionDetail(context, id));
+  return (
+    <Screen
+      title={query.data ? t(`transactions.types.${query.data.type}`) : t('transactions.detail.title')}
+      footer={query.data && <DetailFooter transaction={query.data} />}
+    >
+      <QueryView query={query}>
+        {(transaction) =>
+          transaction ? <DetailContent transaction={transaction} /> : <MissingTransaction />
+        }
+      </QueryView>
+    </Screen>
+  );
+}

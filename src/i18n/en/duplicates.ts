@@ -1,0 +1,20 @@
+export const duplicates = {
+  title: 'Possible duplicates',
+  position: '{{position}} of {{total}}',
+  previous: 'Previous pair',
+  next: 'Next pair',
+  sameParty: 'Same account, amount and party, {{distance}}.',
+  sameReference: 'Same account, amount and reference, {{distance}}.',
+  sameDay: 'on the same day',
+  oneDayApart: 'one day apart',
+  recordedFirst: 'Recorded first',
+  recordedLater: 'Recorded later',
+  voidThisOne: 'Void this one',
+  notDuplicate: 'Not a duplicate',
+  cleared: 'Both entries are kept',
+  showInHistory: 'Show all in History',
+  empty: {
+    title: 'No possible duplicates',
+    message: 'Entries that look the same will be listed here for you to check.',
+  },
+} as const;

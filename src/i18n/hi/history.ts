@@ -1,0 +1,28 @@
+import type { history as english } from '../en/history';
+import type { Translation } from '../translation';
+
+export const history: Translation<typeof english> = {
+  title: 'लेन-देन',
+  search: 'नोट, बिल नंबर या पार्टी खोजें',
+  filters: 'फ़िल्टर',
+  showResults: 'नतीजे दिखाएँ',
+  any: 'कोई भी',
+  count_one: '{{count}} एंट्री',
+  count_other: '{{count}} एंट्री',
+  inflow: 'आया {{amount, shortMoney}}',
+  outflow: 'गया {{amount, shortMoney}}',
+  openingBalance: 'शुरुआती बैलेंस',
+  status: 'स्थिति',
+  statuses: { active: 'चालू', void: 'रद्द', all: 'चालू और रद्द' },
+  operating: 'पैसे का प्रकार',
+  operatingOnly: 'खेती की आमदनी और ख़र्च',
+  otherOnly: 'बाकी पैसा',
+  chips: {
+    accountCount: '{{count}} खाते',
+    none: '{{field}}: कोई नहीं',
+    since: '{{date, date}} से',
+    until: '{{date, date}} तक',
+    withoutPayroll: 'मज़दूरी और पेशगी छोड़कर',
+    linked: 'जुड़ी हुई एंट्री',
+  },
+};
