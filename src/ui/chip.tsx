@@ -17,6 +17,7 @@ const CONTENT_COLORS = {
   outlined: 'text',
   filled: 'onPrimary',
   tinted: 'primary',
+  checked: 'primary',
   header: 'onHeader',
 } as const satisfies Record<string, ColorRole>;
 
@@ -35,13 +36,18 @@ type ChipProps = {
   accessibilityLabel?: string;
 };
 
+function getDefaultVariant(role: ChipProps['role'], isSelected?: boolean): keyof typeof CONTENT_COLORS {
+  if (!isSelected) return 'outlined';
+  return role === 'checkbox' ? 'checked' : 'filled';
+}
+
 export function Chip({
   label,
   onPress,
   icon,
   isSelected,
-  variant = isSelected ? 'filled' : 'outlined',
   role = isSelected === undefined ? 'button' : 'radio',
+  variant = getDefaultVariant(role, isSelected),
   onRemove,
   isDisabled,
   accessibilityLabel = label,
@@ -99,6 +105,7 @@ const useStyles = createStyles(({ colors, spacing, radius }) => ({
   outlined: { backgroundColor: colors.surface, borderColor: colors.borderStrong },
   filled: { backgroundColor: colors.primary, borderColor: colors.primary },
   tinted: { backgroundColor: colors.primarySurface, borderColor: colors.primarySurface },
+  checked: { backgroundColor: colors.primarySurface, borderColor: colors.primary },
   header: { backgroundColor: colors.headerTile, borderColor: colors.headerTile },
   label: { flexShrink: 1 },
   removeButton: {

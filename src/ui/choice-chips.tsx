@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode, Ref } from 'react';
 
 import { Chip } from './chip';
@@ -57,7 +58,7 @@ function ChipGroup<Value extends string | number>(
             key={option.value}
             role={role}
             label={option.label}
-            icon={option.icon}
+            icon={role === 'checkbox' && selectedValues.includes(option.value) ? Check : option.icon}
             isSelected={selectedValues.includes(option.value)}
             isDisabled={isDisabled && !selectedValues.includes(option.value)}
             onPress={() => !isDisabled && onPress(option.value)}

@@ -53,7 +53,7 @@ export function ErrorText({ message }: { message: string }): ReactNode {
 const useStyles = createStyles(({ spacing }) => ({
   frame: { gap: 6 },
   label: { paddingHorizontal: 2, paddingTop: spacing.xs },
-  hint: { paddingHorizontal: spacing.md },
+  hint: { paddingHorizontal: 2 },
   error: { flexDirection: 'row', gap: 6, paddingHorizontal: 2 },
   errorMessage: { flex: 1 },
 }));
@@ -70,8 +70,8 @@ export const useControlStyles = createStyles(({ colors, spacing, radius }) => ({
     borderRadius: radius.control,
   },
   labelled: { minHeight: 56, gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: 7 },
-  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
-  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
+  focused: { borderColor: colors.primary, boxShadow: `inset 0 0 0 1px ${colors.primary}` },
+  invalid: { borderColor: colors.danger, boxShadow: `inset 0 0 0 1px ${colors.danger}` },
   readOnly: { backgroundColor: colors.surfaceMuted, borderColor: colors.surfaceMuted },
   body: { flex: 1 },
 }));

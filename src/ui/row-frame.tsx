@@ -9,6 +9,7 @@ export type RowFrameProps = Pick<
   PressableProps,
   | 'role'
   | 'aria-checked'
+  | 'aria-disabled'
   | 'accessibilityLabel'
   | 'accessibilityHint'
   | 'accessibilityActions'
@@ -37,7 +38,7 @@ function RowSurface({ onPress, children, ...props }: RowFrameProps & { children:
   const divider = isInListCard && <View style={styles.divider} />;
   if (!onPress) {
     return (
-      <View {...props} style={rowStyle}>
+      <View accessible={props.role !== undefined} {...props} style={rowStyle}>
         {divider}
         {children}
       </View>

@@ -1,5 +1,5 @@
 import { createContext, use, useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -38,7 +38,12 @@ export type ScreenBodyProps = {
   children?: ReactNode;
 };
 
-type LayoutProps = { bottomInset: number; isActive: boolean };
+type LayoutProps = {
+  bottomInset: number;
+  isActive: boolean;
+  /** Takes the height of the content instead of the available height. */
+  isContentSized?: boolean;
+};
 
 export function ScreenBody({
   toolbar,
@@ -47,22 +52,26 @@ export function ScreenBody({
   isScrollable = true,
   bottomInset,
   isActive,
+  isContentSized = false,
   children,
 }: ScreenBodyProps & LayoutProps): ReactNode {
   const styles = useStyles();
   const [footerHeight, setFooterHeight] = useState(0);
+  const sizeStyle = isContentSized ? styles.contentSized : styles.fill;
   return (
     <KeyboardAvoidingView
       behavior="padding"
       automaticOffset
       enabled={isActive}
       keyboardVerticalOffset={-bottomInset}
-      style={styles.fill}
+      style={sizeStyle}
     >
       {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
-      <View style={[styles.fill, !footer && { marginBottom: bottomInset }]}>
+      <View style={[sizeStyle, !footer && { marginBottom: bottomInset }]}>
         {isScrollable ? (
-          <ScrollingContent footerHeight={footerHeight}>{children}</ScrollingContent>
+          <ScrollingContent footerHeight={footerHeight} isContentSized={isContentSized}>
+            {children}
+          </ScrollingContent>
         ) : (
           <ScrollIntoViewContext value={null}>{children}</ScrollIntoViewContext>
         )}
@@ -84,9 +93,9 @@ export function ScreenBody({
   );
 }
 
-type ScrollingContentProps = { footerHeight: number; children: ReactNode };
+type ScrollingContentProps = { footerHeight: number; isContentSized: boolean; children: ReactNode };
 
-function ScrollingContent({ footerHeight, children }: ScrollingContentProps): ReactNode {
+function ScrollingContent({ footerHeight, isContentSized, children }: ScrollingContentProps): ReactNode {
   const styles = useStyles();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<ViewInstance>(null);
@@ -96,6 +105,19 @@ function ScrollingContent({ footerHeight, children }: ScrollingContentProps): Re
       scrollViewRef.current?.scrollTo({ y: Math.max(top - SPACING.xxl, 0) });
     });
   });
+  const content = (
+    <View ref={contentRef} collapsable={false} style={styles.content}>
+      <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
+    </View>
+  );
+  // KeyboardAwareScrollView always grows. Android's ScrollView keeps the focused input visible when it shrinks.
+  if (isContentSized) {
+    return (
+      <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" style={styles.contentSized}>
+        {content}
+      </ScrollView>
+    );
+  }
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}
@@ -103,16 +125,14 @@ function ScrollingContent({ footerHeight, children }: ScrollingContentProps): Re
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.scrollContainer}
     >
-      <View ref={contentRef} collapsable={false} style={styles.content}>
-        <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
-      </View>
+      {content}
     </KeyboardAwareScrollView>
   );
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({
-  // `flexBasis: 'auto'` lets a Sheet take the height of its content.
-  fill: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto', minHeight: 0 },
+  fill: { flex: 1 },
+  contentSized: { flexGrow: 0, flexShrink: 1 },
   toolbar: { gap: 10, paddingHorizontal: spacing.screen, paddingBottom: 10 },
   scrollContainer: { flexGrow: 1 },
   content: { ...LIST_CONTENT_STYLE, flexGrow: 1, gap: spacing.md },

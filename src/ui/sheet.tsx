@@ -29,6 +29,8 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const isPageSheet = Platform.OS === 'ios';
+  const isContentSized = !isPageSheet && bodyProps.isScrollable !== false;
 
   const content = (
     <>
@@ -39,11 +41,16 @@ export function Sheet({
         onNavigate={onClose}
         right={headerRight}
       />
-      <ScreenBody {...bodyProps} bottomInset={insets.bottom} isActive={isVisible} />
+      <ScreenBody
+        {...bodyProps}
+        bottomInset={insets.bottom}
+        isActive={isVisible}
+        isContentSized={isContentSized}
+      />
     </>
   );
 
-  if (Platform.OS === 'ios') {
+  if (isPageSheet) {
     return (
       <Modal
         visible={isVisible}
@@ -69,9 +76,7 @@ export function Sheet({
       <Concealable>
         <View style={[styles.scrim, { paddingTop: insets.top + SPACING.xl }]}>
           <Pressable aria-hidden focusable={false} onPress={onClose} style={styles.backdrop} />
-          <View style={[styles.bottomSheet, bodyProps.isScrollable === false && styles.fullHeight]}>
-            {content}
-          </View>
+          <View style={[styles.bottomSheet, !isContentSized && styles.fullHeight]}>{content}</View>
         </View>
       </Concealable>
     </Modal>

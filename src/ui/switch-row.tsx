@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Switch, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ListRow, type ListRowProps } from './list-row';
-import { useTheme } from './theme/theme';
+import { createStyles } from './theme/create-styles';
 
 type SwitchRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'leading' | 'position'> & {
   value: boolean;
@@ -10,28 +10,31 @@ type SwitchRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'leading' | 'pos
   isDisabled?: boolean;
 };
 
-/** The whole row is the control; the native switch only shows its state. */
+/** The whole row is the switch; the track only shows its state. */
 export function SwitchRow({ value, onChange, isDisabled = false, ...rowProps }: SwitchRowProps): ReactNode {
-  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <ListRow
       {...rowProps}
       role="switch"
       aria-checked={value}
+      aria-disabled={isDisabled}
       accessibilityLabel={rowProps.title}
       accessibilityHint={rowProps.subtitle ?? undefined}
       onPress={isDisabled ? undefined : () => onChange(!value)}
       trailing={
-        <View aria-hidden style={{ pointerEvents: 'none' }}>
-          <Switch
-            value={value}
-            disabled={isDisabled}
-            trackColor={{ false: colors.switchTrack, true: colors.primary }}
-            thumbColor={value ? colors.onPrimary : colors.onHeader}
-            ios_backgroundColor={colors.switchTrack}
-          />
+        <View style={[styles.track, value && styles.checkedTrack, isDisabled && styles.disabledTrack]}>
+          <View style={[styles.thumb, value && styles.checkedThumb]} />
         </View>
       }
     />
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  track: { width: 50, padding: 3, borderRadius: 15, backgroundColor: colors.switchTrack },
+  checkedTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },
+  disabledTrack: { opacity: 0.45 },
+  thumb: { width: 24, height: 24, borderRadius: 12, backgroundColor: colors.surface },
+  checkedThumb: { backgroundColor: colors.onPrimary },
+}));

@@ -22,6 +22,8 @@ import { createStyles } from '@/ui/theme/create-styles';
 import { SPACING } from '@/ui/theme/metrics';
 import { useToast } from '@/ui/toast';
 
+import { FieldIllustration } from './field-illustration';
+
 const HIGHLIGHTS = [
   { key: 'books', icon: BookOpen, tint: 'green' },
   { key: 'labour', icon: Users, tint: 'violet' },
@@ -53,6 +55,7 @@ export function WelcomeView({ onStart }: { onStart: () => void }): ReactNode {
     <Screen isEdgeToEdge isFooterPlain footer={footer}>
       {isFocused && <StatusBar style="light" />}
       <View style={[styles.hero, { paddingTop: insets.top + SPACING.xl }]}>
+        <FieldIllustration />
         <View style={styles.logo}>
           <Icon icon={Sprout} size={36} color="onAccent" />
         </View>
@@ -81,11 +84,12 @@ export function WelcomeView({ onStart }: { onStart: () => void }): ReactNode {
 const useStyles = createStyles(({ colors, spacing, radius }) => ({
   hero: {
     flexGrow: 1,
-    justifyContent: 'flex-end',
+    overflow: 'hidden',
     gap: spacing.lg,
     marginHorizontal: -spacing.screen,
     marginBottom: spacing.xs,
     padding: spacing.xl,
+    paddingBottom: 72,
     backgroundColor: colors.header,
     borderBottomLeftRadius: radius.hero,
     borderBottomRightRadius: radius.hero,

@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -94,7 +95,11 @@ export function DisambiguationField<Values extends FieldValues>(props: FormField
 
 export function RolesField<Values extends FieldValues>(props: FormFieldProps<Values>): ReactNode {
   const { t } = useTranslation();
-  const options = ROLE_COLUMNS.map((role) => ({ value: role, label: t(`masters.roles.${role}`) }));
+  const options = ROLE_COLUMNS.map((role) => ({
+    value: role,
+    label: t(`masters.roles.${role}`),
+    icon: Plus,
+  }));
   return <FormMultiChoiceField {...props} label={t('masters.fields.roles')} options={options} />;
 }
 

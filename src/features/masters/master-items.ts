@@ -26,7 +26,10 @@ export function describeRoles(t: TFunction, person: Person): string {
 
 /** The second line of the row of `record`. */
 export function describeMaster(t: TFunction, record: AnyMaster): string | null {
-  if ('kind' in record) return t(`masters.accountKinds.${record.kind}`);
+  if ('kind' in record) {
+    const kindName = t(`masters.accountKinds.${record.kind}`);
+    return kindName === record.name ? null : kindName;
+  }
   if ('isWorker' in record) return [describeRoles(t, record), record.phone].filter(Boolean).join(' · ');
   if ('code' in record) return record.code;
   if ('tag' in record) return `${record.tag} · ${t(`masters.assetStatuses.${record.status}`)}`;
