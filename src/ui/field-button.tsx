@@ -18,7 +18,7 @@ export type FieldButtonProps = FieldMessages & {
   label: string;
   value?: string | null;
   placeholder?: string;
-  onPress: () => void;
+  onPress?: () => void;
   /** Replaces the trailing icon with a button that empties the field. */
   onClear?: () => void;
   /** The trailing icon; null for none. */
@@ -72,7 +72,7 @@ export function FieldButton({
           aria-label={accessibleName}
           onPress={() => {
             Keyboard.dismiss();
-            onPress();
+            onPress?.();
           }}
           style={boxStyle}
         >

@@ -11,6 +11,7 @@ import { requireTransaction } from '@/core/ledger/write-transactions';
 import type { RecordStatus, Transaction, TransactionFields } from '@/db/tables/ledger';
 
 import { writeAdvanceStatus } from './advances/advance-lifecycle';
+import { getRecoveredAmount } from './advances/outstanding-advances';
 import { writeAdvance } from './advances/save-advance';
 import { writeSettlement, writeSettlementStatus } from './advances/settlement-commands';
 import { requireRecord, updateRecords } from './audited-records';
@@ -22,10 +23,14 @@ import { requirePaymentDate } from './payroll/payments';
 type LabourTransaction = Transaction & { sourceRef: string };
 type EditInput = SaveTransactionInput & { id: string };
 
-/** The fields that no edit of a labour-owned transaction may change. */
-export function listFixedFields({ source }: Pick<Transaction, 'source'>): (keyof TransactionFields)[] {
+/** Returns the fields that an edit of the labour-owned `transaction` may not change. */
+export async function listFixedFields(
+  context: CoreContext,
+  { source, sourceRef }: Transaction,
+): Promise<(keyof TransactionFields)[]> {
   if (source === 'payroll') return ['type', 'categoryId', 'amount', 'personId'];
-  return isOwnedByLabour({ source }) ? ['type', 'categoryId'] : [];
+  const isRecovered = source === 'advance' && (await getRecoveredAmount(context, sourceRef as string)) > 0;
+  return isRecovered ? ['type', 'categoryId', 'personId', 'date'] : ['type', 'categoryId'];
 }
 
 async function requireLabourTransaction(context: WriteContext, id: string): Promise<LabourTransaction> {
@@ -56,7 +61,7 @@ export function updateLabourTransaction(
   return runWrite(context, async (writeContext) => {
     const before = await requireLabourTransaction(writeContext, input.id);
     if (before.status === 'void') rejectInput({ code: 'transactionVoid' });
-    for (const field of listFixedFields(before)) {
+    for (const field of await listFixedFields(writeContext, before)) {
       if (field in input && input[field] !== before[field]) rejectInput({ code: 'fixedByLabour', field });
     }
     if (before.source === 'payroll') return editWagePayment(writeContext, before, input);

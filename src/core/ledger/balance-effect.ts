@@ -6,6 +6,8 @@ export type Movement = Pick<TransactionFields, 'type' | 'date' | 'amount' | 'toA
   accountId: string | null;
 };
 
+export type DatedAccounts = Pick<Movement, 'date' | 'accountId'> & Partial<Pick<Movement, 'toAccountId'>>;
+
 /** What an active `movement` adds to the balance of `account`. The editor previews an unsaved one with it. */
 export function getBalanceEffect(movement: Movement, account: Pick<Account, 'id' | 'openingDate'>): Money {
   if (movement.date < account.openingDate) return 0;
@@ -15,10 +17,7 @@ export function getBalanceEffect(movement: Movement, account: Pick<Account, 'id'
 }
 
 /** Returns an account of `movement` whose balance omits it, because it opens after the movement's date. */
-export function findAccountOpenedAfter(
-  movement: Omit<Movement, 'amount'>,
-  accounts: Account[],
-): Account | undefined {
+export function findAccountOpenedAfter(movement: DatedAccounts, accounts: Account[]): Account | undefined {
   return accounts.find(
     ({ id, openingDate }) =>
       (id === movement.accountId || id === movement.toAccountId) && movement.date < openingDate,

@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PayrollRun } from '@/db/tables/labour';
+import { getRunHref } from '@/features/payroll/payroll-hrefs';
 import { useToday } from '@/services/today';
 import { Banner } from '@/ui/banner';
 import { useFormatter } from '@/ui/locale';
@@ -18,6 +20,7 @@ export function FinalisedBanner({ run }: { run: PayrollRun }): ReactNode {
       message={t(run.status === 'paid' ? 'labour.lockedByPaidRun' : 'labour.lockedByFinalisedRun', {
         period,
       })}
+      action={{ label: t('labour.openRun'), onPress: () => router.push(getRunHref(run.id)) }}
     />
   );
 }

@@ -2,7 +2,7 @@ import type { Href } from 'expo-router';
 
 import type { CalendarDate } from '@/core/common/calendar-date';
 
-export const LABOUR_SEGMENTS = ['attendance'] as const;
+export const LABOUR_SEGMENTS = ['attendance', 'advances', 'payroll'] as const;
 export type LabourSegment = (typeof LABOUR_SEGMENTS)[number];
 
 /** `date` is that of the attendance sheet, which otherwise shows today. */

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { isOwnedByLabour } from '@/core/ledger/transaction-commands';
 import { findTransactionDetail, type TransactionDetail } from '@/core/ledger/transaction-detail';
 import { useCoreQuery } from '@/features/common/use-core-query';
+import { LabourSourceLink } from '@/features/payroll/labour-source-link';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { ListCard } from '@/ui/card';
@@ -62,6 +63,7 @@ function DetailContent({ transaction }: DetailProps): ReactNode {
         <TransactionAmount transaction={transaction} size="total" />
       </Column>
       <Notices transaction={transaction} />
+      <LabourSourceLink transaction={transaction} />
       <ListCard>
         {listDisplayFields(t, formatter, transaction).map(
           ({ label, value }) => value !== null && <KeyValueRow key={label} label={label} value={value} />,

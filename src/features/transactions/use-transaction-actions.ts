@@ -1,7 +1,10 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { restoreTransaction, voidTransaction } from '@/core/ledger/transaction-commands';
+import type { CoreContext } from '@/core/common/context';
+import type { Result } from '@/core/common/result';
+import { restoreLabourTransaction, voidLabourTransaction } from '@/core/labour/labour-transactions';
+import { isOwnedByLabour, restoreTransaction, voidTransaction } from '@/core/ledger/transaction-commands';
 import type { TransactionView } from '@/core/ledger/transaction-views';
 import { useCommand } from '@/features/common/use-command';
 import { useConfirm } from '@/features/common/use-confirm';
@@ -19,14 +22,24 @@ export function openTransaction(id: string): void {
   router.push({ pathname: '/transactions/[id]', params: { id } });
 }
 
+function voidBySource(context: CoreContext, transaction: TransactionView): Promise<Result<void>> {
+  const command = isOwnedByLabour(transaction) ? voidLabourTransaction : voidTransaction;
+  return command(context, transaction.id);
+}
+
+function restoreBySource(context: CoreContext, transaction: TransactionView): Promise<Result<void>> {
+  const command = isOwnedByLabour(transaction) ? restoreLabourTransaction : restoreTransaction;
+  return command(context, transaction.id);
+}
+
 /** The edit, void and restore actions of every screen that lists transactions. */
 export function useTransactionActions(): TransactionActions {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const voidCommand = useCommand((context, { id }: TransactionView) => voidTransaction(context, id), {
+  const voidCommand = useCommand(voidBySource, {
     successMessage: t('transactions.void.done'),
   });
-  const restoreCommand = useCommand((context, { id }: TransactionView) => restoreTransaction(context, id), {
+  const restoreCommand = useCommand(restoreBySource, {
     successMessage: t('transactions.restore.done'),
   });
 

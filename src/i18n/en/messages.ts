@@ -1,3 +1,4 @@
+import { advances } from './advances';
 import { attendance } from './attendance';
 import { common } from './common';
 import { dashboard } from './dashboard';
@@ -9,6 +10,7 @@ import { labour } from './labour';
 import { manage } from './manage';
 import { history } from './history';
 import { masters } from './masters';
+import { payroll } from './payroll';
 import { shell } from './shell';
 import { lock } from './lock';
 import { wages } from './wages';
@@ -16,6 +18,7 @@ import { workers } from './workers';
 import { transactions } from './transactions';
 
 export const en = {
+  advances,
   attendance,
   common,
   dashboard,
@@ -27,6 +30,7 @@ export const en = {
   manage,
   history,
   masters,
+  payroll,
   shell,
   lock,
   wages,

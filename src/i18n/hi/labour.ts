@@ -6,7 +6,7 @@ export const labour: Translation<typeof english> = {
   segments: {
     attendance: 'हाज़िरी',
     advances: 'पेशगी',
-    payroll: 'हिसाब',
+    payroll: 'पगार',
   },
   date: 'तारीख़',
   worker: 'मज़दूर',
@@ -14,7 +14,7 @@ export const labour: Translation<typeof english> = {
   nextMonth: 'अगला महीना',
   unsavedAttendance: '{{date, shortDate}} की हाज़िरी सेव नहीं हुई है।',
   review: 'देखें',
-  openRun: 'हिसाब खोलें',
+  openRun: 'पगार देखें',
   lockedByFinalisedRun: 'बदलाव बंद है: {{period}} का हिसाब पक्का हो चुका है। बदलने के लिए उसे फिर से खोलें।',
   lockedByPaidRun: 'बदलाव बंद है: {{period}} का भुगतान हो चुका है। भूल हो तो अतिरिक्त मज़दूरी या ज़्यादा भुगतान दर्ज करें।',
 };

@@ -1,5 +1,6 @@
 import type { en } from '../en/messages';
 import type { Translation } from '../translation';
+import { advances } from './advances';
 import { attendance } from './attendance';
 import { common } from './common';
 import { dashboard } from './dashboard';
@@ -11,6 +12,7 @@ import { labour } from './labour';
 import { manage } from './manage';
 import { history } from './history';
 import { masters } from './masters';
+import { payroll } from './payroll';
 import { shell } from './shell';
 import { lock } from './lock';
 import { wages } from './wages';
@@ -18,6 +20,7 @@ import { workers } from './workers';
 import { transactions } from './transactions';
 
 export const hi: Translation<typeof en> = {
+  advances,
   attendance,
   common,
   dashboard,
@@ -29,6 +32,7 @@ export const hi: Translation<typeof en> = {
   manage,
   history,
   masters,
+  payroll,
   shell,
   lock,
   wages,

@@ -1,7 +1,7 @@
 import { addDays, type CalendarDate, getToday } from '@/core/common/calendar-date';
 import type { CoreContext, WriteContext } from '@/core/common/context';
 import { sumMoney } from '@/core/common/money';
-import { rejectInput, type Result } from '@/core/common/result';
+import { type AppError, rejectInput, type Result } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
 import type { ExtraPay } from '@/db/tables/labour';
 import type { RecordStatus } from '@/db/tables/ledger';
@@ -10,7 +10,7 @@ import { requireRecord, updateRecords } from '../audited-records';
 import { insertExtraPayRecord } from '../extra-pay';
 import { findFinalisedRun } from '../finalised-runs';
 import { getStatusAction, setTransactionStatus } from '../owned-transactions';
-import { listAdvanceRecoveries } from './advance-details';
+import { listAdvanceRecoveries, type RecoveryView } from './advance-details';
 import { getRecoveredAmount } from './outstanding-advances';
 
 export async function writeAdvanceStatus(
@@ -41,6 +41,12 @@ async function findOpenDate(context: CoreContext, date: CalendarDate): Promise<C
   return run ? findOpenDate(context, addDays(run.periodEnd, 1)) : date;
 }
 
+/** `recoveries` are the active ones of the advance. */
+export function findCancellationError(recoveries: RecoveryView[]): AppError | null {
+  if (recoveries.some(({ kind }) => kind !== 'payroll')) return { code: 'advanceSettled' };
+  return recoveries.some(({ runStatus }) => runStatus === 'paid') ? null : { code: 'noPaidRecovery' };
+}
+
 export interface CancelAdvanceInput {
   id: string;
   /** The reason of the refund, in the user's language. */
@@ -60,8 +66,8 @@ export function cancelAdvance(
     const advance = await requireRecord(writeContext, 'advances', id);
     if (advance.refundId) rejectInput({ code: 'advanceCancelled' });
     const recoveries = await listAdvanceRecoveries(writeContext, id);
-    if (!recoveries.some(({ runStatus }) => runStatus === 'paid')) rejectInput({ code: 'noPaidRecovery' });
-    if (recoveries.some(({ kind }) => kind !== 'payroll')) rejectInput({ code: 'advanceSettled' });
+    const error = findCancellationError(recoveries);
+    if (error) rejectInput(error);
 
     const { personId, zoneId, costCentreId } = advance;
     const amount = sumMoney(recoveries.map((recovery) => recovery.amount));

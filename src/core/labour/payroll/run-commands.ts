@@ -1,10 +1,10 @@
 import { object } from 'yup';
 
-import { type CalendarDate, countDaysBetween, getLatestEntryDate } from '@/core/common/calendar-date';
+import { countDaysBetween, getLatestEntryDate } from '@/core/common/calendar-date';
 import type { CoreContext, WriteContext } from '@/core/common/context';
 import type { DateRange } from '@/core/common/date-range';
 import { MAX_AMOUNT } from '@/core/common/money';
-import { rejectInput, type Result, unwrapResult } from '@/core/common/result';
+import { type AppError, rejectInput, type Result, unwrapResult } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
 import { defineDate, type InputOf, validateInput } from '@/core/common/validation';
 import { selectValues } from '@/db/select-values';
@@ -86,14 +86,15 @@ export async function getLastFinalisationIndex(context: CoreContext): Promise<nu
   return lastIndex ?? 0;
 }
 
-function requireFinalisable(periodEnd: CalendarDate, lines: DraftLine[], latestDate: CalendarDate): void {
-  if (periodEnd > latestDate) rejectInput({ code: 'periodNotOver' });
-  if (lines.length === 0) rejectInput({ code: 'runEmpty' });
+export function findFinalisationError(
+  context: CoreContext,
+  { periodEnd }: Period,
+  lines: Pick<DraftLine, 'hasWage' | 'personName'>[],
+): AppError | null {
+  if (periodEnd > getLatestEntryDate(context.clock)) return { code: 'periodNotOver' };
+  if (lines.length === 0) return { code: 'runEmpty' };
   const lineWithoutWage = lines.find(({ hasWage }) => !hasWage);
-  if (lineWithoutWage) rejectInput({ code: 'wageMissing', params: { name: lineWithoutWage.personName } });
-  if (lines.some(({ figures }) => Math.max(figures.gross, figures.carriedAdvances) > MAX_AMOUNT)) {
-    rejectInput({ code: 'amountTooLarge', params: { amount: MAX_AMOUNT } });
-  }
+  return lineWithoutWage ? { code: 'wageMissing', params: { name: lineWithoutWage.personName } } : null;
 }
 
 async function insertLines(context: WriteContext, run: PayrollRun, draftLines: DraftLine[]): Promise<void> {
@@ -111,6 +112,7 @@ async function insertLines(context: WriteContext, run: PayrollRun, draftLines: D
   const lines: PayrollLine[] = [];
   const recoveryRows: AdvanceRecovery[] = [];
   for (const { personId, figures, recoveries } of draftLines) {
+    if (figures.gross > MAX_AMOUNT) rejectInput({ code: 'amountTooLarge', params: { amount: MAX_AMOUNT } });
     const payrollLineId = context.generateId();
     lines.push({ id: payrollLineId, payrollRunId: run.id, personId, ...figures, transactionId: null });
     for (const recovery of recoveries) {
@@ -132,7 +134,8 @@ export function finalisePayrollRun(context: CoreContext, id: string): Promise<Re
   return runWrite(context, async (writeContext) => {
     const run = await requireDraft(writeContext, id);
     const lines = await calculateDraftLines(writeContext, getRunPeriod(run));
-    requireFinalisable(run.periodEnd, lines, getLatestEntryDate(writeContext.clock));
+    const error = findFinalisationError(writeContext, run, lines);
+    if (error) rejectInput(error);
     await insertLines(writeContext, run, lines);
     const finalisationIndex = (await getLastFinalisationIndex(writeContext)) + 1;
     await updateRecords(writeContext, 'payrollRuns', [run], { status: 'finalised', finalisationIndex });

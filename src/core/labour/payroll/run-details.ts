@@ -1,15 +1,16 @@
 import type { CoreContext } from '@/core/common/context';
 import { groupBy } from '@/core/common/group-by';
 import { type Money, sumMoney } from '@/core/common/money';
+import type { AppError } from '@/core/common/result';
 import { selectPersonLabel } from '@/core/masters/person-label-sql';
-import type { ExtraPay, PayrollRun } from '@/db/tables/labour';
+import type { PayrollRun } from '@/db/tables/labour';
 
 import type { Allocation } from '../advances/allocate-recoveries';
 import { requireRecord } from '../audited-records';
-import { type Earnings, listEarnings } from '../earnings';
 import type { LineFigures } from './calculate-line';
-import { calculateDraftLines, listPeriodExtraPay } from './draft-lines';
-import { getLastFinalisationIndex, getRunPeriod } from './run-commands';
+import { calculateDraftLines } from './draft-lines';
+import { findFinalisationError, getLastFinalisationIndex, getRunPeriod } from './run-commands';
+import { listUnmarkedDays, type UnmarkedDay } from './run-list';
 
 export interface RunLine extends LineFigures {
   /** Null in a draft, whose lines are not stored. */
@@ -28,13 +29,11 @@ export interface RunDetails {
   /** In name order. */
   lines: RunLine[];
   totals: Record<'gross' | 'advances' | 'net', Money>;
+  /** Empty unless the run is a draft. */
+  unmarkedDays: UnmarkedDay[];
+  /** Why a draft cannot be finalised now. */
+  finalisationError: AppError | null;
   canReopen: boolean;
-}
-
-/** What the gross of one line consists of. */
-export interface LineEarnings {
-  work: Earnings[];
-  extraPay: ExtraPay[];
 }
 
 async function listDraftLines(context: CoreContext, run: PayrollRun): Promise<RunLine[]> {
@@ -70,29 +69,25 @@ async function listStoredLines(context: CoreContext, run: PayrollRun): Promise<R
 }
 
 /** A draft is calculated on every call; a finalised or paid run returns its stored lines. */
-export async function getRunDetails(context: CoreContext, id: string): Promise<RunDetails> {
-  const run = await requireRecord(context, 'payrollRuns', id);
-  const lines = await (run.status === 'draft' ? listDraftLines(context, run) : listStoredLines(context, run));
-  const totals = {
-    gross: sumMoney(lines.map(({ gross }) => gross)),
-    advances: sumMoney(lines.map(({ advances }) => advances)),
-    net: sumMoney(lines.map(({ net }) => net)),
-  };
-  const canReopen =
-    run.status === 'finalised' && run.finalisationIndex === (await getLastFinalisationIndex(context));
-  return { run, lines, totals, canReopen };
+export function listRunLines(context: CoreContext, run: PayrollRun): Promise<RunLine[]> {
+  return run.status === 'draft' ? listDraftLines(context, run) : listStoredLines(context, run);
 }
 
-/** Also exact for a finalised run, because finalising locks the attendance, rates and extra pay of its period. */
-export async function getLineEarnings(
-  context: CoreContext,
-  run: PayrollRun,
-  personId: string,
-): Promise<LineEarnings> {
-  const range = getRunPeriod(run);
-  const extraPay = await listPeriodExtraPay(context, range);
+export async function getRunDetails(context: CoreContext, id: string): Promise<RunDetails> {
+  const run = await requireRecord(context, 'payrollRuns', id);
+  const lines = await listRunLines(context, run);
+  const isDraft = run.status === 'draft';
   return {
-    work: await listEarnings(context, { range, personId }),
-    extraPay: extraPay.filter((record) => record.personId === personId),
+    run,
+    lines,
+    totals: {
+      gross: sumMoney(lines.map(({ gross }) => gross)),
+      advances: sumMoney(lines.map(({ advances }) => advances)),
+      net: sumMoney(lines.map(({ net }) => net)),
+    },
+    unmarkedDays: isDraft ? await listUnmarkedDays(context, getRunPeriod(run)) : [],
+    finalisationError: isDraft ? findFinalisationError(context, run, lines) : null,
+    canReopen:
+      run.status === 'finalised' && run.finalisationIndex === (await getLastFinalisationIndex(context)),
   };
 }

@@ -102,7 +102,7 @@ async function createPayrollTables(schema: SchemaModule): Promise<void> {
     gross: NON_NEGATIVE_AMOUNT,
     advances: NON_NEGATIVE_AMOUNT,
     net: NON_NEGATIVE_AMOUNT,
-    carriedAdvances: NON_NEGATIVE_AMOUNT,
+    carriedAdvances: INTEGER,
     transactionId: TRANSACTION_ID,
   })
     .addUniqueConstraint('uniquePayrollLine', ['payrollRunId', 'personId'])

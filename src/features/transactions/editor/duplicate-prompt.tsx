@@ -11,7 +11,7 @@ import { Column, EqualColumns } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
 import { TransactionRow } from '../transaction-row';
-import type { DuplicatePromptState } from './use-transaction-form';
+import type { DuplicatePromptState } from './use-checked-form';
 
 const MAX_LISTED_MATCH_COUNT = 10;
 

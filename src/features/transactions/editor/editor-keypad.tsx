@@ -10,7 +10,7 @@ import { Row } from '@/ui/stack';
 
 import { applyKeypadKey } from './amount-input';
 import type { EditorValues } from './editor-values';
-import type { SaveOptions } from './use-transaction-form';
+import type { SaveOptions } from './use-checked-form';
 
 type EditorKeypadProps = { form: CommandForm<EditorValues, SaveOptions>; isNew: boolean };
 

@@ -2,12 +2,14 @@ import { getToday, isCalendarDate } from '@/core/common/calendar-date';
 import type { CoreContext } from '@/core/common/context';
 import { type Currency, getCurrency } from '@/core/common/currency';
 import { formatDecimal } from '@/core/common/decimal';
+import { findDefaultAccount } from '@/core/ledger/default-account';
 import { findTransactionDetail } from '@/core/ledger/transaction-detail';
 import type { ReferenceField } from '@/core/ledger/transaction-references';
 import { QUANTITY_DECIMALS } from '@/core/ledger/transaction-schema';
-import { findMaster, listMasters } from '@/core/masters/master-records';
+import { findMaster } from '@/core/masters/master-records';
 import { requireOrganisation } from '@/core/settings/organisation';
 import { type Transaction, TRANSACTION_TYPES, type TransactionFields } from '@/db/tables/ledger';
+import { parseAmountParam } from '@/features/common/amount-param';
 import { formatMoneyInput } from '@/features/common/form/form-text-fields';
 import type { FormHandle } from '@/features/common/form/use-command-form';
 
@@ -54,17 +56,16 @@ async function loadPrefilledValues(
   context: CoreContext,
   parameters: EditorParameters,
 ): Promise<EditorValues> {
-  const { defaultAccountId, currencyCode } = await requireOrganisation(context);
-  const accounts = (await listMasters(context, 'accounts')).filter(({ isArchived }) => !isArchived);
-  const defaultAccount = accounts.find(({ id }) => id === defaultAccountId) ?? accounts[0];
+  const { currencyCode } = await requireOrganisation(context);
+  const defaultAccount = await findDefaultAccount(context);
   const zone = parameters.zoneId ? await findMaster(context, 'zones', parameters.zoneId) : null;
-  const { type, amount = '', date = '' } = parameters;
+  const { type, amount, date = '' } = parameters;
   const fields = {
     accountId: defaultAccount?.id,
     costCentreId: zone?.currentCostCentreId,
     ...parameters,
     type: TRANSACTION_TYPES.find((candidate) => candidate === type),
-    amount: /^\d{1,13}$/.test(amount) ? Number(amount) : undefined,
+    amount: parseAmountParam(amount),
     date: isCalendarDate(date) ? date : getToday(context.clock),
   };
   return createEditorValues(fields, getCurrency(currencyCode));

@@ -1,10 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
+import { isOwnedByLabour } from '@/core/ledger/transaction-commands';
 import { TRANSACTION_TYPES, type TransactionType } from '@/db/tables/ledger';
+import { AdvanceEditor } from '@/features/advances/advance-editor-screen';
+import { LabourTransactionEditor } from '@/features/advances/labour-transaction-editor';
+import { SettlementEditor } from '@/features/advances/settlement-editor-screen';
 import { FormErrorBanner } from '@/features/common/form/form-containers';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { useCurrency } from '@/ui/locale';
@@ -18,6 +22,7 @@ import { DuplicatePrompt } from './duplicate-prompt';
 import { EditorFields } from './editor-fields';
 import { EditorKeypad } from './editor-keypad';
 import { type EditorParameters, type EditorProps, type EditorState, loadEditorState } from './editor-values';
+import { type LabourEntry, useLabourCategory } from './use-labour-category';
 import { useTransactionForm } from './use-transaction-form';
 
 const MIN_REGULAR_WINDOW_HEIGHT = 760;
@@ -44,9 +49,16 @@ function TypeControl({ form }: EditorProps): ReactNode {
   );
 }
 
-function TransactionEditor({ title, state }: { title: string; state: EditorState }): ReactNode {
+type TransactionEditorProps = {
+  title: string;
+  state: EditorState;
+  onChooseLabourCategory: (entry: LabourEntry) => void;
+};
+
+function TransactionEditor({ title, state, onChooseLabourCategory }: TransactionEditorProps): ReactNode {
   const { form, duplicatePrompt } = useTransactionForm(state);
   const { editedTransaction } = state;
+  useLabourCategory({ form }, editedTransaction ? undefined : onChooseLabourCategory);
   const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
   const toolbar = (
     <>
@@ -79,7 +91,15 @@ export function TransactionEditorScreen(): ReactNode {
     loadEditorState(context, parameters, currency),
   );
   const title = t(parameters.id ? 'transactions.editor.editTitle' : 'transactions.editor.newTitle');
-  if (query.data) return <TransactionEditor title={title} state={query.data} />;
+  const [labourEntry, setLabourEntry] = useState<LabourEntry | null>(null);
+  const editedTransaction = query.data?.editedTransaction;
+  if (labourEntry?.kind === 'advance') return <AdvanceEditor params={labourEntry.params} />;
+  if (labourEntry) return <SettlementEditor kind="repayment" params={labourEntry.params} />;
+  if (editedTransaction && isOwnedByLabour(editedTransaction)) {
+    return <LabourTransactionEditor title={title} transaction={editedTransaction} />;
+  }
+  if (query.data)
+    return <TransactionEditor title={title} state={query.data} onChooseLabourCategory={setLabourEntry} />;
   return (
     <Screen variant="modal" title={title}>
       <QueryView query={query}>{() => <MissingTransaction />}</QueryView>

@@ -16,7 +16,7 @@ export const payrollErrors: Record<PayrollErrorCode, string> = {
   periodTooLong: 'अवधि ज़्यादा से ज़्यादा {{maximum}} दिन की हो सकती है।',
   periodOverlaps: '{{start, shortDate}} से {{end, date}} तक की पगार पहले से बनी है।',
   periodNotOver: 'यह अवधि अभी पूरी नहीं हुई। इसे आख़िरी दिन या उससे एक दिन पहले पक्का करें।',
-  runEmpty: 'इस अवधि में किसी की हाज़िरी या अतिरिक्त कमाई नहीं है।',
+  runEmpty: 'इस अवधि में किसी की हाज़िरी या अतिरिक्त मज़दूरी नहीं है।',
   wageMissing: 'पहले {{name}} की दिहाड़ी तय करें।',
   runNotDraft: 'यह पगार पहले ही पक्की हो चुकी है।',
   runNotFinalised: 'भुगतान से पहले इस पगार को पक्का करें।',

@@ -1,0 +1,1 @@
+export { AdvanceEditorScreen as default } from '@/features/advances/advance-editor-screen';

@@ -1,0 +1,1 @@
+export { WorkerAdvancesScreen as default } from '@/features/advances/worker-advances-screen';

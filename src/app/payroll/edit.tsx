@@ -1,0 +1,1 @@
+export { PeriodEditorScreen as default } from '@/features/payroll/period-editor-screen';

@@ -1,0 +1,1 @@
+export { SettlementEditorScreen as default } from '@/features/advances/settlement-editor-screen';

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { CoreContext } from '@/core/common/context';
+import type { Result } from '@/core/common/result';
+import type { RecordStatus } from '@/db/tables/ledger';
+import { useCommand } from '@/features/common/use-command';
+import { useConfirm } from '@/features/common/use-confirm';
+import { Button } from '@/ui/button';
+
+type StatusCommand = (context: CoreContext, id: string) => Promise<Result<void>>;
+
+type EntryStatusButtonProps = {
+  entry: { id: string; status: RecordStatus };
+  voidCommand: StatusCommand;
+  restoreCommand: StatusCommand;
+  voidConfirmation: { title: string; message: string };
+};
+
+/** Voids an active entry after a confirmation, and restores a void one. */
+export function EntryStatusButton(props: EntryStatusButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const { entry, voidCommand, restoreCommand, voidConfirmation } = props;
+  const voiding = useCommand(voidCommand, { successMessage: t('advances.voided') });
+  const restoring = useCommand(restoreCommand, { successMessage: t('advances.restored') });
+
+  async function voidEntry(): Promise<void> {
+    const isConfirmed = await confirm({
+      ...voidConfirmation,
+      confirmLabel: t('advances.void'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await voiding.run(entry.id);
+  }
+
+  if (entry.status === 'void') {
+    return (
+      <Button
+        label={t('advances.restore')}
+        isLoading={restoring.isPending}
+        onPress={() => restoring.run(entry.id)}
+      />
+    );
+  }
+  return (
+    <Button variant="danger" label={t('advances.void')} isLoading={voiding.isPending} onPress={voidEntry} />
+  );
+}

@@ -1,0 +1,67 @@
+import { type CalendarDate, getToday, isCalendarDate } from '@/core/common/calendar-date';
+import type { CoreContext } from '@/core/common/context';
+import type { Currency } from '@/core/common/currency';
+import type { WorkerEntry } from '@/core/labour/advances/worker-entry';
+import { resolveCostAllocation } from '@/core/labour/cost-allocation';
+import { findDefaultAccount } from '@/core/ledger/default-account';
+import { requireTransaction } from '@/core/ledger/write-transactions';
+import { findMaster } from '@/core/masters/master-records';
+import type { AdvanceKind, CostAllocation } from '@/db/tables/labour';
+import { parseAmountParam } from '@/features/common/amount-param';
+import { formatMoneyInput } from '@/features/common/form/form-text-fields';
+
+import type { EntryEditorParams } from './advance-hrefs';
+
+/** The values of the advance, repayment, write-off and labour transaction forms. */
+export type EntryValues = CostAllocation & {
+  personId: string | null;
+  amount: string;
+  date: CalendarDate;
+  accountId: string | null;
+  note: string | null;
+  /** The advance form only, like `instalment`. */
+  kind?: AdvanceKind;
+  instalment?: string;
+  /** The labour transaction form only. */
+  reference?: string | null;
+};
+
+/** `EntryEditorParams` as a route delivers them. */
+export type EntryRouteParams = Partial<Record<keyof EntryEditorParams, string>>;
+
+/** A `personId` that is not a worker's is dropped. */
+export async function loadNewEntryValues(
+  context: CoreContext,
+  { personId = '', accountId, amount, date = '', note }: EntryRouteParams,
+  currency: Currency,
+): Promise<EntryValues> {
+  const person = await findMaster(context, 'people', personId);
+  const workerValues = person?.isWorker
+    ? { personId, ...(await resolveCostAllocation(context, personId)) }
+    : { personId: null, zoneId: null, costCentreId: null };
+  return {
+    ...workerValues,
+    amount: formatMoneyInput(parseAmountParam(amount), currency),
+    date: isCalendarDate(date) ? date : getToday(context.clock),
+    accountId: accountId ?? (await findDefaultAccount(context))?.id ?? null,
+    note: note ?? null,
+  };
+}
+
+export async function loadSavedEntryValues(
+  context: CoreContext,
+  entry: WorkerEntry & { transactionId: string | null },
+  currency: Currency,
+): Promise<EntryValues> {
+  const { personId, date, note, zoneId, costCentreId, transactionId } = entry;
+  const accountId = transactionId && (await requireTransaction(context, transactionId)).accountId;
+  return {
+    personId,
+    amount: formatMoneyInput(entry.amount, currency),
+    date,
+    accountId,
+    note,
+    zoneId,
+    costCentreId,
+  };
+}

@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Undo from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/ui/button';
+import { EqualColumns } from '@/ui/stack';
+
+import { getAdvanceEditorHref, getSettlementEditorHref } from './advance-hrefs';
+
+export function NewEntryButtons({ personId, hasDebt }: { personId?: string; hasDebt: boolean }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EqualColumns>
+      {hasDebt && (
+        <Button
+          variant="secondary"
+          icon={Undo}
+          label={t('advances.repay')}
+          onPress={() => router.push(getSettlementEditorHref('repayment', { personId }))}
+        />
+      )}
+      <Button
+        icon={Plus}
+        label={t('advances.give')}
+        onPress={() => router.push(getAdvanceEditorHref({ personId }))}
+      />
+    </EqualColumns>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+
+import { type QueryState, QueryView } from '@/ui/query-view';
+import { Screen, type ScreenProps } from '@/ui/screen';
+
+type QueryScreenProps<Data> = Pick<ScreenProps, 'title' | 'variant'> & {
+  query: QueryState<Data>;
+  /** Renders its own Screen. */
+  children: (data: Data) => ReactNode;
+};
+
+/** For a screen whose header or footer depends on `query`: the loading and error states get a plain Screen. */
+export function QueryScreen<Data>({ query, children, ...screenProps }: QueryScreenProps<Data>): ReactNode {
+  if (query.data !== undefined && !query.error) return children(query.data);
+  return (
+    <Screen {...screenProps}>
+      <QueryView query={query}>{children}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,125 @@
+import { FlashList } from '@shopify/flash-list';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { groupBy } from '@/core/common/group-by';
+import { payPayrollRun } from '@/core/labour/payroll/payments';
+import { getRunDetails, type RunDetails, type RunLine } from '@/core/labour/payroll/run-details';
+import { type AccountWithBalance, listAccountBalances } from '@/core/ledger/balances';
+import { findDefaultAccount } from '@/core/ledger/default-account';
+import { FormScreen } from '@/features/common/form/form-containers';
+import { useCommandForm } from '@/features/common/form/use-command-form';
+import { QueryScreen } from '@/features/common/query-screen';
+import { useCoreQuery } from '@/features/common/use-core-query';
+import { MasterPicker } from '@/features/masters/pickers/master-picker';
+import { useToday } from '@/services/today';
+import { Amount } from '@/ui/amount';
+import { Banner } from '@/ui/banner';
+import { getRowPosition } from '@/ui/card';
+import { Avatar } from '@/ui/icon-badge';
+import { ListRow } from '@/ui/list-row';
+import { goBack } from '@/ui/screen';
+import { LIST_CONTENT_STYLE } from '@/ui/screen-body';
+import { SectionHeader } from '@/ui/section-header';
+import { Column } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { SPACING } from '@/ui/theme/metrics';
+
+import { AccountNeeds } from './account-needs';
+import { PaymentFields } from './payment-fields';
+import { useRunTitle } from './run-queries';
+
+export function PaymentScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { runId } = useLocalSearchParams<{ runId: string }>();
+  const query = useCoreQuery(['runPayment', runId], async (context) => ({
+    details: await getRunDetails(context, runId),
+    accounts: await listAccountBalances(context),
+    defaultAccountId: (await findDefaultAccount(context))?.id ?? null,
+  }));
+  return (
+    <QueryScreen query={query} variant="modal" title={t('payroll.payment.title')}>
+      {(data) => <PaymentForm {...data} />}
+    </QueryScreen>
+  );
+}
+
+type PaymentFormProps = {
+  details: RunDetails;
+  accounts: AccountWithBalance[];
+  defaultAccountId: string | null;
+};
+
+function PaymentForm({
+  details: { run, lines, totals },
+  accounts,
+  defaultAccountId,
+}: PaymentFormProps): ReactNode {
+  const { t } = useTranslation();
+  const getRunTitle = useRunTitle();
+  const [accountIdsByPersonId, setAccountIdsByPersonId] = useState<Record<string, string>>({});
+  const [selectedLine, setSelectedLine] = useState<RunLine | null>(null);
+  const form = useCommandForm({
+    defaultValues: { date: useToday(), accountId: defaultAccountId },
+    command: (context, values) =>
+      payPayrollRun(context, { payrollRunId: run.id, accountIdsByPersonId, ...values }),
+    successMessage: t('payroll.payment.paid'),
+    onSuccess: goBack,
+  });
+  const runAccountId = useWatch({ control: form.control, name: 'accountId' });
+  const payableLines = lines.filter(({ net }) => net > 0);
+  const getAccountId = (line: RunLine): string | null => accountIdsByPersonId[line.personId] ?? runAccountId;
+
+  const header = (
+    <Column style={{ paddingBottom: SPACING.md }}>
+      <PaymentFields form={form} run={run} />
+      <AccountNeeds accounts={accounts} linesByAccountId={groupBy(payableLines, getAccountId)} />
+      {payableLines.length > 0 && (
+        <>
+          <SectionHeader title={t('payroll.run.workers')} />
+          <Text variant="secondary">{t('payroll.payment.workersHint')}</Text>
+        </>
+      )}
+    </Column>
+  );
+  return (
+    <FormScreen
+      form={form}
+      title={t('payroll.payment.title')}
+      subtitle={getRunTitle(run)}
+      isScrollable={false}
+      submitLabel={totals.net > 0 ? t('payroll.run.pay', { amount: totals.net }) : t('payroll.run.markPaid')}
+    >
+      <FlashList
+        data={payableLines}
+        keyExtractor={({ personId }) => personId}
+        contentContainerStyle={LIST_CONTENT_STYLE}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<Banner tone="info" message={t('payroll.payment.nothingToPay')} />}
+        renderItem={({ item: line, index }) => (
+          <ListRow
+            position={getRowPosition(index, payableLines.length)}
+            leading={<Avatar name={line.personName} />}
+            title={line.personName}
+            subtitle={accounts.find(({ id }) => id === getAccountId(line))?.name}
+            trailing={<Amount amount={line.net} />}
+            onPress={() => setSelectedLine(line)}
+          />
+        )}
+      />
+      {selectedLine && (
+        <MasterPicker
+          table="accounts"
+          title={t('payroll.payment.accountFor', { name: selectedLine.personName })}
+          value={getAccountId(selectedLine)}
+          onChange={(id) =>
+            id && setAccountIdsByPersonId({ ...accountIdsByPersonId, [selectedLine.personId]: id })
+          }
+          onClose={() => setSelectedLine(null)}
+        />
+      )}
+    </FormScreen>
+  );
+}
