@@ -74,6 +74,8 @@ export type ImportErrorCode =
   | 'nameUnknown' // value, noun
   | 'nameAmbiguous' // value, candidates
   | 'nameIndistinct' // value, noun
+  | 'digitsLost' // value
+  | 'wageWithoutWorkerRole'
   | 'totalRow'
   | 'rowVoid'
   | 'nothingToImport'

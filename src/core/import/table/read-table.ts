@@ -30,6 +30,8 @@ const HEADER_SEARCH_ROW_COUNT = 100;
 const HEADER_SEARCH_LENGTH = 50_000;
 const CHUNK_ROW_COUNT = 500;
 const CONTENT_PATTERN = /[^\s,;"]/;
+/** An empty cell, a typed rule such as `-----`, or a code fence. */
+const RULED_CELL_PATTERN = /^([-=_*]*|```\w*)$/;
 
 /** The form in which column names are compared: `To Account`, `to_account` and `toAccount` are equal. */
 export function createHeaderKey(text: string): string {
@@ -77,7 +79,7 @@ function findHeader(text: string, scoreHeader: HeaderScorer): { delimiter: strin
 }
 
 function addRow(table: Table, row: TableRow): void {
-  if (row.cells.every((cell) => cell === '')) return;
+  if (row.cells.every((cell) => RULED_CELL_PATTERN.test(cell))) return;
   if (row.rowNumber < table.header.rowNumber) table.preamble.push(row);
   else if (table.header.cells.some((name, index) => name !== (row.cells[index] ?? ''))) table.rows.push(row);
 }

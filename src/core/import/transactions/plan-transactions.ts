@@ -1,0 +1,44 @@
+import { getLatestEntryDate } from '@/core/common/calendar-date';
+import type { CoreContext, WriteContext } from '@/core/common/context';
+import { processInChunks } from '@/core/common/progress';
+import { buildTransaction, insertFlaggedTransactions, type NewTransaction } from '@/core/ledger/write-transactions';
+
+import { type ImportPlan, type PlanRequest, readRows, WRITE_CHUNK_SIZE, type WriteRequest } from '../import-plan';
+import { markDuplicates, type TransactionRowData } from './mark-duplicates';
+import { createMissingParties } from './missing-parties';
+import { readTransactionRow } from './read-transaction-row';
+import { loadTransactionMasters } from './transaction-masters';
+
+export async function planTransactions(context: CoreContext, request: PlanRequest): Promise<ImportPlan> {
+  const masters = await loadTransactionMasters(context);
+  const missingParties = createMissingParties(masters.byId);
+  const rowContext = {
+    masters,
+    latestDate: getLatestEntryDate(context.clock),
+    missingParties: request.createsMissingParties ? missingParties : null,
+  };
+  const { previews, plannedRows } = await readRows(request, (reader): TransactionRowData | null => {
+    const fields = readTransactionRow(reader, rowContext);
+    if (!fields) return null;
+    reader.preview.notices.push(...missingParties.listNotices(fields.personId));
+    const transaction = buildTransaction(context, fields, { source: 'import', sourceRef: null });
+    return { transaction, exportedId: reader.readText('id')?.toLowerCase() ?? null };
+  });
+  await markDuplicates(context, plannedRows);
+
+  async function writeRows(writeContext: WriteContext, { batchId, rowNumbers, onProgress }: WriteRequest): Promise<void> {
+    const transactions = plannedRows.filter(({ preview }) => rowNumbers.has(preview.rowNumber)).map(({ data }) => data.transaction);
+    const storedPartyIds = await missingParties.insertParties(writeContext, transactions);
+    function insertChunk(chunk: NewTransaction[]): Promise<void> {
+      const records = chunk.map((transaction) => ({
+        ...transaction,
+        personId: storedPartyIds.get(transaction.personId) ?? transaction.personId,
+        sourceRef: batchId,
+      }));
+      return insertFlaggedTransactions(writeContext, records, 'import');
+    }
+    await processInChunks(transactions, WRITE_CHUNK_SIZE, insertChunk, onProgress);
+  }
+
+  return { rows: previews, writeRows };
+}
