@@ -3,7 +3,23 @@ import type { ImportTarget } from '@/db/tables/import';
 
 /** The columns of each target, in template order. */
 export const TARGET_COLUMNS = {
-  transactions: ['date', 'type', 'amount', 'account', 'to_account', 'category', 'subcategory', 'party', 'cost_centre', 'zone', 'reference', 'note', 'asset_tag', 'quantity', 'unit'],
+  transactions: [
+    'date',
+    'type',
+    'amount',
+    'account',
+    'to_account',
+    'category',
+    'subcategory',
+    'party',
+    'cost_centre',
+    'zone',
+    'reference',
+    'note',
+    'asset_tag',
+    'quantity',
+    'unit',
+  ],
   people: ['name', 'label', 'roles', 'phone', 'tax_id', 'zone', 'daily_wage', 'overtime_rate', 'join_date'],
   categories: ['name', 'type', 'subcategory', 'operating', 'farm_input'],
   accounts: ['name', 'kind', 'opening_balance', 'opening_date'],
@@ -73,7 +89,9 @@ const NAME_ALIASES: Record<ImportTarget, string[]> = {
 };
 
 export function listReadableColumns(target: ImportTarget): readonly ImportColumn[] {
-  return target === 'transactions' ? [...TARGET_COLUMNS.transactions, ...EXPORT_COLUMNS] : TARGET_COLUMNS[target];
+  return target === 'transactions'
+    ? [...TARGET_COLUMNS.transactions, ...EXPORT_COLUMNS]
+    : TARGET_COLUMNS[target];
 }
 
 /** Other header names of `column`. They apply only when the header lacks the column's own name. */

@@ -22,7 +22,8 @@ export function canKeepDuplicates({ file }: ImportPreview): boolean {
 
 export function listRowsToImport({ preview, keptDuplicateRowNumbers }: CommitRequest): PreviewRow[] {
   return preview.rows.filter(({ status, rowNumber }) => {
-    const isKeptDuplicate = status === 'duplicate' && canKeepDuplicates(preview) && keptDuplicateRowNumbers?.has(rowNumber);
+    const isKeptDuplicate =
+      status === 'duplicate' && canKeepDuplicates(preview) && keptDuplicateRowNumbers?.has(rowNumber);
     return status === 'valid' || isKeptDuplicate;
   });
 }
@@ -38,16 +39,22 @@ export function countNewParties(rows: PreviewRow[]): number {
  * Validates the previewed file again and writes its rows, in one database transaction. If the status of any row
  * has changed since the preview, it writes nothing. `onProgress` counts each row once for each of the two steps.
  */
-export function commitImport(context: CoreContext, request: CommitRequest, onProgress?: ProgressListener): Promise<Result<ImportBatch>> {
+export function commitImport(
+  context: CoreContext,
+  request: CommitRequest,
+  onProgress?: ProgressListener,
+): Promise<Result<ImportBatch>> {
   const { file, rows } = request.preview;
   const rowNumbers = new Set(listRowsToImport(request).map(({ rowNumber }) => rowNumber));
   function createStepListener(offset: number): ProgressListener {
-    return ({ completedCount }) => onProgress?.({ completedCount: offset + completedCount, totalCount: rows.length + rowNumbers.size });
+    return ({ completedCount }) =>
+      onProgress?.({ completedCount: offset + completedCount, totalCount: rows.length + rowNumbers.size });
   }
   return runWrite(context, async (writeContext) => {
     if (rowNumbers.size === 0) rejectInput({ code: 'nothingToImport' });
     const plan = await planImport(writeContext, request.preview, createStepListener(0));
-    if (plan.rows.some(({ status }, index) => status !== rows[index]?.status)) rejectInput({ code: 'previewOutdated' });
+    if (plan.rows.some(({ status }, index) => status !== rows[index]?.status))
+      rejectInput({ code: 'previewOutdated' });
 
     const batch = await insertImportBatch(writeContext, {
       target: file.target,
@@ -55,7 +62,11 @@ export function commitImport(context: CoreContext, request: CommitRequest, onPro
       rowsTotal: rows.length,
       rowsImported: rowNumbers.size,
     });
-    await plan.writeRows(writeContext, { batchId: batch.id, rowNumbers, onProgress: createStepListener(rows.length) });
+    await plan.writeRows(writeContext, {
+      batchId: batch.id,
+      rowNumbers,
+      onProgress: createStepListener(rows.length),
+    });
     return batch;
   });
 }

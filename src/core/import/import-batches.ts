@@ -1,3 +1,5 @@
+import type { RawBuilder } from 'kysely';
+
 import { writeAuditEntries } from '@/core/common/audit';
 import type { CoreContext, WriteContext } from '@/core/common/context';
 import { processInChunks, type ProgressListener } from '@/core/common/progress';
@@ -7,10 +9,11 @@ import { IS_ACTIVE } from '@/core/ledger/transaction-sql';
 import { markTransactionsVoid } from '@/core/ledger/write-transactions';
 import { selectValues } from '@/db/select-values';
 import type { ImportBatch } from '@/db/tables/import';
+import type { Transaction } from '@/db/tables/ledger';
 
 import { deleteStatementImport } from './statement/delete-statement-import';
 
-const UNDO_CHUNK_SIZE = 250;
+const CHUNK_SIZE = 250;
 
 /** Records an import. Its transactions have the source `import` and the batch's id as `sourceRef`. */
 export async function insertImportBatch(
@@ -45,24 +48,27 @@ export function canUndoImport({ target, undoneAt }: ImportBatch): boolean {
   return undoneAt === null && (target === 'transactions' || target === 'statement');
 }
 
-async function voidBatchTransactions(
+/** Calls `processRecords` on chunks of the batch's transactions that meet `condition`, and returns their count. */
+export async function processBatchTransactions(
   context: WriteContext,
-  batchId: string,
+  { batchId, condition }: { batchId: string; condition: RawBuilder<boolean> },
+  processRecords: (records: Transaction[]) => Promise<void>,
   onProgress?: ProgressListener,
 ): Promise<number> {
   const transactions = context.database.selectFrom('transactions');
   const keys = await transactions
     .select('sequence')
     .where('sourceRef', '=', batchId)
-    .where(IS_ACTIVE)
+    .where(condition)
     .execute();
-  async function voidChunk(sequences: number[]): Promise<void> {
-    const records = await transactions.selectAll().where('sequence', 'in', selectValues(sequences)).execute();
-    await markTransactionsVoid(context, records);
+  async function processChunk(sequences: number[]): Promise<void> {
+    await processRecords(
+      await transactions.selectAll().where('sequence', 'in', selectValues(sequences)).execute(),
+    );
   }
   // Later rows go first: they carry the flags, which voiding an earlier row would otherwise have to clear.
   const sequences = keys.map(({ sequence }) => sequence).sort((first, second) => second - first);
-  await processInChunks(sequences, UNDO_CHUNK_SIZE, voidChunk, onProgress);
+  await processInChunks(sequences, CHUNK_SIZE, processChunk, onProgress);
   return sequences.length;
 }
 
@@ -88,6 +94,11 @@ export function undoImport(
       { entityType: 'importBatches', entityId: batchId, action: 'void', before, after },
     ]);
     if (before.target === 'statement') await deleteStatementImport(writeContext, batchId);
-    return voidBatchTransactions(writeContext, batchId, onProgress);
+    return processBatchTransactions(
+      writeContext,
+      { batchId, condition: IS_ACTIVE },
+      (records) => markTransactionsVoid(writeContext, records),
+      onProgress,
+    );
   });
 }

@@ -9,7 +9,11 @@ export interface NameIndex<Item extends Master> {
 
 /** `createNameKey`, with the apostrophes and dashes that keyboards and word processors substitute folded too. */
 export function createLookupKey(text: string): string {
-  return createNameKey(text).replace(/[‘’]/g, "'").replace(/[–—]/g, '-').replace(/ ?\( ?/g, '(').replace(/ \)/g, ')');
+  return createNameKey(text)
+    .replace(/[‘’]/g, "'")
+    .replace(/[–—]/g, '-')
+    .replace(/ ?\( ?/g, '(')
+    .replace(/ \)/g, ')');
 }
 
 /** Indexes each of `records` under its label and, unless `listOtherNames` says otherwise, its name. */

@@ -51,7 +51,8 @@ export interface ImportPreview extends ImportSource {
   unknownNames: UnknownName[];
 }
 
-export type PreviewOutcome = { status: 'ready'; preview: ImportPreview } | { status: 'question'; question: FormatQuestion };
+export type PreviewOutcome =
+  { status: 'ready'; preview: ImportPreview } | { status: 'question'; question: FormatQuestion };
 
 function listSamples(rows: FileRow[], columns: ImportColumn[]): CellSample[] {
   const samples: CellSample[] = [];

@@ -35,7 +35,9 @@ function createHeaderMatcher(target: ImportTarget): (cells: string[]) => HeaderC
   const columns = listReadableColumns(target);
   const columnsByName = new Map(columns.map((column) => [createHeaderKey(column), column]));
   const columnsByAlias = new Map(
-    columns.flatMap((column) => listColumnAliases(target, column).map((alias) => [createHeaderKey(alias), column])),
+    columns.flatMap((column) =>
+      listColumnAliases(target, column).map((alias) => [createHeaderKey(alias), column]),
+    ),
   );
   return (cells) => {
     const keys = cells.map((cell) => createHeaderKey(cell).replace(HEADER_HINT_PATTERN, ''));
@@ -60,7 +62,9 @@ function checkHeader(target: ImportTarget, headerColumns: HeaderColumns, rowNumb
   if (missingColumns.length > 0) {
     return { code: 'columnsMissing', params: { rowNumber, columns: missingColumns.join(', ') } };
   }
-  const column = headerColumns.find((candidate, index) => candidate && headerColumns.indexOf(candidate) < index);
+  const column = headerColumns.find(
+    (candidate, index) => candidate && headerColumns.indexOf(candidate) < index,
+  );
   return column ? { code: 'columnRepeated', params: { rowNumber, column } } : null;
 }
 
@@ -80,7 +84,11 @@ function isTotalRow(target: ImportTarget, row: TableRow, cells: FileRow['cells']
 }
 
 /** Reads `bytes` as a table of `target`. It does not touch the database. */
-export async function readImportFile(target: ImportTarget, name: string, bytes: Uint8Array): Promise<Result<ImportFile>> {
+export async function readImportFile(
+  target: ImportTarget,
+  name: string,
+  bytes: Uint8Array,
+): Promise<Result<ImportFile>> {
   const matchHeader = createHeaderMatcher(target);
   const table = await readTable(bytes, (cells) => scoreHeader(target, matchHeader(cells)));
   if (!table.ok) return table;

@@ -49,7 +49,11 @@ export class RowReader {
   addError(column: ImportColumn, { code, params }: AppError): null {
     this.preview.status = 'invalid';
     if (!this.hasError(column)) {
-      this.preview.errors.push({ code, field: column, params: { value: this.cells[column] ?? '', ...params } });
+      this.preview.errors.push({
+        code,
+        field: column,
+        params: { value: this.cells[column] ?? '', ...params },
+      });
     }
     return null;
   }
@@ -84,7 +88,9 @@ export class RowReader {
   }
 
   readAmount(column: ImportColumn): Money | null {
-    return this.parseCell(column, (text) => parseAmountCell(text, this.format.decimalMark, this.format.currency));
+    return this.parseCell(column, (text) =>
+      parseAmountCell(text, this.format.decimalMark, this.format.currency),
+    );
   }
 
   readNumber(column: ImportColumn, decimals: number): number | null {
@@ -92,20 +98,31 @@ export class RowReader {
   }
 
   /** `text` is for a cell that lists several choices. */
-  readChoice<Value extends string>(column: ImportColumn, choices: Choices<Value>, text = this.cells[column]): Value | null {
+  readChoice<Value extends string>(
+    column: ImportColumn,
+    choices: Choices<Value>,
+    text = this.cells[column],
+  ): Value | null {
     if (text === undefined) return null;
     const key = createNameKey(text);
     const values = Object.keys(choices) as Value[];
     const value = values.find((candidate) => candidate === key || choices[candidate].includes(key));
     if (value) return this.setValue(column, value);
-    return this.addError(column, { code: 'choiceUnknown', params: { value: text, choices: values.join(', ') } });
+    return this.addError(column, {
+      code: 'choiceUnknown',
+      params: { value: text, choices: values.join(', ') },
+    });
   }
 
   /**
    * Returns the one record that the cell names. Records that pass `isPreferred` hide the others, which are
    * returned only so that validation can say why they do not fit.
    */
-  readMaster<Item extends Master>(column: ImportColumn, index: NameIndex<Item>, isPreferred?: (record: Item) => boolean): Item | null {
+  readMaster<Item extends Master>(
+    column: ImportColumn,
+    index: NameIndex<Item>,
+    isPreferred?: (record: Item) => boolean,
+  ): Item | null {
     const text = this.readText(column);
     if (text === null) return null;
     const matches = index.findRecords(text);
@@ -114,12 +131,16 @@ export class RowReader {
     if (!isPreferred && matches.length > 1) {
       return this.addError(column, createAmbiguityError(text, matches.map(index.getLabel)));
     }
-    if (record.isArchived) return this.addError(column, { code: 'masterArchived', params: { name: record.name } });
+    if (record.isArchived)
+      return this.addError(column, { code: 'masterArchived', params: { name: record.name } });
     this.setValue(column, index.getLabel(record));
     return record;
   }
 
-  private parseCell<Value extends string | number>(column: ImportColumn, parseText: (text: string) => Result<Value>): Value | null {
+  private parseCell<Value extends string | number>(
+    column: ImportColumn,
+    parseText: (text: string) => Result<Value>,
+  ): Value | null {
     const text = this.cells[column];
     if (text === undefined) return null;
     const result = parseText(text);
@@ -132,5 +153,7 @@ export class RowReader {
 /** The labels help only when each differs from the others and from the ambiguous `text`. */
 function createAmbiguityError(text: string, labels: string[]): AppError {
   const areLabelsDistinct = new Set([text, ...labels].map(createLookupKey)).size > labels.length;
-  return areLabelsDistinct ? { code: 'nameAmbiguous', params: { candidates: labels.join(', ') } } : { code: 'nameIndistinct' };
+  return areLabelsDistinct
+    ? { code: 'nameAmbiguous', params: { candidates: labels.join(', ') } }
+    : { code: 'nameIndistinct' };
 }

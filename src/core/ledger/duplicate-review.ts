@@ -4,6 +4,7 @@ import type { CoreContext } from '@/core/common/context';
 import type { Result } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
 
+import { isFlaggablePair } from './duplicate-rule';
 import { findDuplicates } from './find-duplicates';
 import { findTransactionDetail, type TransactionDetail } from './transaction-detail';
 import { IS_SUSPECTED } from './transaction-sql';
@@ -43,7 +44,7 @@ export async function findDuplicatePair(
 ): Promise<DuplicatePair | null> {
   const suspect = await findTransactionDetail(context, suspectId);
   if (suspect?.duplicateFlag !== 'suspected') return null;
-  const matches = (await findDuplicates(context, [suspect])).flat();
+  const matches = (await findDuplicates(context, [suspect], isFlaggablePair)).flat();
   const closestMatch = matches.find(({ date }) => date === suspect.date) ?? matches[0];
   const match = closestMatch && (await findTransactionDetail(context, closestMatch.id));
   return match ? { suspect, match } : null;

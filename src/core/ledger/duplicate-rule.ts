@@ -28,6 +28,19 @@ export function isDuplicatePair(first: DuplicateSubject, second: DuplicateSubjec
   );
 }
 
+const COPIED_COLUMNS = [...COMPARED_COLUMNS, 'toAccountId', 'categoryId', 'noteKey'] as const;
+
+export type FlagSubject = DuplicateSubject & Pick<Transaction, (typeof COPIED_COLUMNS)[number]>;
+
+/**
+ * True when one of the two justifies a flag on the other. Besides the duplicate rule, this covers an exact copy
+ * with no party or reference, which "Import anyway" flags.
+ */
+export function isFlaggablePair(first: FlagSubject, second: FlagSubject): boolean {
+  if (first.personId !== null || first.referenceKey !== null) return isDuplicatePair(first, second);
+  return first.id !== second.id && COPIED_COLUMNS.every((column) => first[column] === second[column]);
+}
+
 export function hasComparedChange(before: DuplicateSubject, after: DuplicateSubject): boolean {
   return COMPARED_COLUMNS.some((column) => before[column] !== after[column]);
 }

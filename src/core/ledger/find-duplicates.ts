@@ -41,13 +41,14 @@ export async function loadDuplicateCandidates(
 }
 
 /** Returns the active duplicates of each of `subjects`, at the same index. */
-export async function findDuplicates(
+export async function findDuplicates<Subject extends DuplicateSubject>(
   context: CoreContext,
-  subjects: DuplicateSubject[],
+  subjects: Subject[],
+  isMatch: (subject: Subject, candidate: Transaction) => boolean = isDuplicatePair,
 ): Promise<Transaction[][]> {
   const candidates = await loadDuplicateCandidates(context, subjects);
   return subjects.map((subject) => {
     const group = candidates.get(getDuplicateGroupKey(subject)) ?? [];
-    return group.filter((candidate) => isDuplicatePair(subject, candidate));
+    return group.filter((candidate) => isMatch(subject, candidate));
   });
 }

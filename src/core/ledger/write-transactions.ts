@@ -7,7 +7,7 @@ import { selectValues } from '@/db/select-values';
 import type { AuditAction } from '@/db/tables/audit';
 import type { Transaction, TransactionFields, TransactionSource } from '@/db/tables/ledger';
 
-import { hasComparedChange } from './duplicate-rule';
+import { hasComparedChange, isFlaggablePair } from './duplicate-rule';
 import { findDuplicates } from './find-duplicates';
 
 // These functions are the only writers of `transactions`. They take validated fields, maintain the duplicate
@@ -108,9 +108,9 @@ export async function updateTransactions(
 
 /** Unflags the suspected records whose only matches were `formerRecords`, which have been edited or voided. */
 async function unflagUnmatched(context: WriteContext, formerRecords: Transaction[]): Promise<void> {
-  const formerMatches = new Set((await findDuplicates(context, formerRecords)).flat());
+  const formerMatches = new Set((await findDuplicates(context, formerRecords, isFlaggablePair)).flat());
   const suspects = [...formerMatches].filter(({ duplicateFlag }) => duplicateFlag === 'suspected');
-  const matches = await findDuplicates(context, suspects);
+  const matches = await findDuplicates(context, suspects, isFlaggablePair);
   const unmatched = suspects.filter((_, index) => matches[index]?.length === 0);
   await updateTransactions(context, unmatched, { duplicateFlag: 'none' });
 }

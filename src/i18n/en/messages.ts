@@ -5,6 +5,7 @@ import { dashboard } from './dashboard';
 import { duplicates } from './duplicates';
 import { errors } from './errors';
 import { extraPay } from './extra-pay';
+import { importMessages } from './import';
 import { firstRun } from './first-run';
 import { labour } from './labour';
 import { manage } from './manage';
@@ -25,6 +26,7 @@ export const en = {
   duplicates,
   errors,
   extraPay,
+  import: importMessages,
   firstRun,
   labour,
   manage,

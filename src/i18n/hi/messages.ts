@@ -7,6 +7,7 @@ import { dashboard } from './dashboard';
 import { duplicates } from './duplicates';
 import { errors } from './errors';
 import { extraPay } from './extra-pay';
+import { importMessages } from './import';
 import { firstRun } from './first-run';
 import { labour } from './labour';
 import { manage } from './manage';
@@ -27,6 +28,7 @@ export const hi: Translation<typeof en> = {
   duplicates,
   errors,
   extraPay,
+  import: importMessages,
   firstRun,
   labour,
   manage,

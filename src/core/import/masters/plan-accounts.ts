@@ -9,13 +9,19 @@ import type { ImportPlan, PlanRequest } from '../import-plan';
 import type { FieldColumns } from '../row-reader';
 import { planMasters } from './plan-masters';
 
-const FIELD_COLUMNS: FieldColumns = { name: 'name', kind: 'kind', openingBalance: 'opening_balance', openingDate: 'opening_date' };
+const FIELD_COLUMNS: FieldColumns = {
+  name: 'name',
+  kind: 'kind',
+  openingBalance: 'opening_balance',
+  openingDate: 'opening_date',
+};
 
 export async function planAccounts(context: CoreContext, request: PlanRequest): Promise<ImportPlan> {
   const accounts = await listMasters(context, 'accounts');
   const latestDate = getLatestEntryDate(context.clock);
   // Defaulting to today would leave every earlier transaction out of the new account's balance.
-  const firstOpeningDate = accounts.map(({ openingDate }) => openingDate).sort()[0] ?? getToday(context.clock);
+  const firstOpeningDate =
+    accounts.map(({ openingDate }) => openingDate).sort()[0] ?? getToday(context.clock);
   return planMasters<MasterValues<'accounts'>>(request, {
     storedIdentities: accounts.map(({ name }) => name),
     readRow(reader) {
@@ -30,6 +36,7 @@ export async function planAccounts(context: CoreContext, request: PlanRequest): 
       return values;
     },
     listIdentities: ({ name }) => [name],
-    insertRecords: (writeContext, valuesList) => insertMasters(writeContext, 'accounts', valuesList, 'import'),
+    insertRecords: (writeContext, valuesList) =>
+      insertMasters(writeContext, 'accounts', valuesList, 'import'),
   });
 }

@@ -38,14 +38,23 @@ function readCategoryRow(reader: RowReader): CategoryRow | null {
   };
   const subcategoryName = reader.readText('subcategory');
   if (subcategoryName !== null) {
-    reader.acceptResult(validateInput(subcategoryNameSchema, { name: subcategoryName }), { name: 'subcategory' });
+    reader.acceptResult(validateInput(subcategoryNameSchema, { name: subcategoryName }), {
+      name: 'subcategory',
+    });
   }
-  const values = reader.acceptResult(validateInput(categorySchema, input), { name: 'name', appliesTo: 'type' });
+  const values = reader.acceptResult(validateInput(categorySchema, input), {
+    name: 'name',
+    appliesTo: 'type',
+  });
   return values && { category: { ...values, systemKey: null }, subcategoryName };
 }
 
 /** Adds the new categories to `idsByKey`, for the rows of later chunks. */
-async function insertCategoryRows(context: WriteContext, rows: CategoryRow[], idsByKey: Map<string, string>): Promise<void> {
+async function insertCategoryRows(
+  context: WriteContext,
+  rows: CategoryRow[],
+  idsByKey: Map<string, string>,
+): Promise<void> {
   const newCategories = new Map<string, CategoryValues>();
   for (const { category } of rows) {
     const key = getCategoryKey(category);
@@ -71,7 +80,10 @@ export async function planCategories(context: CoreContext, request: PlanRequest)
       ...(subcategories.get(category.id) ?? []).map(({ name }) => getIdentity(category, name)),
     ]),
     readRow: readCategoryRow,
-    listIdentities: ({ category, subcategoryName }) => [getIdentity(category, subcategoryName), getIdentity(category, null)],
+    listIdentities: ({ category, subcategoryName }) => [
+      getIdentity(category, subcategoryName),
+      getIdentity(category, null),
+    ],
     insertRecords: (writeContext, rows) => insertCategoryRows(writeContext, rows, idsByKey),
   });
 }

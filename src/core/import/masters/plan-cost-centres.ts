@@ -13,10 +13,14 @@ export async function planCostCentres(context: CoreContext, request: PlanRequest
     storedIdentities: costCentres.map(({ code }) => code),
     readRow(reader) {
       const input = { code: reader.readText('code'), name: reader.readText('name') };
-      const values = reader.acceptResult(validateInput(costCentreSchema, input), { code: 'code', name: 'name' });
+      const values = reader.acceptResult(validateInput(costCentreSchema, input), {
+        code: 'code',
+        name: 'name',
+      });
       return values && { ...values, codeKey: createNameKey(values.code) };
     },
     listIdentities: ({ code }) => [code],
-    insertRecords: (writeContext, valuesList) => insertMasters(writeContext, 'costCentres', valuesList, 'import'),
+    insertRecords: (writeContext, valuesList) =>
+      insertMasters(writeContext, 'costCentres', valuesList, 'import'),
   });
 }

@@ -16,7 +16,10 @@ export interface MasterImporter<Values> {
 }
 
 /** Plans the insertion of new masters. A row whose record is stored, or is in an earlier row, is a duplicate. */
-export async function planMasters<Values>(request: PlanRequest, importer: MasterImporter<Values>): Promise<ImportPlan> {
+export async function planMasters<Values>(
+  request: PlanRequest,
+  importer: MasterImporter<Values>,
+): Promise<ImportPlan> {
   const storedKeys = new Set(importer.storedIdentities.map(createLookupKey));
   const rowNumbersByKey = new Map<string, number>();
 

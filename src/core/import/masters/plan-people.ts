@@ -49,7 +49,9 @@ function readWage(reader: RowReader, organisation: Organisation): Wage | null {
   if (dailyWage === null && !overtimeRate) return null;
   const input = { dailyWage, overtimeRate: overtimeRate ?? 0 };
   const wage = reader.acceptResult(validateInput(wageSchema, input), FIELD_COLUMNS);
-  return wage && { ...wage, overtimeRate: overtimeRate ?? calculateOvertimeRate(wage.dailyWage, organisation) };
+  return (
+    wage && { ...wage, overtimeRate: overtimeRate ?? calculateOvertimeRate(wage.dailyWage, organisation) }
+  );
 }
 
 function readRoles(reader: RowReader, hasWage: boolean): Record<RoleColumn, boolean> {
@@ -71,14 +73,22 @@ function readPhone(reader: RowReader): string | null {
 }
 
 async function insertPeople(context: WriteContext, rows: PersonRow[]): Promise<void> {
-  const people = await insertMasters(context, 'people', rows.map(({ person }) => person), 'import');
+  const people = await insertMasters(
+    context,
+    'people',
+    rows.map(({ person }) => person),
+    'import',
+  );
   const today = getToday(context.clock);
   const rates = people.flatMap(({ id: personId, joinDate }, index) => {
     const wage = rows[index]?.wage;
     return wage ? { id: context.generateId(), personId, effectiveFrom: joinDate ?? today, ...wage } : [];
   });
   await insertRows(context.database, 'wageRates', rates);
-  await writeAuditEntries(context, rates.map((after) => ({ entityType: 'wageRates', entityId: after.id, action: 'import', after })));
+  await writeAuditEntries(
+    context,
+    rates.map((after) => ({ entityType: 'wageRates', entityId: after.id, action: 'import', after })),
+  );
 }
 
 export async function planPeople(context: CoreContext, request: PlanRequest): Promise<ImportPlan> {

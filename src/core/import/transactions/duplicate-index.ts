@@ -1,5 +1,10 @@
 import { countDaysBetween } from '@/core/common/calendar-date';
-import { DUPLICATE_WINDOW_DAYS, type DuplicateSubject, getDuplicateGroupKey, isDuplicatePair } from '@/core/ledger/duplicate-rule';
+import {
+  DUPLICATE_WINDOW_DAYS,
+  type DuplicateSubject,
+  getDuplicateGroupKey,
+  isDuplicatePair,
+} from '@/core/ledger/duplicate-rule';
 
 /** Applies the duplicate rule in constant time, however many transactions have the same amount and date. */
 export interface DuplicateIndex {
@@ -24,7 +29,8 @@ export function createDuplicateIndex(): DuplicateIndex {
   return {
     addTransaction(transaction) {
       const dayNumber = getDayNumber(transaction);
-      for (const prefix of listKeyPrefixes(transaction)) transactionsByKey.set(`${prefix} ${dayNumber}`, transaction);
+      for (const prefix of listKeyPrefixes(transaction))
+        transactionsByKey.set(`${prefix} ${dayNumber}`, transaction);
     },
     findDuplicate(subject) {
       const dayNumber = getDayNumber(subject);

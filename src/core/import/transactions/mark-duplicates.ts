@@ -1,5 +1,6 @@
 import type { CoreContext } from '@/core/common/context';
 import { processInChunks } from '@/core/common/progress';
+import { isFlaggablePair } from '@/core/ledger/duplicate-rule';
 import { loadDuplicateCandidates } from '@/core/ledger/find-duplicates';
 import { IS_ACTIVE } from '@/core/ledger/transaction-sql';
 import type { NewTransaction } from '@/core/ledger/write-transactions';
@@ -22,36 +23,44 @@ export type TransactionRow = PlannedRow<TransactionRowData>;
 interface StoredRecords {
   /** The active records that could meet the duplicate rule with a row, or equal it. */
   candidates: NewTransaction[];
-  /** The date of each active record whose id is in the file. */
-  datesByExportedId: Map<string | null, string>;
+  /** The active records whose ids are in the file. */
+  recordsByExportedId: Map<string | null, NewTransaction>;
 }
 
 async function loadStoredRecords(context: CoreContext, rows: TransactionRow[]): Promise<StoredRecords> {
   const candidatesById = new Map<string, NewTransaction>();
-  const datesByExportedId = new Map<string | null, string>();
+  const recordsByExportedId = new Map<string | null, NewTransaction>();
   await processInChunks(rows, CHUNK_SIZE, async (chunk) => {
-    const groups = await loadDuplicateCandidates(context, chunk.map(({ data }) => data.transaction));
+    const groups = await loadDuplicateCandidates(
+      context,
+      chunk.map(({ data }) => data.transaction),
+    );
     for (const record of [...groups.values()].flat()) candidatesById.set(record.id, record);
 
     const ids = chunk.flatMap(({ data }) => data.exportedId ?? []);
     if (ids.length === 0) return;
-    const query = context.database.selectFrom('transactions').select(['id', 'date']).where(IS_ACTIVE);
-    for (const { id, date } of await query.where('id', 'in', selectValues(ids)).execute()) datesByExportedId.set(id, date);
+    const query = context.database.selectFrom('transactions').selectAll().where(IS_ACTIVE);
+    for (const record of await query.where('id', 'in', selectValues(ids)).execute())
+      recordsByExportedId.set(record.id, record);
   });
-  return { candidates: [...candidatesById.values()], datesByExportedId };
+  return { candidates: [...candidatesById.values()], recordsByExportedId };
 }
 
-async function markRepeats(rows: TransactionRow[], { candidates, datesByExportedId }: StoredRecords): Promise<void> {
+async function markRepeats(
+  rows: TransactionRow[],
+  { candidates, recordsByExportedId }: StoredRecords,
+): Promise<void> {
   const repeatedRecords = await matchRepeats(
-    rows.filter(({ data }) => !datesByExportedId.has(data.exportedId)).map(({ data }) => data.transaction),
-    candidates.filter(({ id }) => !datesByExportedId.has(id)),
+    rows.filter(({ data }) => !recordsByExportedId.has(data.exportedId)).map(({ data }) => data.transaction),
+    candidates.filter(({ id }) => !recordsByExportedId.has(id)),
   );
   for (const { preview, data } of rows) {
-    const date = datesByExportedId.get(data.exportedId) ?? repeatedRecords.get(data.transaction)?.date;
-    if (!date) continue;
+    const record = recordsByExportedId.get(data.exportedId) ?? repeatedRecords.get(data.transaction);
+    if (!record) continue;
     preview.status = 'duplicate';
-    preview.notices.unshift({ code: 'repeatsRecord', params: { date } });
-    data.transaction.duplicateFlag = 'suspected';
+    preview.notices.unshift({ code: 'repeatsRecord', params: { date: record.date } });
+    // A record that was edited after its export may no longer resemble its row.
+    if (isFlaggablePair(data.transaction, record)) data.transaction.duplicateFlag = 'suspected';
   }
 }
 
@@ -67,7 +76,9 @@ async function markSuspects(validRows: TransactionRow[], candidates: NewTransact
       if (!match) continue;
       const rowNumber = rowNumbersById.get(match.id);
       preview.notices.unshift(
-        rowNumber ? { code: 'resemblesRow', params: { rowNumber } } : { code: 'resemblesRecord', params: { date: match.date } },
+        rowNumber
+          ? { code: 'resemblesRow', params: { rowNumber } }
+          : { code: 'resemblesRecord', params: { date: match.date } },
       );
       data.transaction.duplicateFlag = 'suspected';
     }
@@ -81,5 +92,8 @@ async function markSuspects(validRows: TransactionRow[], candidates: NewTransact
 export async function markDuplicates(context: CoreContext, rows: TransactionRow[]): Promise<void> {
   const storedRecords = await loadStoredRecords(context, rows);
   await markRepeats(rows, storedRecords);
-  await markSuspects(rows.filter(({ preview }) => preview.status === 'valid'), storedRecords.candidates);
+  await markSuspects(
+    rows.filter(({ preview }) => preview.status === 'valid'),
+    storedRecords.candidates,
+  );
 }

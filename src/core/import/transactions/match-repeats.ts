@@ -9,7 +9,23 @@ interface RepeatTest {
   isRepeat(row: NewTransaction, record: NewTransaction): boolean;
 }
 
-const FILE_COLUMNS = ['type', 'date', 'amount', 'accountId', 'toAccountId', 'categoryId', 'subcategoryId', 'personId', 'costCentreId', 'zoneId', 'assetId', 'referenceKey', 'noteKey', 'quantityThousandths', 'unit'] as const;
+const FILE_COLUMNS = [
+  'type',
+  'date',
+  'amount',
+  'accountId',
+  'toAccountId',
+  'categoryId',
+  'subcategoryId',
+  'personId',
+  'costCentreId',
+  'zoneId',
+  'assetId',
+  'referenceKey',
+  'noteKey',
+  'quantityThousandths',
+  'unit',
+] as const;
 
 function createKey(transaction: NewTransaction, value: string | null, date = ''): string | null {
   return value && `${getDuplicateGroupKey(transaction)} ${date} ${value}`;
@@ -17,8 +33,14 @@ function createKey(transaction: NewTransaction, value: string | null, date = '')
 
 /** Strictest first, so that a record goes to the row that is most like it. */
 const REPEAT_TESTS: RepeatTest[] = [
-  { getKey: (transaction) => JSON.stringify(FILE_COLUMNS.map((column) => transaction[column])), isRepeat: () => true },
-  { getKey: (transaction) => createKey(transaction, transaction.referenceKey, transaction.date), isRepeat: isDuplicatePair },
+  {
+    getKey: (transaction) => JSON.stringify(FILE_COLUMNS.map((column) => transaction[column])),
+    isRepeat: () => true,
+  },
+  {
+    getKey: (transaction) => createKey(transaction, transaction.referenceKey, transaction.date),
+    isRepeat: isDuplicatePair,
+  },
   {
     getKey: (transaction) => createKey(transaction, transaction.personId, transaction.date),
     // Equal references have matched by now, so two references that remain differ.
@@ -28,7 +50,10 @@ const REPEAT_TESTS: RepeatTest[] = [
 ];
 
 /** Maps each of `rows` that repeats one of the active `records` to it. A record matches at most one row. */
-export async function matchRepeats(rows: NewTransaction[], records: NewTransaction[]): Promise<Map<NewTransaction, NewTransaction>> {
+export async function matchRepeats(
+  rows: NewTransaction[],
+  records: NewTransaction[],
+): Promise<Map<NewTransaction, NewTransaction>> {
   const matches = new Map<NewTransaction, NewTransaction>();
   const unmatchedRecords = new Set(records);
   for (const { getKey, isRepeat } of REPEAT_TESTS) {

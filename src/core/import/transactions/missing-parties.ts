@@ -22,7 +22,10 @@ export interface MissingParties {
   reserveId(reader: RowReader, text: string): string | null;
   listNotices(personId: string | null): RowNotice[];
   /** Inserts the missing parties of `transactions`, and maps their provisional ids to the stored ones. */
-  insertParties(context: WriteContext, transactions: TransactionFields[]): Promise<Map<string | null, string>>;
+  insertParties(
+    context: WriteContext,
+    transactions: TransactionFields[],
+  ): Promise<Map<string | null, string>>;
 }
 
 function assignRoles(person: PersonValues, transactions: TransactionFields[]): PersonValues {
@@ -55,14 +58,24 @@ export function createMissingParties(mastersById: MastersById): MissingParties {
     return person ? [{ code: 'newParty', params: { name: getPersonLabel(person) } }] : [];
   }
 
-  async function insertParties(context: WriteContext, transactions: TransactionFields[]): Promise<Map<string | null, string>> {
-    const parties = [...groupBy(transactions, ({ personId }) => personId)].flatMap(([provisionalId, group]) => {
-      const person = peopleById.get(provisionalId);
-      return person ? { provisionalId, values: assignRoles(person, group) } : [];
-    });
+  async function insertParties(
+    context: WriteContext,
+    transactions: TransactionFields[],
+  ): Promise<Map<string | null, string>> {
+    const parties = [...groupBy(transactions, ({ personId }) => personId)].flatMap(
+      ([provisionalId, group]) => {
+        const person = peopleById.get(provisionalId);
+        return person ? { provisionalId, values: assignRoles(person, group) } : [];
+      },
+    );
     const storedIds = new Map<string | null, string>();
     await processInChunks(parties, WRITE_CHUNK_SIZE, async (chunk) => {
-      const people = await insertMasters(context, 'people', chunk.map(({ values }) => values), 'import');
+      const people = await insertMasters(
+        context,
+        'people',
+        chunk.map(({ values }) => values),
+        'import',
+      );
       chunk.forEach(({ provisionalId }, index) => storedIds.set(provisionalId, (people[index] as Person).id));
     });
     return storedIds;

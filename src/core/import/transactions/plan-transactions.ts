@@ -1,9 +1,19 @@
 import { getLatestEntryDate } from '@/core/common/calendar-date';
 import type { CoreContext, WriteContext } from '@/core/common/context';
 import { processInChunks } from '@/core/common/progress';
-import { buildTransaction, insertFlaggedTransactions, type NewTransaction } from '@/core/ledger/write-transactions';
+import {
+  buildTransaction,
+  insertFlaggedTransactions,
+  type NewTransaction,
+} from '@/core/ledger/write-transactions';
 
-import { type ImportPlan, type PlanRequest, readRows, WRITE_CHUNK_SIZE, type WriteRequest } from '../import-plan';
+import {
+  type ImportPlan,
+  type PlanRequest,
+  readRows,
+  WRITE_CHUNK_SIZE,
+  type WriteRequest,
+} from '../import-plan';
 import { markDuplicates, type TransactionRowData } from './mark-duplicates';
 import { createMissingParties } from './missing-parties';
 import { readTransactionRow } from './read-transaction-row';
@@ -26,8 +36,13 @@ export async function planTransactions(context: CoreContext, request: PlanReques
   });
   await markDuplicates(context, plannedRows);
 
-  async function writeRows(writeContext: WriteContext, { batchId, rowNumbers, onProgress }: WriteRequest): Promise<void> {
-    const transactions = plannedRows.filter(({ preview }) => rowNumbers.has(preview.rowNumber)).map(({ data }) => data.transaction);
+  async function writeRows(
+    writeContext: WriteContext,
+    { batchId, rowNumbers, onProgress }: WriteRequest,
+  ): Promise<void> {
+    const transactions = plannedRows
+      .filter(({ preview }) => rowNumbers.has(preview.rowNumber))
+      .map(({ data }) => data.transaction);
     const storedPartyIds = await missingParties.insertParties(writeContext, transactions);
     function insertChunk(chunk: NewTransaction[]): Promise<void> {
       const records = chunk.map((transaction) => ({

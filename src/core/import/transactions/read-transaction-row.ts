@@ -41,7 +41,11 @@ function readPositiveAmount(reader: RowReader): number | null {
   return amount !== null && amount < 0 ? reader.addError('amount', { code: 'amountSigned' }) : amount;
 }
 
-function readCategory(reader: RowReader, type: TransactionType | null, masters: TransactionMasters): Category | null {
+function readCategory(
+  reader: RowReader,
+  type: TransactionType | null,
+  masters: TransactionMasters,
+): Category | null {
   if (reader.readText('category') !== null) {
     return reader.readMaster('category', masters.categories, ({ appliesTo }) => appliesTo === type);
   }
@@ -53,10 +57,17 @@ function readCategory(reader: RowReader, type: TransactionType | null, masters: 
 function readPartyId(reader: RowReader, { masters, missingParties }: TransactionRowContext): string | null {
   const text = reader.readText('party');
   const isMissing = text !== null && masters.people.findRecords(text).length === 0;
-  return isMissing && missingParties ? missingParties.reserveId(reader, text) : (reader.readMaster('party', masters.people)?.id ?? null);
+  return isMissing && missingParties
+    ? missingParties.reserveId(reader, text)
+    : (reader.readMaster('party', masters.people)?.id ?? null);
 }
 
-function addNotices(reader: RowReader, date: CalendarDate, accounts: (Account | null)[], category: Category | null): void {
+function addNotices(
+  reader: RowReader,
+  date: CalendarDate,
+  accounts: (Account | null)[],
+  category: Category | null,
+): void {
   const { notices } = reader.preview;
   for (const account of accounts) {
     if (account && date < account.openingDate) {
@@ -67,7 +78,10 @@ function addNotices(reader: RowReader, date: CalendarDate, accounts: (Account | 
 }
 
 /** Resolves the names of a row and applies the transaction editor's validation. Returns null for an invalid row. */
-export function readTransactionRow(reader: RowReader, context: TransactionRowContext): TransactionFields | null {
+export function readTransactionRow(
+  reader: RowReader,
+  context: TransactionRowContext,
+): TransactionFields | null {
   const { masters, latestDate } = context;
   if (reader.readChoice('status', STATUS_CHOICES) === 'void') reader.addError('status', { code: 'rowVoid' });
   const date = reader.readDate('date');
@@ -83,7 +97,11 @@ export function readTransactionRow(reader: RowReader, context: TransactionRowCon
     accountId: account?.id,
     toAccountId: toAccount?.id,
     categoryId: category?.id,
-    subcategoryId: reader.readMaster('subcategory', masters.subcategories, ({ categoryId }) => categoryId === category?.id)?.id,
+    subcategoryId: reader.readMaster(
+      'subcategory',
+      masters.subcategories,
+      ({ categoryId }) => categoryId === category?.id,
+    )?.id,
     personId: readPartyId(reader, context),
     costCentreId: reader.readMaster('cost_centre', masters.costCentres)?.id,
     zoneId: reader.readMaster('zone', masters.zones)?.id,
@@ -97,7 +115,9 @@ export function readTransactionRow(reader: RowReader, context: TransactionRowCon
   const result = validateTransactionFields(input, { latestDate });
   if (!result.ok) {
     // Without a type, it is unknown whether the row needs a category or a second account.
-    const errors = result.errors.filter(({ field }) => type || (field !== 'categoryId' && field !== 'toAccountId'));
+    const errors = result.errors.filter(
+      ({ field }) => type || (field !== 'categoryId' && field !== 'toAccountId'),
+    );
     reader.addFieldErrors(errors, FIELD_COLUMNS);
     return null;
   }

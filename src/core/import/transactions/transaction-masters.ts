@@ -36,7 +36,11 @@ export async function loadTransactionMasters(context: CoreContext): Promise<Tran
     people: createNameIndex(people, getPersonLabel),
     costCentres: createNameIndex(costCentres, ({ code }) => code),
     zones: createNameIndex(zones),
-    assets: createNameIndex(assets, ({ tag }) => tag, () => []),
+    assets: createNameIndex(
+      assets,
+      ({ tag }) => tag,
+      () => [],
+    ),
     uncategorised: {
       income: categories.find(({ systemKey }) => systemKey === 'uncategorisedIncome'),
       expense: categories.find(({ systemKey }) => systemKey === 'uncategorisedExpense'),

@@ -1,0 +1,1 @@
+export { ImportFileScreen as default } from '@/features/import/import-file-screen';

@@ -1,0 +1,70 @@
+import { unwrapResult } from '@/core/common/result';
+import { IMPORT_TARGETS } from '@/db/tables/import';
+import { encodeCsv } from '@test/support/import-factories';
+
+import { createTemplateCsv, TARGET_COLUMNS } from './columns';
+import { readImportFile } from './read-import-file';
+
+function readLines(lines, target = 'transactions') {
+  return readImportFile(target, 'book.csv', encodeCsv(lines));
+}
+
+test('maps headers in any order, case and spacing, and common synonyms', async () => {
+  const file = await readLines([
+    'Amount (Rs.), ACCOUNT ,Cost Center,Type,Date (DD/MM/YYYY),Remarks',
+    'a,b,c,d,e,f',
+  ]);
+
+  expect(unwrapResult(file).rows[0].cells).toEqual({
+    amount: 'a',
+    account: 'b',
+    cost_centre: 'c',
+    type: 'd',
+    date: 'e',
+    note: 'f',
+  });
+});
+
+test('lists unknown columns and synonyms of a present column as ignored', async () => {
+  const file = await readLines(['date,type,amount,account,Remarks,note,GST,', 'a,b,c,d,e,f,g,']);
+
+  expect(unwrapResult(file).ignoredColumns).toEqual(['Remarks', 'GST']);
+});
+
+test('does not read a column of another unit as the amount', async () => {
+  expect(await readLines(['Title', 'date,type,Amount (lakh)', 'a,b,c'])).toMatchObject({
+    errors: [{ code: 'columnsMissing', params: { rowNumber: 2, columns: 'amount, account' } }],
+  });
+});
+
+test('refuses a repeated column', async () => {
+  expect(await readLines(['date,type,amount,account,Amount', 'a,b,c,d,e'])).toMatchObject({
+    errors: [{ code: 'columnRepeated', params: { column: 'amount' } }],
+  });
+});
+
+test('reads a dash as an empty cell and an escaped dash as text', async () => {
+  const file = await readLines(['date,type,amount,account,party,note', "a,b,c,d,-,'-"]);
+
+  expect(unwrapResult(file).rows[0].cells).toEqual({
+    date: 'a',
+    type: 'b',
+    amount: 'c',
+    account: 'd',
+    note: '-',
+  });
+});
+
+test.each([
+  ['transactions', ['note,date,type,amount,account', 'Total,,,500,']],
+  ['zones', ['name,acres', 'Grand total,12']],
+])('marks a totals row of %s', async (target, lines) => {
+  expect(unwrapResult(await readLines(lines, target)).rows[0].errors).toEqual([{ code: 'totalRow' }]);
+});
+
+test.each(IMPORT_TARGETS)('reads every column of the %s template', async (target) => {
+  const columns = TARGET_COLUMNS[target];
+  const file = await readLines(createTemplateCsv(target) + columns.map(() => 'x').join(), target);
+
+  expect(Object.keys(unwrapResult(file).rows[0].cells)).toEqual(columns);
+});

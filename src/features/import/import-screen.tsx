@@ -1,0 +1,92 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { listImportBatches, undoImport } from '@/core/import/import-batches';
+import { IMPORT_TARGETS, type ImportBatch } from '@/db/tables/import';
+import { useCommand } from '@/features/common/use-command';
+import { useConfirm } from '@/features/common/use-confirm';
+import { useCoreQuery } from '@/features/common/use-core-query';
+import { useProgress } from '@/features/common/use-progress';
+import { ListCard } from '@/ui/card';
+import { IconBadge } from '@/ui/icon-badge';
+import { ListRow } from '@/ui/list-row';
+import { ProgressBar } from '@/ui/progress-bar';
+import { QueryView } from '@/ui/query-view';
+import { Screen } from '@/ui/screen';
+import { LIST_CONTENT_STYLE } from '@/ui/screen-body';
+import { SectionHeader } from '@/ui/section-header';
+import { Column } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { SPACING } from '@/ui/theme/metrics';
+
+import { BatchCard } from './batch-card';
+import { TARGET_STYLES } from './target-styles';
+
+function ListHeader(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Column style={{ marginBottom: SPACING.md }}>
+      <SectionHeader title={t('import.chooseTarget')} />
+      <ListCard>
+        {IMPORT_TARGETS.map((target) => (
+          <ListRow
+            key={target}
+            leading={<IconBadge {...TARGET_STYLES[target]} />}
+            title={t(`import.targets.${target}.name`)}
+            subtitle={t(`import.targets.${target}.hint`)}
+            accessibilityLabel={t(`import.targets.${target}.title`)}
+            hasChevron
+            onPress={() => router.push({ pathname: '/import/file', params: { target } })}
+          />
+        ))}
+      </ListCard>
+      <SectionHeader title={t('import.batches.title')} />
+    </Column>
+  );
+}
+
+export function ImportScreen(): ReactNode {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const query = useCoreQuery(['importBatches'], listImportBatches);
+  const { fraction, onProgress, resetProgress } = useProgress();
+  const undo = useCommand((context, batchId: string) => undoImport(context, batchId, onProgress), {
+    successMessage: (count) => t('import.batches.voided', { count }),
+  });
+
+  async function confirmUndo({ id, fileName }: ImportBatch): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('import.batches.undoTitle', { fileName }),
+      message: t('import.batches.undoMessage'),
+      confirmLabel: t('import.batches.undo'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    resetProgress();
+    await undo.run(id);
+  }
+
+  return (
+    <Screen
+      title={t('import.title')}
+      isScrollable={false}
+      footer={undo.isPending && <ProgressBar label={t('import.batches.undoing')} fraction={fraction} />}
+    >
+      <QueryView query={query}>
+        {(batches) => (
+          <FlashList
+            data={batches}
+            keyExtractor={({ id }) => id}
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={LIST_CONTENT_STYLE}
+            ListHeaderComponent={ListHeader}
+            ListEmptyComponent={<Text color="textSecondary">{t('import.batches.empty')}</Text>}
+            renderItem={({ item }) => <BatchCard batch={item} onUndo={() => confirmUndo(item)} />}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,121 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { canKeepDuplicates } from '@/core/import/commit-import';
+import type { ImportPreview } from '@/core/import/preview-import';
+import { ROW_STATUSES, type RowStatus } from '@/core/import/preview-row';
+import { Banner } from '@/ui/banner';
+import { LIST_CONTENT_STYLE } from '@/ui/screen-body';
+import { SectionHeader } from '@/ui/section-header';
+import { Column } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import type { TintName } from '@/ui/theme/colors';
+import { SPACING } from '@/ui/theme/metrics';
+
+import { truncateText } from '../describe-row';
+import { ImportRow } from './import-row';
+import { StatusTiles } from './status-tiles';
+import { UnknownNames } from './unknown-names';
+
+const STATUS_TINTS: Record<RowStatus, TintName> = { valid: 'green', invalid: 'clay', duplicate: 'amber' };
+/** The list opens on the rows that need attention. */
+const STATUS_PRIORITY: RowStatus[] = ['invalid', 'duplicate', 'valid'];
+
+type PreviewListProps = {
+  preview: ImportPreview;
+  fileCard: ReactNode;
+  /** The choices that apply to the whole file. */
+  options: ReactNode;
+  keptRowNumbers: ReadonlySet<number>;
+  onChangeKeptRows: (rowNumbers: ReadonlySet<number>) => void;
+  isReadOnly: boolean;
+};
+
+export function PreviewList({
+  preview,
+  fileCard,
+  options,
+  keptRowNumbers,
+  onChangeKeptRows,
+  isReadOnly,
+}: PreviewListProps): ReactNode {
+  const { t } = useTranslation();
+  const [chosenStatus, setChosenStatus] = useState<RowStatus | null>(null);
+  const { file, counts } = preview;
+  const status = chosenStatus ?? STATUS_PRIORITY.find((candidate) => counts[candidate] > 0) ?? 'valid';
+  const rows = useMemo(() => preview.rows.filter((row) => row.status === status), [preview, status]);
+  const canKeepRows = status === 'duplicate' && canKeepDuplicates(preview);
+
+  function setRowKept(rowNumber: number, isKept: boolean): void {
+    const rowNumbers = new Set(keptRowNumbers);
+    if (isKept) rowNumbers.add(rowNumber);
+    else rowNumbers.delete(rowNumber);
+    onChangeKeptRows(rowNumbers);
+  }
+
+  const isEveryRowKept = rows.every(({ rowNumber }) => keptRowNumbers.has(rowNumber));
+  const keepAllAction = {
+    label: t(isEveryRowKept ? 'import.preview.keepNone' : 'import.preview.keepAll'),
+    onPress: () => onChangeKeptRows(new Set(isEveryRowKept ? [] : rows.map(({ rowNumber }) => rowNumber))),
+  };
+  const header = (
+    <Column style={{ marginBottom: SPACING.md }}>
+      {fileCard}
+      <StatusTiles
+        tiles={ROW_STATUSES.map((tileStatus) => ({
+          status: tileStatus,
+          label: t(`import.preview.statuses.${tileStatus}`),
+          count: counts[tileStatus],
+          tint: STATUS_TINTS[tileStatus],
+        }))}
+        value={status}
+        onChange={setChosenStatus}
+      />
+      {file.ignoredColumns.length > 0 && (
+        <Banner
+          message={t('import.preview.ignoredColumns', {
+            columns: truncateText(file.ignoredColumns.join(', ')),
+          })}
+        />
+      )}
+      {options}
+      {status === 'invalid' && <UnknownNames names={preview.unknownNames} />}
+      {rows.length > 0 && (
+        <SectionHeader
+          title={t(`import.preview.headings.${status}`)}
+          action={canKeepRows && rows.length > 1 && !isReadOnly ? keepAllAction : undefined}
+        />
+      )}
+    </Column>
+  );
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={({ rowNumber }) => String(rowNumber)}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={LIST_CONTENT_STYLE}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <Text color="textSecondary" align="center" style={{ padding: SPACING.lg }}>
+          {t(`import.preview.empty.${status}`)}
+        </Text>
+      }
+      renderItem={({ item }) => (
+        <ImportRow
+          target={file.target}
+          row={item}
+          keeping={
+            canKeepRows
+              ? {
+                  isKept: keptRowNumbers.has(item.rowNumber),
+                  isDisabled: isReadOnly,
+                  onChange: (isKept) => setRowKept(item.rowNumber, isKept),
+                }
+              : undefined
+          }
+        />
+      )}
+    />
+  );
+}
