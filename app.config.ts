@@ -26,9 +26,15 @@ const config: ExpoConfig = {
   platforms: ['android', 'ios'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
   updates: { enabled: false },
   android: {
     package: applicationId,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
     allowBackup: false,
     blockedPermissions: isDevelopmentVariant
       ? UNUSED_PERMISSIONS
@@ -42,7 +48,10 @@ const config: ExpoConfig = {
     ['expo-router', { sitemap: false }],
     ['expo-local-authentication', { faceIDPermission: 'Face ID unlocks your farm’s books.' }],
     ['expo-localization', { supportedLocales: ['en', 'hi'] }],
-    ['expo-splash-screen', { backgroundColor: BRAND_COLOR }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 96, backgroundColor: BRAND_COLOR },
+    ],
     './plugins/with-no-data-extraction',
   ],
 };

@@ -1,27 +1,14 @@
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import type { PlaywrightTestConfig } from '@playwright/test';
 
+import { findChromium } from '../../scripts/find-chromium';
+
 const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const port = Number(process.env.E2E_PORT ?? 8090);
 
 export const LARGE_PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 360, height: 640 };
-
-function findChromium(): string {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    (process.env.PATH ?? '')
-      .split(path.delimiter)
-      .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
-      .find((candidate) => existsSync(candidate));
-  if (executablePath === undefined) {
-    throw new Error(`none of ${CHROMIUM_NAMES.join(', ')} is on PATH, and CHROMIUM_PATH is not set`);
-  }
-  return executablePath;
-}
 
 export const baseConfig = {
   outputDir: path.join(REPOSITORY_ROOT, 'test-results'),

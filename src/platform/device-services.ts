@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
 import { Storage } from 'expo-sqlite/kv-store';
 import { Appearance } from 'react-native';
@@ -18,6 +19,7 @@ import { deviceShareSheet } from './share-sheet';
 
 export function createDeviceServices(): DeviceServices {
   return {
+    appVersion: Constants.expoConfig?.version ?? '',
     authenticator: deviceAuthenticator,
     clock: { now: () => new Date() },
     confirm: showConfirmationAlert,

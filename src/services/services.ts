@@ -13,6 +13,7 @@ import type { ThemePreference } from '@/ui/theme/theme';
 
 /** Everything that the app needs from the device. An entry point creates it and passes it to `Root`. */
 export interface Services extends CoreContext {
+  appVersion: string;
   authenticator: Authenticator;
   confirm: Confirm;
   cryptography: Cryptography;

@@ -14,6 +14,7 @@ export function createFakeServices({ database, clock, generateId }: TestContext)
     database,
     clock,
     generateId,
+    appVersion: '1.2.3',
     confirm: jest.fn(async (_request: ConfirmationRequest) => true),
     DatePicker: FakeDatePicker,
     deviceLanguageCode: 'en',

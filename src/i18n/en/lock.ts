@@ -1,8 +1,8 @@
 export const lock = {
   prompt: 'Unlock your books',
   digitProgress: '{{entered}} of {{total}} digits entered',
-  wait_one: 'Too many wrong tries. Try again in 1 second.',
-  wait_other: 'Too many wrong tries. Try again in {{count}} seconds.',
+  wait_one: 'Too many wrong tries.\nTry again in 1 second.',
+  wait_other: 'Too many wrong tries.\nTry again in {{count}} seconds.',
   checkFailed: 'Could not check the lock. Try again, or restart the phone.',
   locked: {
     title: 'Your books are locked',
@@ -26,7 +26,7 @@ export const lock = {
   },
   setup: {
     required: {
-      title: 'Protect your books with a PIN',
+      title: 'Protect your books',
       message:
         'This phone has no screen lock, so anyone who picks it up could read your books. Set a 6-digit PIN to keep them private.',
     },
@@ -37,12 +37,12 @@ export const lock = {
     },
     start: 'Set a PIN',
     choose: 'Choose a 6-digit PIN',
-    chooseHint: 'Avoid birthdays and easy numbers like 123456.',
+    chooseHint: 'Avoid birthdays and easy numbers.',
     confirm: 'Enter the PIN again',
     mismatch: 'The two PINs did not match. Choose it again.',
-    recoveryTitle: 'Write down your recovery code',
+    recoveryTitle: 'Your recovery code',
     recoveryMessage:
-      'If you forget the PIN, this code lets you set a new one. It is shown only now. Keep it on paper, away from this phone.',
+      'If you forget the PIN, this code lets you set a new one. It is shown only now, so write it on paper and keep it away from this phone.',
     recoveryDone: 'I have written it down',
   },
 } as const;

@@ -17,6 +17,7 @@ import { lock } from './lock';
 import { wages } from './wages';
 import { workers } from './workers';
 import { transactions } from './transactions';
+import { settings } from './settings';
 
 export const en = {
   advances,
@@ -38,4 +39,5 @@ export const en = {
   wages,
   workers,
   transactions,
+  settings,
 };

@@ -19,6 +19,7 @@ import { lock } from './lock';
 import { wages } from './wages';
 import { workers } from './workers';
 import { transactions } from './transactions';
+import { settings } from './settings';
 
 export const hi: Translation<typeof en> = {
   advances,
@@ -40,4 +41,5 @@ export const hi: Translation<typeof en> = {
   wages,
   workers,
   transactions,
+  settings,
 };

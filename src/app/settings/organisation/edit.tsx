@@ -1,0 +1,1 @@
+export { OrganisationEditor as default } from '@/features/settings/organisation-editor';

@@ -1,0 +1,1 @@
+export { OvertimeEditor as default } from '@/features/settings/overtime-editor';

@@ -1,0 +1,1 @@
+export { PinEditor as default } from '@/features/lock/pin-editor';
