@@ -1,4 +1,5 @@
 import { type Href, router } from 'expo-router';
+import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +17,15 @@ type ManageEntry = { title: string; subtitle: string; icon: IconComponent; tint:
 
 export function ManageScreen(): ReactNode {
   const { t } = useTranslation();
-  const entries: ManageEntry[] = [];
+  const entries: ManageEntry[] = [
+    {
+      title: t('settings.title'),
+      subtitle: t('settings.summary'),
+      icon: Settings,
+      tint: 'slate',
+      href: '/settings',
+    },
+  ];
   return (
     <Screen title={t('manage.title')}>
       <SectionHeader title={t('masters.title')} />
