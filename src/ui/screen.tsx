@@ -1,5 +1,7 @@
 import { router, useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenBody, type ScreenBodyProps } from './screen-body';
@@ -16,7 +18,7 @@ export type ScreenProps = ScreenBodyProps & {
   headerRight?: ReactNode;
   /** Replaces the navigation of the Back or Close button. */
   onBack?: () => void;
-  /** Omits the header and the top inset, for content that draws behind the status bar. */
+  /** Omits the header and the top inset, for content that starts with the `header` colour. */
   isEdgeToEdge?: boolean;
 };
 
@@ -60,10 +62,13 @@ function ScreenFrame({
         />
       )}
       <ScreenBody {...bodyProps} bottomInset={variant === 'tab' ? 0 : insets.bottom} isActive={isFocused} />
+      {isEdgeToEdge && <View style={[styles.statusBarBackground, { height: insets.top }]} />}
+      {isEdgeToEdge && isFocused && <StatusBar style="light" />}
     </SafeAreaView>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  statusBarBackground: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.header },
 }));

@@ -91,6 +91,7 @@ const useStyles = createStyles(({ colors, spacing, radius }) => ({
     flexShrink: 1,
     paddingTop: spacing.sm,
     backgroundColor: colors.background,
+    boxShadow: `0 0 0 1px ${colors.border}`,
     borderTopLeftRadius: radius.hero,
     borderTopRightRadius: radius.hero,
   },

@@ -1,5 +1,3 @@
-import { useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -48,7 +46,6 @@ function DashboardContent({ dashboard }: { dashboard: Dashboard }): ReactNode {
 export function DashboardScreen(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const { name } = useOrganisation();
   const query = useCoreQuery(['dashboard'], (context) => getDashboard(context, getToday(context.clock)));
 
@@ -61,26 +58,20 @@ export function DashboardScreen(): ReactNode {
     );
   }
   return (
-    <View style={styles.container}>
-      {isFocused && <StatusBar style="light" />}
-      <Screen variant="tab" isEdgeToEdge>
-        {query.data ? (
-          <DashboardContent dashboard={query.data} />
-        ) : (
-          <>
-            <View style={[styles.headerSkeleton, { height: insets.top + HEADER_HEIGHT }]} />
-            <ListSkeleton rowCount={3} />
-          </>
-        )}
-      </Screen>
-      <View style={[styles.statusBarBackground, { height: insets.top }]} />
-    </View>
+    <Screen variant="tab" isEdgeToEdge>
+      {query.data ? (
+        <DashboardContent dashboard={query.data} />
+      ) : (
+        <>
+          <View style={[styles.headerSkeleton, { height: insets.top + HEADER_HEIGHT }]} />
+          <ListSkeleton rowCount={3} />
+        </>
+      )}
+    </Screen>
   );
 }
 
 const useStyles = createStyles(({ colors, spacing, radius }) => ({
-  container: { flex: 1 },
-  statusBarBackground: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.header },
   headerSkeleton: {
     marginHorizontal: -spacing.screen,
     backgroundColor: colors.header,

@@ -4,10 +4,10 @@ import { Circle, Path, Svg } from 'react-native-svg';
 
 import { useTheme } from '@/ui/theme/theme';
 
-const CONTAINER_STYLE = { position: 'absolute', left: 0, right: 0, bottom: 0, top: '55%' } as const;
+const CONTAINER_STYLE = { position: 'absolute', inset: 0 } as const;
 const FURROW_OFFSETS = [0, 22, 46, 72, 100];
 
-/** A sunrise over ploughed fields, in the lower part of its parent. */
+/** A sunrise over ploughed fields, which fills its parent. */
 export function FieldIllustration(): ReactNode {
   const { colors } = useTheme();
   return (

@@ -1,5 +1,3 @@
-import { useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sprout from 'lucide-react-native/icons/sprout';
@@ -36,7 +34,6 @@ export function WelcomeView({ onStart }: { onStart: () => void }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const { showToast } = useToast();
   const { language, setPreference } = usePreferences();
 
@@ -53,15 +50,16 @@ export function WelcomeView({ onStart }: { onStart: () => void }): ReactNode {
   );
   return (
     <Screen isEdgeToEdge isFooterPlain footer={footer}>
-      {isFocused && <StatusBar style="light" />}
       <View style={[styles.hero, { paddingTop: insets.top + SPACING.xl }]}>
-        <FieldIllustration />
         <View style={styles.logo}>
           <Icon icon={Sprout} size={36} color="onAccent" />
         </View>
         <Text variant="title" color="onHeader" role="heading">
           {t('firstRun.welcome.title')}
         </Text>
+        <View style={styles.illustration}>
+          <FieldIllustration />
+        </View>
       </View>
       <SegmentedControl
         label={t('firstRun.welcome.language')}
@@ -88,12 +86,12 @@ const useStyles = createStyles(({ colors, spacing, radius }) => ({
     gap: spacing.lg,
     marginHorizontal: -spacing.screen,
     marginBottom: spacing.xs,
-    padding: spacing.xl,
-    paddingBottom: 72,
+    paddingHorizontal: spacing.xl,
     backgroundColor: colors.header,
     borderBottomLeftRadius: radius.hero,
     borderBottomRightRadius: radius.hero,
   },
+  illustration: { flexGrow: 1, minHeight: 88, marginHorizontal: -spacing.xl, marginTop: -spacing.lg },
   logo: {
     width: 64,
     height: 64,

@@ -19,15 +19,16 @@ export function getPurchaseHref(asset: Asset): Href {
   return getEditorHref(asset, { type: 'investment', amount: asset.cost, date: asset.purchaseDate });
 }
 
-/** Returns a function like `getPurchaseHref` for the non-operating income from a disposed asset. */
-export function useSaleHref(): (asset: Asset) => Promise<Href> {
+/** Returns a function that calls `navigate` with the editor of the non-operating income from a disposed asset. */
+export function useOpenSaleEditor(navigate: (href: Href) => void): (asset: Asset) => Promise<void> {
   const { t } = useTranslation();
   const { run: ensureCategory } = useCommand(ensureAssetSaleCategory);
   return async (asset) => {
     // The category may have been created while the app was in another language.
     const allNames = LANGUAGES.map((lng) => t('masters.asset.saleCategoryName', { lng }));
     const result = await ensureCategory([t('masters.asset.saleCategoryName'), ...allNames]);
-    const categoryId = result?.ok ? result.value : null;
-    return getEditorHref(asset, { type: 'income', date: asset.disposedDate, categoryId });
+    if (!result) return;
+    const categoryId = result.ok ? result.value : null;
+    navigate(getEditorHref(asset, { type: 'income', date: asset.disposedDate, categoryId }));
   };
 }

@@ -1,5 +1,6 @@
 import {
   insertAccount,
+  insertAsset,
   insertCategory,
   insertCostCentre,
   insertSubcategory,
@@ -10,6 +11,7 @@ import { createTestContext } from '@test/support/test-context';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { sql } from 'kysely';
 
+import { getHistoryPage } from '@/core/ledger/history';
 import { archiveMaster } from '@/core/masters/master-lifecycle';
 import { listMasters } from '@/core/masters/master-records';
 
@@ -129,6 +131,43 @@ describe('form', () => {
     await press('Close');
 
     expect(await screen.findByText('No zones yet')).toBeOnTheScreen();
+  });
+});
+
+describe('asset', () => {
+  test('offers the purchase as a linked investment', async () => {
+    const context = await createTestContext();
+    await insertCategory(context, { name: 'Equipment', appliesTo: 'investment' });
+    await renderApp(context, { url: '/masters?table=assets' });
+    await press('Add asset');
+    await fill('Name', 'Power tiller');
+    await fill('Tag', 'T-01');
+    await fill('Cost', '1,65,000');
+
+    await press('Save');
+    await press('Equipment', 'radio');
+    await press('Save investment');
+
+    await screen.findByRole('button', { name: /Power tiller/ });
+    const [asset] = await listMasters(context, 'assets');
+    const { rows } = await getHistoryPage(context, { assetId: asset.id });
+    expect(rows).toMatchObject([{ type: 'investment', amount: 1_65_000_00 }]);
+  });
+
+  test('offers the sale as a linked non-operating income', async () => {
+    const context = await createTestContext();
+    const { id } = await insertAsset(context);
+    await renderApp(context, { url: `/masters/detail?table=assets&id=${id}` });
+    await press('Edit');
+    await press('Disposed', 'radio');
+
+    await press('Save');
+    await press('9');
+    await press('Save income');
+
+    await screen.findByText('Disposal date');
+    const { rows } = await getHistoryPage(context, { assetId: id, isOperating: false });
+    expect(rows).toMatchObject([{ type: 'income', amount: 9_00 }]);
   });
 });
 

@@ -11,7 +11,7 @@ import { IconBadge } from '@/ui/icon-badge';
 import { ListRow } from '@/ui/list-row';
 import { useFormatter } from '@/ui/locale';
 
-import { getPurchaseHref, useSaleHref } from '../asset-transactions';
+import { getPurchaseHref, useOpenSaleEditor } from '../asset-transactions';
 import { useMasterLabel } from '../master-queries';
 import { type DetailsProps, FieldsCard, HistoryRow } from './detail-parts';
 
@@ -19,7 +19,7 @@ export function AssetDetails({ record }: DetailsProps<'assets'>): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const zoneName = useMasterLabel('zones', record.zoneId);
-  const getSaleHref = useSaleHref();
+  const openSaleEditor = useOpenSaleEditor(router.push);
   const { data: linked } = useCoreQuery(['assetTransactions', record.id], async (context) => ({
     purchases: await getHistorySummary(context, { assetId: record.id, type: 'investment' }),
     sales: await getHistorySummary(context, { assetId: record.id, type: 'income', isOperating: false }),
@@ -52,7 +52,7 @@ export function AssetDetails({ record }: DetailsProps<'assets'>): ReactNode {
             title={t('masters.asset.recordSale')}
             leading={addBadge}
             hasChevron
-            onPress={async () => router.push(await getSaleHref(record))}
+            onPress={() => openSaleEditor(record)}
           />
         )}
       </ListCard>

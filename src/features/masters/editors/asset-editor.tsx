@@ -14,7 +14,7 @@ import { useToday } from '@/services/today';
 import { useCurrency } from '@/ui/locale';
 import { goBack } from '@/ui/screen';
 
-import { getPurchaseHref, useSaleHref } from '../asset-transactions';
+import { getPurchaseHref, useOpenSaleEditor } from '../asset-transactions';
 import { IdentifierField, NameField } from '../master-fields';
 import { FormMasterField } from '../pickers/master-picker';
 import { type EditorProps, useSaveFeedback } from './editor-props';
@@ -23,7 +23,7 @@ import { type EditorProps, useSaveFeedback } from './editor-props';
 function useLinkedTransactionOffer(assetBeforeSave: Asset | undefined): (asset: Asset) => Promise<void> {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const getSaleHref = useSaleHref();
+  const openSaleEditor = useOpenSaleEditor(router.replace);
   const cancelLabel = t('common.notNow');
 
   return async (asset) => {
@@ -34,7 +34,7 @@ function useLinkedTransactionOffer(assetBeforeSave: Asset | undefined): (asset: 
         confirmLabel: t('masters.asset.recordSale'),
         cancelLabel,
       });
-      if (isAccepted) return router.replace(await getSaleHref(asset));
+      if (isAccepted) return openSaleEditor(asset);
     } else if (!assetBeforeSave) {
       const isAccepted = await confirm({
         title: t('masters.asset.purchaseTitle'),
