@@ -10,8 +10,6 @@ test('dashboard', async ({ app }) => {
   await app.open('/', { sample: 'farm' });
   await app.getText(app.t('dashboard.accounts')).waitFor();
   await app.capture('dashboard');
-  await scrollDown(app, 600);
-  await app.capture('dashboard-top-expenses');
   await scrollDown(app, 2000);
   await app.capture('dashboard-chart');
   await app.press(/^SBI current/);
@@ -67,7 +65,6 @@ test('editor', async ({ app }) => {
 
   for (const isRepeat of [false, true]) {
     await typeAmount(app, '1200');
-    await app.press(app.t('transactions.editor.allCategories'));
     await app.press(/^Fuel/, 'radio');
     await app.press(new RegExp(`^${app.t('transactions.fields.personId')}:`));
     await app.press(/^Patil Fuels/, 'radio');

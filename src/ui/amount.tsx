@@ -36,7 +36,9 @@ export function Amount({ amount, size = 'row', isSigned, color, isStruckThrough 
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const { sign, symbol, whole, fraction } = getMoneyParts(amount, useCurrency(), { hasPlusSign: isSigned });
-  const { fontSize: preferredSize, weight, fractionRatio } = SIZES[size];
+  const { fontSize: preferredSize, weight } = SIZES[size];
+  // Two font sizes would draw the line at two heights.
+  const fractionRatio = isStruckThrough ? 1 : SIZES[size].fractionRatio;
 
   const mainText = sign + symbol + whole;
   const widthEm = (mainText.length + fraction.length * fractionRatio) * CHARACTER_WIDTH_EM;

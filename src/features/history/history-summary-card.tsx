@@ -1,16 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { getHistorySummary } from '@/core/ledger/history';
 import type { TransactionFilter } from '@/core/ledger/transaction-filter';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { Amount } from '@/ui/amount';
-import { ListCard } from '@/ui/card';
+import { Card, Divider } from '@/ui/card';
 import { KeyValueRow } from '@/ui/key-value-row';
-import { ListRow } from '@/ui/list-row';
 import { QueryView } from '@/ui/query-view';
 import { ListSkeleton } from '@/ui/skeleton';
+import { SplitLine } from '@/ui/split-line';
+import { Column, Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme/theme';
 
 export function HistorySummaryCard({ filter }: { filter: TransactionFilter }): ReactNode {
@@ -23,23 +25,31 @@ export function HistorySummaryCard({ filter }: { filter: TransactionFilter }): R
   return (
     <QueryView query={query} skeleton={<ListSkeleton rowCount={1} />} isPadded>
       {({ transactionCount, inflow, outflow, openingBalance, total }) => (
-        <ListCard>
-          <ListRow
-            testID="history-total"
-            title={t('history.count', { count: transactionCount })}
-            subtitle={`${t('history.inflow', { amount: inflow })} · ${t('history.outflow', { amount: outflow })}`}
-            trailing={
-              query.isPlaceholderData ? (
-                spinner
-              ) : (
-                <Amount amount={total} size="tile" isSigned={openingBalance === null} />
-              )
-            }
-          />
+        <Card style={{ gap: 2, paddingVertical: 10 }}>
+          <View testID="history-total">
+            <SplitLine
+              end={
+                query.isPlaceholderData ? (
+                  spinner
+                ) : (
+                  <Amount amount={total} size="tile" isSigned={openingBalance === null} />
+                )
+              }
+            >
+              <Text variant="bodyStrong">{t('history.count', { count: transactionCount })}</Text>
+            </SplitLine>
+          </View>
+          <Row isWrapping justify="space-between" style={{ rowGap: 0 }}>
+            <Text variant="secondary">{t('history.inflow', { amount: inflow })}</Text>
+            <Text variant="secondary">{t('history.outflow', { amount: outflow })}</Text>
+          </Row>
           {openingBalance !== null && (
-            <KeyValueRow label={t('history.openingBalance')} value={<Amount amount={openingBalance} />} />
+            <Column gap="sm" style={{ marginTop: 6 }}>
+              <Divider />
+              <KeyValueRow label={t('history.openingBalance')} value={<Amount amount={openingBalance} />} />
+            </Column>
           )}
-        </ListCard>
+        </Card>
       )}
     </QueryView>
   );
