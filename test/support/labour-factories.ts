@@ -16,7 +16,7 @@ export async function insertWorker(context: CoreContext, input: WorkerInput = {}
 }
 
 export async function insertWageRate(context: CoreContext, input: WageRateInput) {
-  return unwrapResult(await saveWageRate(context, input));
+  unwrapResult(await saveWageRate(context, input));
 }
 
 /** Marks one worker on one date or on every date of a range. Defaults to present, in the worker's zone. */

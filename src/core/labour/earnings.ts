@@ -6,10 +6,13 @@ import type { DateRange } from '@/core/common/date-range';
 import type { AttendanceStatus, CostAllocation } from '@/db/tables/labour';
 
 import type { PayRate, RatedWork } from './calculate-pay';
+import { IS_OPEN_DATE } from './finalised-runs';
 
 export interface EarningsFilter {
   range: DateRange;
   personId?: string;
+  /** Leaves out the dates of finalised and paid runs. */
+  excludesFinalised?: boolean;
 }
 
 /** One worker's attendance at one wage rate. `calculateAttendancePay` prices any list of these. */
@@ -50,7 +53,7 @@ function countDays(status: AttendanceStatus): RawBuilder<number> {
 
 async function queryEarnings<Column extends keyof CostAllocation>(
   context: CoreContext,
-  { range, personId }: EarningsFilter,
+  { range, personId, excludesFinalised }: EarningsFilter,
   allocationColumns: Column[],
 ): Promise<(Earnings & Pick<CostAllocation, Column>)[]> {
   const groupColumns = sql.join(['rates.personId', 'effectiveFrom', ...allocationColumns].map(sql.ref));
@@ -63,6 +66,7 @@ async function queryEarnings<Column extends keyof CostAllocation>(
     from ${RATE_INTERVALS} as rates
     cross join attendance on attendance.personId = rates.personId
       and date between max(startDate, ${range.start}) and min(endDate, ${range.end})
+      ${excludesFinalised ? sql`and ${IS_OPEN_DATE}` : sql``}
     ${personId ? sql`where rates.personId = ${personId}` : sql``}
     group by ${groupColumns}
     order by ${groupColumns}

@@ -1,9 +1,8 @@
 import { object } from 'yup';
 
-import { writeAuditEntries } from '@/core/common/audit';
 import { getLatestEntryDate } from '@/core/common/calendar-date';
 import type { CoreContext, WriteContext } from '@/core/common/context';
-import { rejectInput, type Result, unwrapResult } from '@/core/common/result';
+import { type Result, unwrapResult } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
 import {
   defineAmount,
@@ -21,7 +20,7 @@ import { MAX_UNIT_LENGTH, QUANTITY_DECIMALS } from '@/core/ledger/transaction-sc
 import { EXTRA_PAY_KINDS, type ExtraPay } from '@/db/tables/labour';
 import type { RecordStatus } from '@/db/tables/ledger';
 
-import { writeAuditChanges } from './audit-changes';
+import { insertRecords, requireRecord, updateRecords } from './audited-records';
 import { calculatePieceworkPay } from './calculate-pay';
 import { resolveCostAllocation } from './cost-allocation';
 import { requireOpenDate } from './finalised-runs';
@@ -62,14 +61,9 @@ function validateExtraPay(
   return { ...values, ...unwrapResult(validateInput(amountSchema, { amount })) };
 }
 
-export async function findExtraPay(context: CoreContext, id: string): Promise<ExtraPay | null> {
-  const query = context.database.selectFrom('extraPay').selectAll().where('id', '=', id);
-  return (await query.executeTakeFirst()) ?? null;
-}
-
 /** Rejects the input unless the record exists and no finalised run includes it. */
 async function requireOpenExtraPay(context: CoreContext, id: string): Promise<ExtraPay> {
-  const extraPay = (await findExtraPay(context, id)) ?? rejectInput({ code: 'notFound' });
+  const extraPay = await requireRecord(context, 'extraPay', id);
   await requireOpenDate(context, extraPay.date);
   return extraPay;
 }
@@ -81,16 +75,15 @@ export async function insertExtraPayRecord(
 ): Promise<ExtraPay> {
   await requireOpenDate(context, fields.date);
   const createdAt = context.clock.now().toISOString();
-  const after: ExtraPay = {
+  const record: ExtraPay = {
     ...NO_PIECEWORK,
     ...fields,
     id: context.generateId(),
     status: 'active',
     createdAt,
   };
-  await context.database.insertInto('extraPay').values(after).execute();
-  await writeAuditChanges(context, 'extraPay', [{ after }]);
-  return after;
+  await insertRecords(context, 'extraPay', [record]);
+  return record;
 }
 
 /** Adds extra pay, or edits the record `input.id`. An absent zone or cost centre is the worker's. */
@@ -103,10 +96,8 @@ export function saveExtraPay(context: CoreContext, input: ExtraPayInput): Promis
     if (!before) return insertExtraPayRecord(writeContext, fields);
 
     await requireOpenDate(writeContext, fields.date);
-    const after = { ...before, ...fields };
-    await writeContext.database.updateTable('extraPay').set(fields).where('id', '=', before.id).execute();
-    await writeAuditChanges(writeContext, 'extraPay', [{ before, after }]);
-    return after;
+    await updateRecords(writeContext, 'extraPay', [before], fields);
+    return { ...before, ...fields };
   });
 }
 
@@ -114,11 +105,13 @@ function setExtraPayStatus(context: CoreContext, id: string, status: RecordStatu
   return runWrite(context, async (writeContext) => {
     const before = await requireOpenExtraPay(writeContext, id);
     if (before.status === status) return;
-    await writeContext.database.updateTable('extraPay').set({ status }).where('id', '=', id).execute();
-    const action = status === 'void' ? 'void' : 'restore';
-    await writeAuditEntries(writeContext, [
-      { entityType: 'extraPay', entityId: id, action, before, after: { status } },
-    ]);
+    await updateRecords(
+      writeContext,
+      'extraPay',
+      [before],
+      { status },
+      status === 'void' ? 'void' : 'restore',
+    );
   });
 }
 

@@ -1,7 +1,14 @@
+import { sql } from 'kysely';
+
 import type { CalendarDate } from '@/core/common/calendar-date';
 import type { CoreContext } from '@/core/common/context';
 import { rejectInput } from '@/core/common/result';
 import type { PayrollRun } from '@/db/tables/labour';
+
+/** True when no finalised or paid run includes the `date` column of the enclosing query. */
+export const IS_OPEN_DATE = sql<boolean>`not exists (
+  select 1 from payrollRuns where payrollRuns.status != 'draft' and date between periodStart and periodEnd
+)`;
 
 /** Returns the finalised or paid run whose period includes `date`. */
 export async function findFinalisedRun(context: CoreContext, date: CalendarDate): Promise<PayrollRun | null> {

@@ -18,6 +18,7 @@ import { insertRows } from '@/db/insert-rows';
 import type { WageRate } from '@/db/tables/labour';
 
 import { writeAuditChanges } from './audit-changes';
+import { requireRecord } from './audited-records';
 import { calculateOvertimeRate } from './calculate-pay';
 
 export const wageRateSchema = object({
@@ -104,7 +105,7 @@ export async function replaceWageRates(
 }
 
 /** Adds a rate to a worker's wage history, or edits the rate `input.id`. */
-export function saveWageRate(context: CoreContext, input: WageRateInput): Promise<Result<WageRate>> {
+export function saveWageRate(context: CoreContext, input: WageRateInput): Promise<Result<void>> {
   return runWrite(context, async (writeContext) => {
     const rate = await validateWageRate(writeContext, input);
     await requireMaster(writeContext, 'people', rate.personId, 'personId');
@@ -112,14 +113,12 @@ export function saveWageRate(context: CoreContext, input: WageRateInput): Promis
     const otherRates = oldRates.filter(({ id }) => id !== input.id);
     if (input.id && otherRates.length === oldRates.length) rejectInput({ code: 'notFound' });
     await replaceWageRates(writeContext, rate.personId, oldRates, [...otherRates, rate]);
-    return rate;
   });
 }
 
 export function deleteWageRate(context: CoreContext, id: string): Promise<Result<void>> {
   return runWrite(context, async (writeContext) => {
-    const query = writeContext.database.selectFrom('wageRates').select('personId').where('id', '=', id);
-    const { personId } = (await query.executeTakeFirst()) ?? rejectInput({ code: 'notFound' });
+    const { personId } = await requireRecord(writeContext, 'wageRates', id);
     const oldRates = await listWageRates(writeContext, personId);
     const newRates = oldRates.filter((rate) => rate.id !== id);
     await replaceWageRates(writeContext, personId, oldRates, newRates);

@@ -72,6 +72,12 @@ export async function writeWage(context: WriteContext, person: Person, input: Wa
   await replaceWageRates(context, person.id, oldRates, newRates);
 }
 
+export function changeWage(context: CoreContext, personId: string, input: WageInput): Promise<Result<void>> {
+  return runWrite(context, async (writeContext) => {
+    await writeWage(writeContext, await requireMaster(writeContext, 'people', personId), input);
+  });
+}
+
 /** Saves a person and, for a worker, their wage, in one database transaction. */
 export function saveWorker(context: CoreContext, input: WorkerInput): Promise<Result<Person>> {
   return runWrite(context, async (writeContext) => {

@@ -15,3 +15,8 @@ export function getLabourHref(params: LabourParams): Href {
 export function getWorkerHref(personId: string): Href {
   return `/workers/${personId}`;
 }
+
+/** Edits the record `id`, or adds one, optionally for the worker `personId`. */
+export function getExtraPayEditorHref(params: { id?: string; personId?: string } = {}): Href {
+  return { pathname: '/extra-pay/edit', params };
+}

@@ -37,7 +37,7 @@ export function LineEarnings({ details: { work, extraPay } }: { details: LineDet
   );
 }
 
-function RatedWorkRows({
+export function RatedWorkRows({
   earnings,
   showsRateDate,
 }: {

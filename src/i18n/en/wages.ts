@@ -1,5 +1,4 @@
 export const wages = {
-  title: 'Wage',
   history: 'Wage history',
   dailyWage: 'Daily wage',
   overtimeRate: 'Overtime an hour',

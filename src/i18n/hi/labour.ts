@@ -15,6 +15,6 @@ export const labour: Translation<typeof english> = {
   unsavedAttendance: '{{date, shortDate}} की हाज़िरी सेव नहीं हुई है।',
   review: 'देखें',
   openRun: 'पगार देखें',
-  lockedByFinalisedRun: 'बदलाव बंद है: {{period}} का हिसाब पक्का हो चुका है। बदलने के लिए उसे फिर से खोलें।',
+  lockedByFinalisedRun: 'बदलाव बंद है: {{period}} की पगार पक्की हो चुकी है। बदलने के लिए उसे फिर से खोलें।',
   lockedByPaidRun: 'बदलाव बंद है: {{period}} का भुगतान हो चुका है। भूल हो तो अतिरिक्त मज़दूरी या ज़्यादा भुगतान दर्ज करें।',
 };

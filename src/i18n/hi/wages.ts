@@ -2,7 +2,6 @@ import type { wages as english } from '../en/wages';
 import type { Translation } from '../translation';
 
 export const wages: Translation<typeof english> = {
-  title: 'दिहाड़ी',
   history: 'दिहाड़ी का इतिहास',
   dailyWage: 'दिहाड़ी',
   overtimeRate: 'ओवरटाइम प्रति घंटा',
@@ -19,14 +18,14 @@ export const wages: Translation<typeof english> = {
   upcoming: 'आगे से',
   upcomingRate: '{{date, date}} से दिहाड़ी {{amount, shortMoney}} हो जाएगी।',
   none: 'दिहाड़ी तय नहीं',
-  missing: 'दिहाड़ी तय नहीं है, इसलिए काम के दिनों का पैसा नहीं जुड़ रहा और हिसाब पक्का नहीं हो सकता।',
+  missing: 'दिहाड़ी तय नहीं है, इसलिए काम के दिनों का पैसा नहीं जुड़ रहा और पगार पक्की नहीं हो सकती।',
   set: 'दिहाड़ी तय करें',
   change: 'दिहाड़ी बदलें',
   edit: 'यह दिहाड़ी सुधारें',
   delete: 'यह दिहाड़ी मिटाएँ',
   deleteTitle: '{{amount, shortMoney}} की दिहाड़ी मिटाएँ?',
   deleteMessage: 'इन दिनों पर मज़दूर की दूसरी दिहाड़ी लगेगी, अगर कोई है।',
-  deleteRefused: 'यह दिहाड़ी पक्के हिसाब में लगी है, इसलिए मिट नहीं सकती।',
+  deleteRefused: 'यह दिहाड़ी पक्की पगार में लगी है, इसलिए मिट नहीं सकती।',
   saved: 'दिहाड़ी सेव हुई',
   deleted: 'दिहाड़ी मिटाई गई',
 };

@@ -1,8 +1,13 @@
+import { router } from 'expo-router';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getPersonLabel } from '@/core/masters/people';
+import { getWorkerHref } from '@/features/labour/labour-href';
 import { ListCard } from '@/ui/card';
+import { IconBadge } from '@/ui/icon-badge';
+import { ListRow } from '@/ui/list-row';
 import { useFormatter } from '@/ui/locale';
 
 import { useMasterLabel } from '../master-queries';
@@ -22,6 +27,14 @@ export function PersonDetails({ record }: DetailsProps<'people'>): ReactNode {
         ]}
       />
       <ListCard>
+        {record.isWorker && (
+          <ListRow
+            title={t('workers.pageLink')}
+            leading={<IconBadge icon={CalendarCheck} tint="green" />}
+            hasChevron
+            onPress={() => router.push(getWorkerHref(record.id))}
+          />
+        )}
         <HistoryRow name={getPersonLabel(record)} filter={{ personId: record.id }} />
       </ListCard>
     </>

@@ -2,11 +2,21 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ROLE_COLUMNS, savePerson } from '@/core/masters/people';
+import { findRateOnDate, listWageRates } from '@/core/labour/wage-rates';
+import { saveWorker } from '@/core/labour/workers';
+import { ROLE_COLUMNS } from '@/core/masters/people';
+import type { WageRate } from '@/db/tables/labour';
 import { FormDateField } from '@/features/common/form/form-choice-fields';
 import { FormScreen } from '@/features/common/form/form-containers';
 import { FormTextField } from '@/features/common/form/form-text-fields';
 import { useCommandForm } from '@/features/common/form/use-command-form';
+import { useCoreQuery } from '@/features/common/use-core-query';
+import { parseWageChange, WageChangeFields } from '@/features/wages/wage-change-fields';
+import { formatWageValues } from '@/features/wages/wage-fields';
+import { useToday } from '@/services/today';
+import { useCurrency } from '@/ui/locale';
+import { QueryView } from '@/ui/query-view';
+import { Screen } from '@/ui/screen';
 import { SectionHeader } from '@/ui/section-header';
 
 import { convertRolesToColumns, DisambiguationField, NameField, RolesField } from '../master-fields';
@@ -15,7 +25,25 @@ import { FormMasterField } from '../pickers/master-picker';
 import { type EditorProps, useSaveFeedback } from './editor-props';
 
 export function PersonEditor({ title, record }: EditorProps<'people'>): ReactNode {
+  const query = useCoreQuery(
+    ['wageRates', record?.id],
+    (context) => listWageRates(context, record?.id ?? ''),
+    {
+      isEnabled: record !== undefined,
+    },
+  );
+  if (!record || query.data) return <PersonForm title={title} record={record} rates={query.data ?? []} />;
+  return (
+    <Screen variant="modal" title={title}>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
+}
+
+function PersonForm({ title, record, rates }: EditorProps<'people'> & { rates: WageRate[] }): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
+  const currentRate = findRateOnDate(rates, today);
   const params = useMasterParams();
   const form = useCommandForm({
     defaultValues: {
@@ -26,9 +54,14 @@ export function PersonEditor({ title, record }: EditorProps<'people'>): ReactNod
       joinDate: record?.joinDate ?? null,
       phone: record?.phone ?? '',
       taxId: record?.taxId ?? '',
+      ...formatWageValues(currentRate, useCurrency()),
+      effectiveFrom: today,
     },
-    command: (context, values) =>
-      savePerson(context, { ...values, ...convertRolesToColumns(values.roles), id: record?.id }),
+    command: (context, { dailyWage, overtimeRate, effectiveFrom, roles, ...person }, parsers) => {
+      const wageValues = { dailyWage, overtimeRate, effectiveFrom };
+      const wage = roles.includes('isWorker') ? parseWageChange(wageValues, parsers, currentRate) : {};
+      return saveWorker(context, { ...person, ...convertRolesToColumns(roles), ...wage, id: record?.id });
+    },
     ...useSaveFeedback(),
   });
   const isWorker = useWatch({ control: form.control, name: 'roles' }).includes('isWorker');
@@ -40,6 +73,7 @@ export function PersonEditor({ title, record }: EditorProps<'people'>): ReactNod
       {isWorker && (
         <>
           <SectionHeader title={t('masters.sections.work')} />
+          <WageChangeFields form={form} rates={rates} currentRate={currentRate} />
           <FormMasterField form={form} name="zoneId" table="zones" isOptional />
           <FormDateField
             form={form}

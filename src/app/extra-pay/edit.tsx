@@ -1,0 +1,1 @@
+export { ExtraPayEditorScreen as default } from '@/features/extra-pay/extra-pay-editor-screen';

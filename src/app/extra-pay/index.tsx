@@ -1,0 +1,1 @@
+export { ExtraPayScreen as default } from '@/features/extra-pay/extra-pay-screen';

@@ -1,0 +1,1 @@
+export { WorkerScreen as default } from '@/features/workers/worker-screen';

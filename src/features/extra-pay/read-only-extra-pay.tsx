@@ -1,0 +1,57 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatDecimal } from '@/core/common/decimal';
+import { restoreExtraPay } from '@/core/labour/extra-pay';
+import { QUANTITY_DECIMALS } from '@/core/ledger/transaction-schema';
+import type { ExtraPay, PayrollRun } from '@/db/tables/labour';
+import { useCommand } from '@/features/common/use-command';
+import { FinalisedBanner } from '@/features/labour/finalised-banner';
+import { FieldsCard } from '@/features/masters/details/detail-parts';
+import { useMasterLabel } from '@/features/masters/master-queries';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { HeroCard } from '@/ui/hero-card';
+import { useFormatter } from '@/ui/locale';
+import { goBack, Screen } from '@/ui/screen';
+
+type ReadOnlyExtraPayProps = { record: ExtraPay; finalisedRun?: PayrollRun | null };
+
+/** Extra pay that is void or lies in a finalised period. */
+export function ReadOnlyExtraPay({ record, finalisedRun }: ReadOnlyExtraPayProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatMoney } = useFormatter();
+  const restore = useCommand(restoreExtraPay, { successMessage: t('extraPay.restored'), onSuccess: goBack });
+  const { quantityThousandths, unit, unitRate } = record;
+  const restoreButton = !finalisedRun && (
+    <Button
+      icon={RotateCcw}
+      label={t('extraPay.restore')}
+      isLoading={restore.isPending}
+      onPress={() => restore.run(record.id)}
+    />
+  );
+  return (
+    <Screen variant="modal" title={t('extraPay.title')} footer={restoreButton}>
+      {record.status === 'void' && <Banner message={t('extraPay.voidNotice')} />}
+      {finalisedRun && <FinalisedBanner run={finalisedRun} />}
+      <HeroCard label={t(`extraPay.kinds.${record.kind}`)} amount={record.amount} />
+      <FieldsCard
+        fields={[
+          [t('labour.worker'), useMasterLabel('people', record.personId)],
+          [t('labour.date'), formatDate(record.date)],
+          [
+            t('extraPay.quantity'),
+            quantityThousandths && formatDecimal(quantityThousandths, QUANTITY_DECIMALS),
+          ],
+          [t('extraPay.unit'), unit],
+          [t('extraPay.unitRate'), unitRate && formatMoney(unitRate)],
+          [t('extraPay.reason'), record.reason],
+          [t('masters.tables.zones.singular'), useMasterLabel('zones', record.zoneId)],
+          [t('masters.tables.costCentres.singular'), useMasterLabel('costCentres', record.costCentreId)],
+        ]}
+      />
+    </Screen>
+  );
+}

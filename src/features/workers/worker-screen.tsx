@@ -1,0 +1,72 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Gift from 'lucide-react-native/icons/gift';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { listWageRates } from '@/core/labour/wage-rates';
+import { getWorkerBalance } from '@/core/labour/worker-balance';
+import { requireMaster } from '@/core/masters/master-records';
+import { getPersonLabel } from '@/core/masters/people';
+import { getWorkerAdvancesHref } from '@/features/advances/advance-hrefs';
+import { useCoreQuery } from '@/features/common/use-core-query';
+import { getExtraPayEditorHref } from '@/features/labour/labour-href';
+import { useMasterLabel } from '@/features/masters/master-queries';
+import { getMasterEditorHref } from '@/features/masters/master-routes';
+import { WageHistory } from '@/features/wages/wage-history';
+import { Button } from '@/ui/button';
+import { IconButton } from '@/ui/icon-button';
+import { QueryView } from '@/ui/query-view';
+import { Screen } from '@/ui/screen';
+import { EqualColumns } from '@/ui/stack';
+
+import { BalanceCard } from './balance-card';
+import { WorkerMonth } from './worker-month';
+
+export function WorkerScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id: personId } = useLocalSearchParams<{ id: string }>();
+  const query = useCoreQuery(['worker', personId], async (context) => ({
+    person: await requireMaster(context, 'people', personId),
+    rates: await listWageRates(context, personId),
+    balance: await getWorkerBalance(context, personId),
+  }));
+  const person = query.data?.person;
+  const zoneName = useMasterLabel('zones', person?.zoneId);
+  const openEditor = (): void => router.push(getMasterEditorHref('people', { id: personId }));
+  return (
+    <Screen
+      title={person ? getPersonLabel(person) : t('labour.worker')}
+      subtitle={person?.isArchived ? t('common.archived') : zoneName}
+      headerRight={
+        person && <IconButton icon={Pencil} size={22} label={t('common.edit')} onPress={openEditor} />
+      }
+    >
+      <QueryView query={query}>
+        {({ rates, balance }) => (
+          <>
+            {rates.length === 0 && <WageHistory personId={personId} rates={rates} />}
+            <BalanceCard balance={balance} />
+            <EqualColumns>
+              <Button
+                variant="secondary"
+                icon={HandCoins}
+                label={t('workers.advances')}
+                onPress={() => router.push(getWorkerAdvancesHref(personId))}
+              />
+              <Button
+                variant="secondary"
+                icon={Gift}
+                label={t('extraPay.add')}
+                onPress={() => router.push(getExtraPayEditorHref({ personId }))}
+              />
+            </EqualColumns>
+            <WorkerMonth personId={personId} />
+            {rates.length > 0 && <WageHistory personId={personId} rates={rates} />}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
