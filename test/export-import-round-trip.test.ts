@@ -6,7 +6,13 @@ import { writeTransactionsCsv } from '@/core/export/transactions-csv';
 import { updateTransaction, voidTransaction } from '@/core/ledger/transaction-commands';
 
 import { createAprilFarm } from './support/april-farm';
-import { insertAsset, insertCategory, insertExpense, insertPerson } from './support/factories';
+import {
+  insertAsset,
+  insertCategory,
+  insertCostCentre,
+  insertExpense,
+  insertPerson,
+} from './support/factories';
 import { createWritableFile } from './support/fake-files';
 import { importCsv, listStoredTransactions, previewCsv } from './support/import-factories';
 import { createTestContext } from './support/test-context';
@@ -39,7 +45,9 @@ test('imports the same fields that were exported, for any expenses', async () =>
   await fc.assert(
     fc.asyncProperty(fc.array(anyExpense, { minLength: 1, maxLength: 12, size: 'max' }), async (expenses) => {
       const context = await createTestContext();
+      await insertCostCentre(context, { name: 'Tomato', code: 'TOM-25' });
       const references = {
+        costCentreId: (await insertCostCentre(context, { name: 'Tomato', code: 'TOM-26' })).id,
         categoryId: (await insertCategory(context, { name: '=Fuel, "diesel"' })).id,
         personId: (await insertPerson(context, { name: 'रमेश', disambiguationLabel: 'Wadi' })).id,
         assetId: (await insertAsset(context, { tag: '+TR-1' })).id,

@@ -25,7 +25,9 @@ const COLUMNS = {
   category: sql`(select name from categories where id = page.categoryId)`,
   subcategory: sql`(select name from subcategories where id = subcategoryId)`,
   party: sql`(select ${selectPersonLabel()} from people where id = personId)`,
-  cost_centre: sql`(select name from costCentres where id = costCentreId)`,
+  // A name that two cost centres share is written as `Name (code)`, which the importer reads.
+  cost_centre: sql`(select iif(nameKey in (select nameKey from costCentres group by nameKey having count(*) > 1),
+    name || ' (' || code || ')', name) from costCentres where id = costCentreId)`,
   zone: sql`(select name from zones where id = page.zoneId)`,
   reference: sql`reference`,
   note: sql`note`,

@@ -1,5 +1,5 @@
 import { createNameKey } from '@/core/common/name-key';
-import type { Master } from '@/db/tables/masters';
+import type { CostCentre, Master } from '@/db/tables/masters';
 
 export interface NameIndex<Item extends Master> {
   findRecords(text: string): Item[];
@@ -37,4 +37,13 @@ export function createNameIndex<Item extends Master>(
     return matches;
   }
   return { findRecords, getLabel };
+}
+
+/** Only the code of a cost centre is unique, so it is found by `Name (code)`, by its name and by its code. */
+export function createCostCentreIndex(costCentres: CostCentre[]): NameIndex<CostCentre> {
+  return createNameIndex(
+    costCentres,
+    ({ name, code }) => `${name} (${code})`,
+    ({ name, code }) => [name, code],
+  );
 }

@@ -14,6 +14,7 @@ import {
 import { useCommand } from '@/features/common/use-command';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { getHistoryHref } from '@/features/history/history-href';
+import { FlaggedImports } from '@/features/import/flagged-imports';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { IconButton } from '@/ui/icon-button';
@@ -91,6 +92,7 @@ export function DuplicatesScreen(): ReactNode {
       }
       footer={step && <ReviewFooter step={step} onMove={setPosition} />}
     >
+      <FlaggedImports />
       <QueryView query={query}>
         {(pair) => (pair ? <DuplicatePairView pair={pair} /> : <NoDuplicates />)}
       </QueryView>

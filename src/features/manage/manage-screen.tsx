@@ -1,4 +1,5 @@
 import { type Href, router } from 'expo-router';
+import FileDown from 'lucide-react-native/icons/file-down';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +19,13 @@ type ManageEntry = { title: string; subtitle: string; icon: IconComponent; tint:
 export function ManageScreen(): ReactNode {
   const { t } = useTranslation();
   const entries: ManageEntry[] = [
+    {
+      title: t('import.title'),
+      subtitle: t('import.manageHint'),
+      icon: FileDown,
+      tint: 'teal',
+      href: '/import',
+    },
     {
       title: t('settings.title'),
       subtitle: t('settings.summary'),

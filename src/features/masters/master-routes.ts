@@ -18,6 +18,8 @@ const MASTER_TABLES: MasterTable[] = [...LISTED_TABLES, 'subcategories'];
 export type MasterEditorParams = {
   /** Omitted for a new record. */
   id?: string;
+  /** The name of a new record. */
+  name?: string;
   /** The role of a new person. */
   role?: RoleColumn;
   /** The parent of a new subcategory. */

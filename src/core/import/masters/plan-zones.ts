@@ -4,7 +4,7 @@ import { insertMasters, listMasters, type MasterValues } from '@/core/masters/ma
 import { ACRE_DECIMALS, zoneSchema } from '@/core/masters/zones';
 
 import type { ImportPlan, PlanRequest } from '../import-plan';
-import { createNameIndex } from '../name-index';
+import { createCostCentreIndex } from '../name-index';
 import type { FieldColumns } from '../row-reader';
 import { planMasters } from './plan-masters';
 
@@ -12,7 +12,7 @@ const FIELD_COLUMNS: FieldColumns = { name: 'name', description: 'description', 
 
 export async function planZones(context: CoreContext, request: PlanRequest): Promise<ImportPlan> {
   const zones = await listMasters(context, 'zones');
-  const costCentres = createNameIndex(await listMasters(context, 'costCentres'), ({ code }) => code);
+  const costCentres = createCostCentreIndex(await listMasters(context, 'costCentres'));
   return planMasters<MasterValues<'zones'>>(request, {
     storedIdentities: zones.map(({ name }) => name),
     readRow(reader) {

@@ -4,7 +4,7 @@ import { listMasters } from '@/core/masters/master-records';
 import { getPersonLabel } from '@/core/masters/people';
 import type { Account, Asset, Category, CostCentre, Person, Subcategory, Zone } from '@/db/tables/masters';
 
-import { createNameIndex, type NameIndex } from '../name-index';
+import { createCostCentreIndex, createNameIndex, type NameIndex } from '../name-index';
 
 /** Every master that a transaction row can name. */
 export interface TransactionMasters {
@@ -34,7 +34,7 @@ export async function loadTransactionMasters(context: CoreContext): Promise<Tran
     categories: createNameIndex(categories),
     subcategories: createNameIndex(subcategories),
     people: createNameIndex(people, getPersonLabel),
-    costCentres: createNameIndex(costCentres, ({ code }) => code),
+    costCentres: createCostCentreIndex(costCentres),
     zones: createNameIndex(zones),
     assets: createNameIndex(
       assets,

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { ImportColumn } from '@/core/import/columns';
 import type { UnknownName } from '@/core/import/preview-import';
 import type { MasterTable } from '@/db/tables/masters';
+import { getMasterEditorHref } from '@/features/masters/master-routes';
 import { ListCard } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { SectionHeader } from '@/ui/section-header';
@@ -31,7 +32,7 @@ function UnknownNameRow({ column, name, rowCount }: UnknownName): ReactNode {
       subtitle={`${t(`import.columns.${column}.label`)} · ${t('import.preview.rowCount', { count: rowCount })}`}
       actionLabel={table && t('common.add')}
       accessibilityLabel={table && t('import.preview.addName', { name })}
-      onPress={table && (() => router.push({ pathname: '/masters/edit', params: { table, name } }))}
+      onPress={table && (() => router.push(getMasterEditorHref(table, { name })))}
     />
   );
 }

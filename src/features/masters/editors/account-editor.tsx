@@ -10,12 +10,12 @@ import { useCurrency } from '@/ui/locale';
 import { AccountKindField, NameField, OpeningBalanceField, OpeningDateField } from '../master-fields';
 import { type EditorProps, useSaveFeedback } from './editor-props';
 
-export function AccountEditor({ title, record }: EditorProps<'accounts'>): ReactNode {
+export function AccountEditor({ title, record, initialName }: EditorProps<'accounts'>): ReactNode {
   const today = useToday();
   const currency = useCurrency();
   const form = useCommandForm({
     defaultValues: {
-      name: record?.name ?? '',
+      name: initialName,
       kind: record?.kind ?? 'bank',
       openingBalance: formatMoneyInput(record?.openingBalance, currency),
       openingDate: record?.openingDate ?? today,

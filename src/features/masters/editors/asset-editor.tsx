@@ -48,14 +48,14 @@ function useLinkedTransactionOffer(assetBeforeSave: Asset | undefined): (asset: 
   };
 }
 
-export function AssetEditor({ title, record }: EditorProps<'assets'>): ReactNode {
+export function AssetEditor({ title, record, initialName }: EditorProps<'assets'>): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const currency = useCurrency();
   const offerLinkedTransaction = useLinkedTransactionOffer(record);
   const form = useCommandForm({
     defaultValues: {
-      name: record?.name ?? '',
+      name: initialName,
       tag: record?.tag ?? '',
       cost: formatMoneyInput(record?.cost, currency),
       purchaseDate: record?.purchaseDate ?? today,

@@ -15,11 +15,11 @@ import { CategoryTypeField, NameField } from '../master-fields';
 import { ColourGrid, IconGrid } from './category-style-grids';
 import { type EditorProps, useSaveFeedback } from './editor-props';
 
-export function CategoryEditor({ title, record }: EditorProps<'categories'>): ReactNode {
+export function CategoryEditor({ title, record, initialName }: EditorProps<'categories'>): ReactNode {
   const { t } = useTranslation();
   const form = useCommandForm({
     defaultValues: {
-      name: record?.name ?? '',
+      name: initialName,
       appliesTo: record?.appliesTo ?? 'expense',
       icon: CATEGORY_ICONS.find((icon) => icon === record?.icon) ?? 'tag',
       colour: getCategoryTint(record?.colour ?? 'green'),

@@ -7,9 +7,9 @@ import { useCommandForm } from '@/features/common/form/use-command-form';
 import { IdentifierField, NameField } from '../master-fields';
 import { type EditorProps, useSaveFeedback } from './editor-props';
 
-export function CostCentreEditor({ title, record }: EditorProps<'costCentres'>): ReactNode {
+export function CostCentreEditor({ title, record, initialName }: EditorProps<'costCentres'>): ReactNode {
   const form = useCommandForm({
-    defaultValues: { name: record?.name ?? '', code: record?.code ?? '' },
+    defaultValues: { name: initialName, code: record?.code ?? '' },
     command: (context, values) => saveCostCentre(context, { ...values, id: record?.id }),
     ...useSaveFeedback(),
   });

@@ -7,6 +7,8 @@ import { goBack } from '@/ui/screen';
 export type EditorProps<Table extends MasterTable> = {
   title: string;
   record: MasterTables[Table] | undefined;
+  /** The name of `record`, or the one that a new record starts with. */
+  initialName: string;
 };
 
 type SaveFeedback = { successMessage: (record: { name: string }) => string; onSuccess: () => void };

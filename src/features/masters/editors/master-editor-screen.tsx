@@ -28,11 +28,19 @@ const EDITORS: { [Table in MasterTable]: ComponentType<EditorProps<Table>> } = {
 };
 
 export function MasterEditorScreen(): ReactNode {
-  const { table, id } = useMasterParams();
-  return <MasterEditor table={table} id={id} />;
+  const { table, id, name } = useMasterParams();
+  return <MasterEditor table={table} id={id} name={name} />;
 }
 
-function MasterEditor<Table extends MasterTable>({ table, id }: { table: Table; id?: string }): ReactNode {
+function MasterEditor<Table extends MasterTable>({
+  table,
+  id,
+  name = '',
+}: {
+  table: Table;
+  id?: string;
+  name?: string;
+}): ReactNode {
   const { t } = useTranslation();
   const query = useCoreQuery(
     ['masterEditor', table, id],
@@ -44,7 +52,8 @@ function MasterEditor<Table extends MasterTable>({ table, id }: { table: Table; 
   const Editor: ComponentType<EditorProps<Table>> = EDITORS[table];
   const title = t(`masters.tables.${table as MasterTable}.${id ? 'editTitle' : 'newTitle'}`);
 
-  if (id === undefined || query.data) return <Editor title={title} record={query.data} />;
+  if (id === undefined || query.data)
+    return <Editor title={title} record={query.data} initialName={query.data?.name ?? name} />;
   return (
     <Screen variant="modal" title={title}>
       <QueryView query={query}>{() => null}</QueryView>

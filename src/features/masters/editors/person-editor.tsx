@@ -24,7 +24,7 @@ import { useMasterParams } from '../master-routes';
 import { FormMasterField } from '../pickers/master-picker';
 import { type EditorProps, useSaveFeedback } from './editor-props';
 
-export function PersonEditor({ title, record }: EditorProps<'people'>): ReactNode {
+export function PersonEditor({ title, record, initialName }: EditorProps<'people'>): ReactNode {
   const query = useCoreQuery(
     ['wageRates', record?.id],
     (context) => listWageRates(context, record?.id ?? ''),
@@ -32,7 +32,8 @@ export function PersonEditor({ title, record }: EditorProps<'people'>): ReactNod
       isEnabled: record !== undefined,
     },
   );
-  if (!record || query.data) return <PersonForm title={title} record={record} rates={query.data ?? []} />;
+  if (!record || query.data)
+    return <PersonForm title={title} record={record} initialName={initialName} rates={query.data ?? []} />;
   return (
     <Screen variant="modal" title={title}>
       <QueryView query={query}>{() => null}</QueryView>
@@ -40,14 +41,19 @@ export function PersonEditor({ title, record }: EditorProps<'people'>): ReactNod
   );
 }
 
-function PersonForm({ title, record, rates }: EditorProps<'people'> & { rates: WageRate[] }): ReactNode {
+function PersonForm({
+  title,
+  record,
+  initialName,
+  rates,
+}: EditorProps<'people'> & { rates: WageRate[] }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const currentRate = findRateOnDate(rates, today);
   const params = useMasterParams();
   const form = useCommandForm({
     defaultValues: {
-      name: record?.name ?? '',
+      name: initialName,
       disambiguationLabel: record?.disambiguationLabel ?? '',
       roles: ROLE_COLUMNS.filter((role) => (record ? record[role] : role === params.role)),
       zoneId: record?.zoneId ?? null,

@@ -9,11 +9,11 @@ import { useMasterLabel } from '../master-queries';
 import { useMasterParams } from '../master-routes';
 import { type EditorProps, useSaveFeedback } from './editor-props';
 
-export function SubcategoryEditor({ title, record }: EditorProps<'subcategories'>): ReactNode {
+export function SubcategoryEditor({ title, record, initialName }: EditorProps<'subcategories'>): ReactNode {
   const params = useMasterParams();
   const categoryId = record?.categoryId ?? params.categoryId;
   const form = useCommandForm({
-    defaultValues: { name: record?.name ?? '' },
+    defaultValues: { name: initialName },
     command: (context, values) => saveSubcategory(context, { ...values, id: record?.id, categoryId }),
     ...useSaveFeedback(),
   });

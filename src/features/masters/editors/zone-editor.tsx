@@ -11,11 +11,11 @@ import { NameField } from '../master-fields';
 import { FormMasterField } from '../pickers/master-picker';
 import { type EditorProps, useSaveFeedback } from './editor-props';
 
-export function ZoneEditor({ title, record }: EditorProps<'zones'>): ReactNode {
+export function ZoneEditor({ title, record, initialName }: EditorProps<'zones'>): ReactNode {
   const { t } = useTranslation();
   const form = useCommandForm({
     defaultValues: {
-      name: record?.name ?? '',
+      name: initialName,
       acres: record?.acreHundredths ? formatDecimal(record.acreHundredths, ACRE_DECIMALS) : '',
       currentCostCentreId: record?.currentCostCentreId ?? null,
       description: record?.description ?? '',
