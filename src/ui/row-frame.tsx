@@ -60,7 +60,6 @@ function RowSurface({ onPress, children, ...props }: RowFrameProps & { children:
 const useStyles = createStyles(({ colors, spacing }) => ({
   row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   rowInCard: {
-    minHeight: 54,
     paddingHorizontal: spacing.card,
     paddingTop: 11,
     paddingBottom: 10,
