@@ -4,6 +4,7 @@ import { showConfirmationDialog } from './confirm';
 import { BrowserDatePicker } from './date-picker';
 import { browserDocumentPicker, browserFileCache, browserShareSheet } from './files';
 import { createLocalStorage } from './local-storage';
+import { browserPdfPrinter } from './pdf-printer';
 
 /** Replacements for the services that a browser lacks. */
 export function createBrowserStandIns(): Partial<DeviceServices> {
@@ -12,6 +13,7 @@ export function createBrowserStandIns(): Partial<DeviceServices> {
     DatePicker: BrowserDatePicker,
     documentPicker: browserDocumentPicker,
     fileCache: browserFileCache,
+    pdfPrinter: browserPdfPrinter,
     preferenceStorage: createLocalStorage('preferences'),
     screenProtection: { hideFromAppSwitcher: async () => {}, setDialogsHidden: async () => {} },
     secureStorage: createLocalStorage('secure'),

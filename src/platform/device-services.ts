@@ -13,6 +13,7 @@ import { NativeDatePicker } from './date-picker';
 import { deviceDocumentPicker } from './document-picker';
 import { deviceFileCache } from './file-cache';
 import { deviceHaptics } from './haptics';
+import { devicePdfPrinter } from './pdf-printer';
 import { deviceScreenProtection } from './screen-protection';
 import { deviceSecureStorage } from './secure-storage';
 import { deviceShareSheet } from './share-sheet';
@@ -30,6 +31,7 @@ export function createDeviceServices(): DeviceServices {
     fileCache: deviceFileCache,
     generateId: () => generateUuid(),
     haptics: deviceHaptics,
+    pdfPrinter: devicePdfPrinter,
     preferenceStorage: Storage,
     screenProtection: deviceScreenProtection,
     secureStorage: deviceSecureStorage,

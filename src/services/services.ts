@@ -7,6 +7,7 @@ import type { Cryptography } from '@/core/common/devices/cryptography';
 import type { DocumentPicker, FileCache, ShareSheet } from '@/core/common/devices/files';
 import type { Haptics } from '@/core/common/devices/haptics';
 import type { KeyValueStorage } from '@/core/common/devices/key-value-storage';
+import type { PdfPrinter } from '@/core/common/devices/pdf-printer';
 import type { ScreenProtection } from '@/core/common/devices/screen-protection';
 import type { DatePickerProps } from '@/ui/date-picker-props';
 import type { ThemePreference } from '@/ui/theme/theme';
@@ -23,6 +24,7 @@ export interface Services extends CoreContext {
   documentPicker: DocumentPicker;
   fileCache: FileCache;
   haptics: Haptics;
+  pdfPrinter: PdfPrinter;
   /** For values that are not secret and describe this phone: theme, language, time of the last backup. */
   preferenceStorage: KeyValueStorage;
   screenProtection: ScreenProtection;

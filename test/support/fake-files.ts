@@ -5,6 +5,7 @@ import type {
   ShareSheet,
   WritableFile,
 } from '@/core/common/devices/files';
+import type { PdfPrinter } from '@/core/common/devices/pdf-printer';
 
 export function createReadableFile(content: string | Uint8Array, name = 'file'): ReadableFile {
   const bytes = Buffer.from(content);
@@ -34,6 +35,8 @@ export interface FakeFileServices {
   fileCache: FileCache & { files: Map<string, MemoryFile> };
   /** Without a call of `setNextFile`, the user cancels the picker. */
   documentPicker: DocumentPicker & { setNextFile(content: string | Uint8Array, name?: string): void };
+  /** The text of a printed file is the HTML of its document. */
+  pdfPrinter: PdfPrinter;
   shareSheet: ShareSheet & { sharedFiles: { name: string; text: string }[] };
 }
 
@@ -55,6 +58,12 @@ export function createFakeFileServices(): FakeFileServices {
     documentPicker: {
       setNextFile: (content, name) => void filesToPick.push(createReadableFile(content, name)),
       pickFile: async () => filesToPick.shift() ?? null,
+    },
+    pdfPrinter: {
+      async printToFile({ html }, fileName) {
+        files.set(fileName, { ...createWritableFile(fileName), text: html });
+        return fileName;
+      },
     },
     shareSheet: {
       sharedFiles,

@@ -47,7 +47,7 @@ export const RATE_INTERVALS = sql<RateInterval>`(
   window personRates as (partition by people.id order by effectiveFrom)
 )`;
 
-function countDays(status: AttendanceStatus): RawBuilder<number> {
+export function countDays(status: AttendanceStatus): RawBuilder<number> {
   return sql`count(*) filter (where attendance.status = ${sql.lit(status)})`;
 }
 

@@ -26,6 +26,11 @@ export interface TransactionFilter {
   zoneId?: string | null;
   assetId?: string | null;
   isOperating?: boolean;
+  isFarmInput?: boolean;
+  /** Selects the transactions that `buildFlowConditions` counts as money in or as money out. */
+  flow?: 'in' | 'out';
+  /** The units of a quantity, with `''` for a quantity that has none. Null selects those with no quantity. */
+  units?: string[] | null;
   duplicateFlag?: DuplicateFlag;
   /** Defaults to `active`. */
   status?: RecordStatus | 'all';
@@ -65,9 +70,15 @@ function matchSearch(searchKey: string): Condition {
     or +transactions.personId in (select id from people where instr(nameKey, ${searchKey})))`;
 }
 
+function matchUnits(units: string[] | null): Condition {
+  if (units === null) return sql`transactions.quantityThousandths is null`;
+  return sql`transactions.quantityThousandths is not null
+    and coalesce(transactions.unit, '') in ${selectValues(units)}`;
+}
+
 /** Returns the WHERE condition of `filter` for a query on `transactions`. */
 export function buildFilterCondition(filter: TransactionFilter): Condition {
-  const { status = 'active', startDate, endDate, isOperating, duplicateFlag } = filter;
+  const { status = 'active', startDate, endDate, duplicateFlag, flow, units } = filter;
   const searchKey = createNameKey(filter.search ?? '');
   const conditions: Condition[] = [];
 
@@ -83,11 +94,14 @@ export function buildFilterCondition(filter: TransactionFilter): Condition {
   if (filter.accountIds) {
     conditions.push(sql`(${matchAccount('accountId', filter)} or ${matchAccount('toAccountId', filter)})`);
   }
-  if (isOperating !== undefined) {
+  for (const flag of ['isOperating', 'isFarmInput'] as const) {
+    if (filter[flag] === undefined) continue;
     conditions.push(
-      sql`+transactions.categoryId in (select id from categories where isOperating = ${isOperating})`,
+      sql`+transactions.categoryId in (select id from categories where ${sql.ref(flag)} = ${filter[flag]})`,
     );
   }
+  if (flow) conditions.push(buildFlowConditions(filter)[flow === 'in' ? 'isInflow' : 'isOutflow']);
+  if (units !== undefined) conditions.push(matchUnits(units));
   if (filter.excludedCategoryIds) {
     conditions.push(
       sql`coalesce(transactions.categoryId, '') not in ${selectValues(filter.excludedCategoryIds)}`,

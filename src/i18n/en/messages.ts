@@ -12,6 +12,7 @@ import { manage } from './manage';
 import { history } from './history';
 import { masters } from './masters';
 import { payroll } from './payroll';
+import { reports } from './reports';
 import { shell } from './shell';
 import { lock } from './lock';
 import { wages } from './wages';
@@ -34,6 +35,7 @@ export const en = {
   history,
   masters,
   payroll,
+  reports,
   shell,
   lock,
   wages,

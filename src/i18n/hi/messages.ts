@@ -14,6 +14,7 @@ import { manage } from './manage';
 import { history } from './history';
 import { masters } from './masters';
 import { payroll } from './payroll';
+import { reports } from './reports';
 import { shell } from './shell';
 import { lock } from './lock';
 import { wages } from './wages';
@@ -36,6 +37,7 @@ export const hi: Translation<typeof en> = {
   history,
   masters,
   payroll,
+  reports,
   shell,
   lock,
   wages,

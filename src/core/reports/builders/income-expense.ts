@@ -1,0 +1,197 @@
+import { groupBy } from '@/core/common/group-by';
+import { type Money, sumMoney } from '@/core/common/money';
+import { type CashFlow, getCashFlowKey } from '@/core/ledger/category-totals';
+import { listPeriodTotals } from '@/core/ledger/monthly-totals';
+import type { TransactionFilter } from '@/core/ledger/transaction-filter';
+
+import { listChartPeriods } from '../chart-periods';
+import {
+  type GroupTotals,
+  listGroupTotals,
+  listSubcategoryTotals,
+  type SubcategoryTotals,
+  sumTotals,
+} from '../group-totals';
+import { createNameLookup } from '../master-names';
+import type { ReportChart, ReportContent, ReportRow, ReportSection } from '../report';
+import type { ReportContext, ReportLocale } from '../report-locale';
+import {
+  calculateShare,
+  createColumns,
+  createFigure,
+  createHistoryTarget,
+  createReportTarget,
+  createTotalRow,
+  createTransactionFilter,
+} from '../report-parts';
+import { getGrouping, type Grouping, type ReportRequest } from '../report-request';
+
+/** The sections in display order, each with the filter that selects its transactions. */
+export const CASH_FLOW_FILTERS: Record<keyof CashFlow, TransactionFilter> = {
+  expense: { type: 'expense', isOperating: true },
+  income: { type: 'income', isOperating: true },
+  investment: { type: 'investment' },
+  otherIncome: { type: 'income', isOperating: false },
+  otherExpense: { type: 'expense', isOperating: false },
+};
+
+interface GroupingData {
+  grouping: Grouping;
+  getGroupName(id: string | null): string | undefined;
+  subcategoriesByCategory: Map<string | null, SubcategoryTotals[]>;
+}
+
+async function loadGroupingData(
+  context: ReportContext,
+  grouping: Grouping,
+  filter: TransactionFilter,
+  totals: GroupTotals[],
+): Promise<GroupingData> {
+  if (grouping === 'category') {
+    const subcategories = await listSubcategoryTotals(context, filter);
+    return {
+      grouping,
+      getGroupName: (id) => totals.find(({ categoryId }) => categoryId === id)?.name,
+      subcategoriesByCategory: groupBy(subcategories, ({ categoryId }) => categoryId),
+    };
+  }
+  const getGroupName =
+    grouping === 'zone'
+      ? await createNameLookup(context, 'zones', 'noZone')
+      : await createNameLookup(context, 'costCentres', 'noCostCentre');
+  return { grouping, getGroupName, subcategoriesByCategory: new Map() };
+}
+
+/** Itemises a category, with a last row for the transactions that have no subcategory. */
+function createSubcategoryRows(
+  locale: ReportLocale,
+  category: GroupTotals,
+  subcategories: SubcategoryTotals[],
+  filter: TransactionFilter,
+): ReportRow[] {
+  const itemised = sumTotals(subcategories);
+  const remainder = {
+    id: null,
+    name: locale.translate('labels.noSubcategory'),
+    amount: category.amount - itemised.amount,
+    transactionCount: category.transactionCount - itemised.transactionCount,
+  };
+  return [...subcategories, remainder]
+    .filter(({ transactionCount }) => transactionCount > 0)
+    .map(({ id, name, amount, transactionCount }) => ({
+      cells: { category: name, transactionCount, amount },
+      parentTitle: category.name,
+      target: createHistoryTarget({ ...filter, subcategoryId: id }),
+    }));
+}
+
+function createSection(
+  locale: ReportLocale,
+  title: string,
+  totals: GroupTotals[],
+  filter: TransactionFilter,
+  { grouping, getGroupName, subcategoriesByCategory }: GroupingData,
+): ReportSection {
+  const sectionAmount = sumTotals(totals).amount;
+  const rows = [...groupBy(totals, ({ groupId }) => groupId)]
+    .map(([id, members]) => ({
+      id,
+      category: grouping === 'category' ? members[0] : undefined,
+      ...sumTotals(members),
+    }))
+    .sort((first, second) => second.amount - first.amount)
+    .flatMap(({ id, category, amount, transactionCount }) => {
+      const groupFilter = { ...filter, [`${grouping}Id`]: id };
+      const subcategories = subcategoriesByCategory.get(id);
+      const row: ReportRow = {
+        cells: {
+          [grouping]: getGroupName(id),
+          share: calculateShare(amount, sectionAmount),
+          transactionCount,
+          amount,
+        },
+        icon: category?.icon,
+        colour: category?.colour,
+        target: createHistoryTarget(groupFilter),
+      };
+      if (!category || !subcategories) return [row];
+      return [row, ...createSubcategoryRows(locale, category, subcategories, groupFilter)];
+    });
+  return {
+    title,
+    layout: 'ranking',
+    columns: createColumns(locale, {
+      [grouping]: 'title',
+      share: 'caption',
+      transactionCount: 'phrase',
+      amount: 'value',
+    }),
+    rows,
+    total: createTotalRow(
+      locale,
+      rows,
+      grouping,
+      ['transactionCount', 'amount'],
+      createHistoryTarget(filter),
+    ),
+  };
+}
+
+async function createChart(
+  context: ReportContext,
+  request: ReportRequest,
+  { income, expense }: { income: Money; expense: Money },
+): Promise<ReportChart | undefined> {
+  const { locale } = context;
+  const periods = listChartPeriods(locale, request.range);
+  if (periods.length === 1 || income + expense === 0) return undefined;
+  const filter = createTransactionFilter(request.range, request.filters);
+  const totals = await listPeriodTotals(context, periods, filter);
+  return {
+    series: [
+      { label: locale.translate('cashFlow.income'), total: income },
+      { label: locale.translate('cashFlow.expense'), total: expense },
+    ],
+    groups: totals.map((period, index) => ({
+      label: periods[index]?.label ?? '',
+      amounts: [period.income, period.expense],
+      target: createReportTarget({ ...request, range: { start: period.start, end: period.end } }),
+    })),
+  };
+}
+
+export async function buildIncomeExpense(
+  context: ReportContext,
+  request: ReportRequest,
+): Promise<ReportContent> {
+  const { locale } = context;
+  const grouping = getGrouping(request) ?? 'category';
+  const filter = createTransactionFilter(request.range, request.filters);
+  const totals = await listGroupTotals(context, filter, `${grouping}Id`);
+  const groupingData = await loadGroupingData(context, grouping, filter, totals);
+
+  const totalsByKey = groupBy(totals, getCashFlowKey);
+  const getTotals = (key: keyof CashFlow): GroupTotals[] => totalsByKey.get(key) ?? [];
+  const income = sumTotals(getTotals('income')).amount;
+  const expense = sumTotals(getTotals('expense')).amount;
+  const excludedCategoryIds = [...new Set(getTotals('investment').map(({ categoryId }) => categoryId))];
+  const netTarget = createHistoryTarget({ ...filter, isOperating: true, excludedCategoryIds });
+
+  return {
+    headline: {
+      ...createFigure(locale, 'incomeMinusExpense', sumMoney([income, -expense]), netTarget),
+      isSigned: true,
+    },
+    figures: [],
+    chart: await createChart(context, request, { income, expense }),
+    sections: (Object.keys(CASH_FLOW_FILTERS) as (keyof CashFlow)[]).map((key) =>
+      createSection(
+        locale,
+        locale.translate(`cashFlow.${key}`),
+        getTotals(key),
+        { ...filter, ...CASH_FLOW_FILTERS[key] },
+        groupingData,
+      ),
+    ),
+  };
+}

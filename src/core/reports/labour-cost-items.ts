@@ -1,0 +1,105 @@
+import { sql } from 'kysely';
+
+import type { CalendarDate } from '@/core/common/calendar-date';
+import type { CoreContext } from '@/core/common/context';
+import type { DateRange } from '@/core/common/date-range';
+import { divideRounded } from '@/core/common/decimal';
+import { groupBy } from '@/core/common/group-by';
+import { type Money, requireSafeTotal, sumMoney } from '@/core/common/money';
+import { calculateExactPay, EXACT_PAY_SCALE } from '@/core/labour/calculate-pay';
+import { type AllocatedEarnings, listAllocatedEarnings } from '@/core/labour/earnings';
+import { countDaysWorked } from '@/core/labour/payroll/calculate-line';
+import type { CostAllocation } from '@/db/tables/labour';
+
+import type { ReportFilters } from './report-request';
+
+interface CostItem extends CostAllocation {
+  personId: string;
+  /** Negative for an overpayment. */
+  amount: Money;
+}
+
+/** One worker's attendance at one rate, in one zone and cost centre. */
+export interface AttendanceCost extends CostItem {
+  kind: 'earnings';
+  daysWorked: number;
+  overtimeMinutes: number;
+  dailyWage: Money | null;
+}
+
+export interface AdjustmentCost extends CostItem {
+  kind: 'extraPay' | 'overpayments' | 'writeOffs';
+  date: CalendarDate;
+  note: string | null;
+}
+
+export type LabourCostItem = AttendanceCost | AdjustmentCost;
+
+/**
+ * Prices the `earningsList` of one worker. Each amount is the step of the rounded running total, so the amounts
+ * add up to the worker's pay rounded once, and every grouping of them has the same total.
+ */
+function priceEarnings(earningsList: AllocatedEarnings[]): AttendanceCost[] {
+  let exactTotal = 0n;
+  let roundedTotal = 0;
+  return earningsList.map((earnings) => {
+    const { personId, zoneId, costCentreId, overtimeMinutes, rate } = earnings;
+    const previousTotal = roundedTotal;
+    exactTotal += calculateExactPay(earnings);
+    roundedTotal = requireSafeTotal(divideRounded(exactTotal, EXACT_PAY_SCALE));
+    return {
+      kind: 'earnings',
+      personId,
+      zoneId,
+      costCentreId,
+      daysWorked: countDaysWorked(earnings),
+      overtimeMinutes,
+      dailyWage: rate?.dailyWage ?? null,
+      amount: roundedTotal - previousTotal,
+    };
+  });
+}
+
+/** An `opening` advance predates the books, so writing it off is no cost of any period in them. */
+async function listAdjustments(context: CoreContext, { start, end }: DateRange): Promise<AdjustmentCost[]> {
+  const columns = sql`personId, zoneId, costCentreId, date`;
+  const isCounted = sql`status = 'active' and date between ${start} and ${end}`;
+  const { rows } = await sql<AdjustmentCost>`
+    select 'extraPay' as kind, ${columns}, amount, reason as note from extraPay where ${isCounted}
+    union all
+    select 'overpayments', ${columns}, -amount, note from advances where ${isCounted} and kind = 'overpayment'
+    union all
+    select 'writeOffs', ${columns}, amount, note from advanceRecoveries
+    where ${isCounted} and kind = 'writeOff' and (select kind from advances where id = advanceId) != 'opening'
+    order by date
+  `.execute(context.database);
+  return rows;
+}
+
+/** Returns every part of the labour cost of `range`. `filters` apply after rounding, so they change no amount. */
+export async function listLabourCostItems(
+  context: CoreContext,
+  range: DateRange,
+  filters: ReportFilters = {},
+): Promise<LabourCostItem[]> {
+  const earningsList = await listAllocatedEarnings(context, { range, personId: filters.personId });
+  const attendanceCosts = [...groupBy(earningsList, ({ personId }) => personId).values()]
+    .flatMap(priceEarnings)
+    .filter(({ daysWorked }) => daysWorked > 0);
+  const filterKeys = (['personId', 'zoneId', 'costCentreId'] as const).filter(
+    (key) => filters[key] !== undefined,
+  );
+  return [...attendanceCosts, ...(await listAdjustments(context, range))].filter((item) =>
+    filterKeys.every((key) => item[key] === filters[key]),
+  );
+}
+
+export function sumAmounts(items: { amount: Money }[]): Money {
+  return sumMoney(items.map(({ amount }) => amount));
+}
+
+/** The workers whose attendance is priced at 0 because they have no wage rate. */
+export function countWorkersWithoutWage(items: LabourCostItem[]): number {
+  const unpricedItems = items.filter((item) => item.kind === 'earnings' && item.dailyWage === null);
+  return new Set(unpricedItems.map(({ personId }) => personId)).size;
+}

@@ -1,0 +1,52 @@
+import { sql } from 'kysely';
+
+import type { CoreContext } from '@/core/common/context';
+import type { DateRange } from '@/core/common/date-range';
+import type { Money } from '@/core/common/money';
+import { selectPersonLabel } from '@/core/masters/person-label-sql';
+
+import type { ReportCells } from './report';
+
+/** A stored payroll line, with the period of its run. */
+export interface RegisterLine extends DateRange, ReportCells {
+  payrollRunId: string;
+  personId: string;
+  worker: string;
+  daysWorked: number;
+  overtime: number;
+  extraPay: Money;
+  gross: Money;
+  advancesDeducted: Money;
+  net: Money;
+  unpaid: Money;
+}
+
+/** Returns the lines of the finalised runs that end in `range`, so that consecutive ranges share no run. */
+export function listRegisterLines(
+  context: CoreContext,
+  range: DateRange,
+  personId?: string,
+): Promise<RegisterLine[]> {
+  return context.database
+    .selectFrom('payrollRuns')
+    .innerJoin('payrollLines', 'payrollLines.payrollRunId', 'payrollRuns.id')
+    .innerJoin('people', 'people.id', 'payrollLines.personId')
+    .select([
+      'payrollRunId',
+      'personId',
+      'periodStart as start',
+      'periodEnd as end',
+      selectPersonLabel().as('worker'),
+    ])
+    .select(['overtimeMinutes as overtime', 'extraPay', 'gross', 'advances as advancesDeducted', 'net'])
+    .select([
+      sql<number>`presentDayCount + halfDayCount / 2.0`.as('daysWorked'),
+      sql<Money>`iif(transactionId is null, net, 0)`.as('unpaid'),
+    ])
+    .where('periodEnd', '>=', range.start)
+    .where('periodEnd', '<=', range.end)
+    .$if(personId !== undefined, (query) => query.where('personId', '=', personId as string))
+    .orderBy('periodEnd')
+    .orderBy('people.nameKey')
+    .execute();
+}

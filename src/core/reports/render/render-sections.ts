@@ -1,0 +1,81 @@
+import { processInChunks } from '@/core/common/progress';
+
+import type { Report, ReportColumn, ReportRow, ReportSection } from '../report';
+import type { ReportLocale } from '../report-locale';
+import { createValueFormatter, isNumericType } from './format-value';
+import { renderElement, renderText } from './html';
+
+const ROWS_PER_CHUNK = 100;
+
+type ValueFormatter = ReturnType<typeof createValueFormatter>;
+
+function getCellClass({ type, role }: ReportColumn): string {
+  if (role === 'title') return 'text name';
+  return isNumericType(type) ? 'numeric' : type;
+}
+
+async function renderRows(rows: ReportRow[], renderRow: (row: ReportRow) => string): Promise<string[]> {
+  const parts: string[] = [];
+  await processInChunks(rows, ROWS_PER_CHUNK, (chunk) => void parts.push(chunk.map(renderRow).join('')));
+  return parts;
+}
+
+/** The title is in the table's head, so that it repeats on each page with the column labels. */
+async function renderTable(
+  { title, layout, columns, rows, total }: ReportSection,
+  formatValue: ValueFormatter,
+): Promise<string> {
+  const classNames = columns.map(getCellClass);
+  function renderRow({ cells }: ReportRow, className: string): string {
+    const cellsHtml = columns.map(({ key, type }, index) =>
+      renderText('td', classNames[index] ?? '', formatValue(type, cells[key])),
+    );
+    return renderElement('tr', className, cellsHtml);
+  }
+  const head = renderElement('thead', '', [
+    `<tr><th class="title" colspan="${columns.length}">${renderText('h2', '', title)}</th></tr>`,
+    renderElement(
+      'tr',
+      '',
+      columns.map((column) => renderText('th', getCellClass(column), column.label)),
+    ),
+  ]);
+  const rowsHtml = await renderRows(rows, (row) =>
+    renderRow(row, row.parentTitle === undefined ? '' : 'nested'),
+  );
+  const body = renderElement('tbody', '', total ? [...rowsHtml, renderRow(total, 'total')] : rowsHtml);
+  return renderElement('table', layout, [head, body]);
+}
+
+/** Each slip repeats the organisation and the period, because it is cut out and handed over. */
+async function renderSlips(
+  { title, columns, rows }: ReportSection,
+  report: Report,
+  formatValue: ValueFormatter,
+): Promise<string> {
+  function renderLine({ key, label, type, role }: ReportColumn, { cells }: ReportRow): string {
+    const text = formatValue(type, cells[key]);
+    if (role === 'title') return renderText('p', 'strong', text);
+    if (type === 'signature') return renderText('p', 'signature', label);
+    if (text === '') return '';
+    return renderElement('p', `line ${role === 'value' ? role : ''}`, [
+      renderText('span', '', label),
+      renderText('span', '', text),
+    ]);
+  }
+  const heading = renderText('p', 'muted', [report.organisation.name, title].join(' · '));
+  const slips = await renderRows(rows, (row) =>
+    renderElement('div', 'slip', [heading, ...columns.map((column) => renderLine(column, row))]),
+  );
+  return renderElement('div', 'slips', slips);
+}
+
+export async function renderSections(report: Report, locale: ReportLocale): Promise<string> {
+  const formatValue = createValueFormatter(locale);
+  const parts: string[] = [];
+  await processInChunks(report.sections, 1, async ([section]) => {
+    if (section?.layout === 'slips') parts.push(await renderSlips(section, report, formatValue));
+    else if (section) parts.push(await renderTable(section, formatValue));
+  });
+  return renderElement('main', '', parts);
+}

@@ -1,0 +1,73 @@
+import { createDecimalCell, type CsvCell, formatCsvFile, formatCsvRows } from '@/core/common/csv-text';
+import type { WritableFile } from '@/core/common/devices/files';
+import { processInChunks, type ProgressListener } from '@/core/common/progress';
+
+import { type CellValue, countReportRows, type Report, type ReportColumn, type ReportRow } from '../report';
+import type { ValueType } from '../report-fields';
+import type { ReportLocale } from '../report-locale';
+import { createValueFormatter } from './format-value';
+
+const ROWS_PER_CHUNK = 250;
+
+type CellConverter = (type: ValueType, value: CellValue) => CsvCell;
+
+/** Amounts are plain decimals and dates are `YYYY-MM-DD`, which a spreadsheet reads as numbers and dates. */
+function createCellConverter(locale: ReportLocale): CellConverter {
+  const formatValue = createValueFormatter(locale);
+  return (type, value) => {
+    if (typeof value !== 'number') return type === 'mark' ? formatValue(type, value) : (value ?? null);
+    if (type === 'money') return createDecimalCell(value, locale.currency.decimals);
+    return { decimalText: formatValue(type, value) };
+  };
+}
+
+function convertRow(
+  { cells, parentTitle }: ReportRow,
+  columns: ReportColumn[],
+  convertCell: CellConverter,
+): CsvCell[] {
+  return columns.map(({ key, type, role }) =>
+    role === 'title' && parentTitle !== undefined
+      ? `${parentTitle} › ${cells[key]}`
+      : convertCell(type, cells[key]),
+  );
+}
+
+function createHeadingRows(report: Report, locale: ReportLocale, convertCell: CellConverter): CsvCell[][] {
+  return [
+    [report.organisation.name],
+    [report.title],
+    [locale.translate('fields.period'), report.range.start, report.range.end],
+    ...report.filters.map(({ label, value }) => [label, value]),
+    [locale.translate('labels.currency'), locale.currency.code],
+    ...[report.warning, report.note].flatMap((text) => (text ? [[text]] : [])),
+    [],
+    ...[report.headline, ...report.figures].map(({ label, type, value }) => [
+      label,
+      convertCell(type, value),
+    ]),
+  ];
+}
+
+export async function writeReportCsv(
+  report: Report,
+  locale: ReportLocale,
+  file: WritableFile,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const convertCell = createCellConverter(locale);
+  const totalCount = countReportRows(report);
+  let completedCount = 0;
+  await file.appendText(formatCsvFile(createHeadingRows(report, locale, convertCell)));
+  for (const { title, columns, rows, total } of report.sections) {
+    const appendRows = (chunk: ReportRow[]): Promise<void> =>
+      file.appendText(formatCsvRows(chunk.map((row) => convertRow(row, columns, convertCell))));
+    await file.appendText(formatCsvRows([[], [title], columns.map(({ label }) => label)]));
+    await processInChunks(rows, ROWS_PER_CHUNK, async (chunk) => {
+      await appendRows(chunk);
+      completedCount += chunk.length;
+      onProgress?.({ completedCount, totalCount });
+    });
+    if (total) await appendRows([total]);
+  }
+}

@@ -1,0 +1,47 @@
+import { type SelectQueryBuilder, sql } from 'kysely';
+
+import type { CalendarDate } from '@/core/common/calendar-date';
+import type { CoreContext } from '@/core/common/context';
+import type { Money } from '@/core/common/money';
+import { buildFilterCondition, type TransactionFilter } from '@/core/ledger/transaction-filter';
+import { selectPersonLabel } from '@/core/masters/person-label-sql';
+import type { Tables } from '@/db/tables';
+
+import type { ReportCells, ReportRow } from './report';
+
+/** What every report that lists transactions shows of one. */
+export interface TransactionEntry {
+  id: string;
+  date: CalendarDate;
+  amount: Money;
+  /** `Category` or `Category › Subcategory`; null for a transfer. */
+  category: string | null;
+  icon: string | null;
+  colour: string | null;
+  party: string | null;
+  reference: string | null;
+  note: string | null;
+}
+
+type EntryQuery = SelectQueryBuilder<Tables, 'transactions', TransactionEntry>;
+
+/** Selects the transactions of `filter`, oldest first. Qualify further columns with `transactions.`. */
+export function selectTransactionEntries(context: CoreContext, filter: TransactionFilter): EntryQuery {
+  return context.database
+    .selectFrom('transactions')
+    .leftJoin('categories', 'categories.id', 'transactions.categoryId')
+    .leftJoin('subcategories', 'subcategories.id', 'transactions.subcategoryId')
+    .leftJoin('people', 'people.id', 'transactions.personId')
+    .select(['transactions.id', 'date', 'amount', 'icon', 'colour', 'reference', 'note'])
+    .select([
+      sql`categories.name || coalesce(' › ' || subcategories.name, '')`.as('category'),
+      selectPersonLabel<string | null>().as('party'),
+    ])
+    .where(buildFilterCondition(filter))
+    .orderBy('transactions.date')
+    .orderBy('transactions.sequence') as unknown as EntryQuery;
+}
+
+export function createEntryRow({ id, icon, colour }: TransactionEntry, cells: ReportCells): ReportRow {
+  return { cells, icon, colour, target: { type: 'transaction', id } };
+}

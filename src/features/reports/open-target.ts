@@ -1,0 +1,33 @@
+import { type Href, router } from 'expo-router';
+
+import type { ReportTarget } from '@/core/reports/report';
+import { getHistoryHref } from '@/features/history/history-href';
+
+import { getReportHref } from './report-href';
+
+function getTargetHref(target: ReportTarget, title: string): Href {
+  switch (target.type) {
+    case 'history':
+      return getHistoryHref(target.filter, title);
+    case 'report':
+      return getReportHref(target.request);
+    case 'transaction':
+      return `/transactions/${target.id}`;
+    case 'asset':
+      return { pathname: '/masters/detail', params: { table: 'assets', id: target.id } };
+    case 'worker':
+      return `/workers/${target.id}`;
+    case 'payrollRun':
+      return `/payroll/${target.id}`;
+    case 'payrollLine':
+      return { pathname: '/payroll/line', params: { runId: target.payrollRunId, personId: target.personId } };
+  }
+}
+
+/** Returns the press handler of a figure called `title`, or undefined if it has no `target`. */
+export function createTargetHandler(
+  target: ReportTarget | undefined,
+  title: string,
+): (() => void) | undefined {
+  return target && (() => router.push(getTargetHref(target, title)));
+}

@@ -1,0 +1,43 @@
+import type { Report, ReportRow, ReportSection } from '@/core/reports/report';
+import { getRowPosition, type RowPosition } from '@/ui/card';
+
+export type RowItem = {
+  type: ReportSection['layout'] | 'nested' | 'total';
+  section: ReportSection;
+  row: ReportRow;
+  position: RowPosition;
+  /** The length of the row's bar in a ranking, from 0 to 1. */
+  fraction: number;
+};
+
+export type ReportItem = RowItem | { type: 'header'; section: ReportSection };
+
+function createSectionItems(section: ReportSection): ReportItem[] {
+  const { layout, columns, rows, total } = section;
+  const valueKey = columns.find(({ role }) => role === 'value')?.key ?? 'amount';
+  const getMagnitude = ({ cells }: ReportRow): number => Math.abs(Number(cells[valueKey] ?? 0));
+  const maximum = rows.reduce((largest, row) => Math.max(largest, getMagnitude(row)), 0);
+  // A ranking shows its total in its header.
+  const hasTotalRow = total !== undefined && layout === 'list';
+  const rowCount = rows.length + (hasTotalRow ? 1 : 0);
+
+  function createItem(type: RowItem['type'], row: ReportRow, index: number): RowItem {
+    return {
+      type,
+      section,
+      row,
+      position: getRowPosition(index, rowCount),
+      fraction: getMagnitude(row) / maximum,
+    };
+  }
+  return [
+    { type: 'header', section },
+    ...rows.map((row, index) => createItem(row.parentTitle === undefined ? layout : 'nested', row, index)),
+    ...(hasTotalRow ? [createItem('total', total, rows.length)] : []),
+  ];
+}
+
+/** Flattens the sections of `report` into the items of one virtualised list. */
+export function createReportItems(report: Report): ReportItem[] {
+  return report.sections.flatMap(createSectionItems);
+}

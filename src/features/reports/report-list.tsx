@@ -1,0 +1,120 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Report, ReportSection } from '@/core/reports/report';
+import { getGrouping, REPORT_OPTIONS } from '@/core/reports/report-request';
+import { Amount } from '@/ui/amount';
+import { Banner } from '@/ui/banner';
+import { LIST_CONTENT_STYLE } from '@/ui/screen-body';
+import { SegmentedControl } from '@/ui/segmented-control';
+import { SplitLine } from '@/ui/split-line';
+import { Column } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { createStyles } from '@/ui/theme/create-styles';
+import { MIN_TOUCH_SIZE } from '@/ui/theme/metrics';
+import { Touchable } from '@/ui/touchable';
+
+import { describeRow } from './describe-row';
+import { createTargetHandler } from './open-target';
+import { NoRowsState } from './report-empty-states';
+import { ReportFilterBar } from './report-filter-bar';
+import { createReportItems, type ReportItem } from './report-items';
+import { ReportRowView } from './report-rows';
+import { ReportSummary } from './report-summary';
+import type { RequestProps } from './report-toolbar';
+import { useReportLocale } from './use-report-locale';
+
+function SectionTitle({ section: { title, layout, columns, total } }: { section: ReportSection }): ReactNode {
+  const styles = useStyles();
+  const locale = useReportLocale();
+  const shownTotal = layout === 'ranking' ? total : undefined;
+  const amount = shownTotal && describeRow(locale, columns, shownTotal).value;
+  const onPress = createTargetHandler(shownTotal?.target, title);
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container onPress={onPress} style={styles.sectionTitle}>
+      <SplitLine end={typeof amount === 'number' && <Amount amount={amount} />}>
+        <Text variant="section" role="heading">
+          {title}
+        </Text>
+      </SplitLine>
+    </Container>
+  );
+}
+
+function GroupingControl({ request, onChange }: RequestProps): ReactNode {
+  const { t } = useTranslation();
+  const grouping = getGrouping(request);
+  if (!grouping) return null;
+  const options = (REPORT_OPTIONS[request.kind].groupings ?? []).map((value) => ({
+    value,
+    label: t(`reports.fields.${value === 'costCentre' && request.kind === 'profit' ? 'crop' : value}`),
+  }));
+  return (
+    <SegmentedControl
+      label={t('reports.groupBy')}
+      options={options}
+      value={grouping}
+      onChange={(value) => onChange({ grouping: value })}
+    />
+  );
+}
+
+function renderItem({ item }: { item: ReportItem }): ReactElement {
+  return item.type === 'header' ? <SectionTitle section={item.section} /> : <ReportRowView {...item} />;
+}
+
+type ReportListProps = RequestProps & {
+  report: Report;
+  /** True while `report` is that of the previous request. */
+  isStale: boolean;
+};
+
+export function ReportList({ report, isStale, ...requestProps }: ReportListProps): ReactNode {
+  const styles = useStyles();
+  const items = useMemo(() => createReportItems(report), [report]);
+  const hasRows = items.length > 0;
+  return (
+    <View aria-busy={isStale} style={[styles.list, isStale && styles.stale]}>
+      <FlashList
+        data={items}
+        getItemType={({ type }) => type}
+        renderItem={renderItem}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={LIST_CONTENT_STYLE}
+        ListHeaderComponent={
+          <Column style={styles.header}>
+            <ReportFilterBar {...requestProps} />
+            {hasRows && report.warning && <Banner message={report.warning} />}
+            {hasRows && <ReportSummary report={report} />}
+            {hasRows && <GroupingControl {...requestProps} />}
+          </Column>
+        }
+        ListEmptyComponent={<NoRowsState {...requestProps} />}
+        ListFooterComponent={
+          hasRows && report.note ? (
+            <Text variant="secondary" style={styles.note}>
+              {report.note}
+            </Text>
+          ) : null
+        }
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  list: { flex: 1 },
+  stale: { opacity: 0.6 },
+  header: { paddingTop: spacing.xs },
+  sectionTitle: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'flex-end',
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
+    paddingRight: spacing.card,
+  },
+  note: { marginTop: spacing.lg },
+}));

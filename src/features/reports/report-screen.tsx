@@ -1,0 +1,101 @@
+import { useLocalSearchParams } from 'expo-router';
+import Share from 'lucide-react-native/icons/share';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { buildReport } from '@/core/reports/build-report';
+import { REPORT_OPTIONS, type ReportRequest } from '@/core/reports/report-request';
+import { useCoreQuery } from '@/features/common/use-core-query';
+import { Chip } from '@/ui/chip';
+import { QueryView } from '@/ui/query-view';
+import { Screen } from '@/ui/screen';
+import { ListSkeleton, Skeleton } from '@/ui/skeleton';
+import { Column } from '@/ui/stack';
+
+import { ExportSheet } from './export-sheet';
+import { NoPayrollRunState, NoPartyState } from './report-empty-states';
+import type { ReportLink } from './report-href';
+import { ReportList } from './report-list';
+import { ReportToolbar } from './report-toolbar';
+import { useReportLocale } from './use-report-locale';
+import { type ReportDefaults, useReportDefaults } from './use-report-defaults';
+
+const SUMMARY_SKELETON_HEIGHT = 160;
+
+function ReportSkeleton(): ReactNode {
+  return (
+    <Column>
+      <Skeleton height={SUMMARY_SKELETON_HEIGHT} />
+      <ListSkeleton />
+    </Column>
+  );
+}
+
+function ReportView({ request: initialRequest, runs }: ReportDefaults): ReactNode {
+  const { t } = useTranslation();
+  const locale = useReportLocale();
+  const [request, setRequest] = useState(initialRequest);
+  const [isExporting, setIsExporting] = useState(false);
+  const changeRequest = (changes: Partial<ReportRequest>): void => setRequest({ ...request, ...changes });
+
+  const { period, subject } = REPORT_OPTIONS[request.kind];
+  const needsRun = period === 'payrollRun' && !request.payrollRunId;
+  const needsParty = subject === 'personId' && !request.filters?.personId;
+  const query = useCoreQuery(
+    ['report', request, locale.language],
+    (context) => buildReport({ ...context, locale }, request),
+    { isEnabled: !needsRun && !needsParty, keepsPreviousData: true },
+  );
+  // The previous report stays visible while the next one loads, but it is not what the controls describe.
+  const exportableReport =
+    query.isSuccess && !query.isPlaceholderData && query.data.sections.length > 0 && query.data;
+
+  return (
+    <Screen
+      title={t(`reports.titles.${request.kind}`)}
+      isScrollable={needsRun || needsParty}
+      headerRight={
+        <Chip
+          icon={Share}
+          label={t('reports.export.action')}
+          isDisabled={!exportableReport}
+          onPress={() => setIsExporting(true)}
+        />
+      }
+      toolbar={!needsRun && <ReportToolbar request={request} runs={runs} onChange={changeRequest} />}
+    >
+      {needsRun && <NoPayrollRunState />}
+      {needsParty && <NoPartyState onSelect={(personId) => changeRequest({ filters: { personId } })} />}
+      {!needsRun && !needsParty && (
+        <QueryView query={query} skeleton={<ReportSkeleton />}>
+          {(report) => (
+            <ReportList
+              report={report}
+              request={request}
+              isStale={query.isPlaceholderData}
+              onChange={changeRequest}
+            />
+          )}
+        </QueryView>
+      )}
+      {isExporting && exportableReport && (
+        <ExportSheet report={exportableReport} onClose={() => setIsExporting(false)} />
+      )}
+    </Screen>
+  );
+}
+
+export function ReportScreen(): ReactNode {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<{ link: string }>();
+  const link = JSON.parse(params.link) as ReportLink;
+  const query = useReportDefaults(link);
+  if (query.data) return <ReportView key={params.link} {...query.data} />;
+  return (
+    <Screen title={t(`reports.titles.${link.kind}`)}>
+      <QueryView query={query} skeleton={<ReportSkeleton />}>
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
+}
