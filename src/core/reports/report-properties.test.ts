@@ -127,7 +127,7 @@ type RandomFarm = Awaited<ReturnType<typeof createRandomFarm>>;
 const farms: RandomFarm[] = [];
 
 beforeAll(async () => {
-  for (const values of fc.sample(farmArbitrary, { seed: 6, numRuns: FARM_COUNT }))
+  for (const values of await fc.sample(farmArbitrary, { seed: 6, numRuns: FARM_COUNT }))
     farms.push(await createRandomFarm(values));
 }, 60_000);
 

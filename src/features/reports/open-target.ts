@@ -2,6 +2,8 @@ import { type Href, router } from 'expo-router';
 
 import type { ReportTarget } from '@/core/reports/report';
 import { getHistoryHref } from '@/features/history/history-href';
+import { getWorkerHref } from '@/features/labour/labour-href';
+import { getLineHref, getRunHref } from '@/features/payroll/payroll-hrefs';
 
 import { getReportHref } from './report-href';
 
@@ -16,11 +18,11 @@ function getTargetHref(target: ReportTarget, title: string): Href {
     case 'asset':
       return { pathname: '/masters/detail', params: { table: 'assets', id: target.id } };
     case 'worker':
-      return `/workers/${target.id}`;
+      return getWorkerHref(target.id);
     case 'payrollRun':
-      return `/payroll/${target.id}`;
+      return getRunHref(target.id);
     case 'payrollLine':
-      return { pathname: '/payroll/line', params: { runId: target.payrollRunId, personId: target.personId } };
+      return getLineHref(target.payrollRunId, target.personId);
   }
 }
 
