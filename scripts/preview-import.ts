@@ -1,4 +1,4 @@
-// Usage: npm run -s preview-import -- FILE [--target TARGET]
+// Usage: npm run -s preview-import -- FILE [--target TARGET | --statement]
 // Prints the app's import preview of FILE against the masters of the April cash book.
 import { readFileSync } from 'node:fs';
 import { basename, resolve } from 'node:path';
@@ -9,9 +9,12 @@ import type { AppError } from '@/core/common/result';
 import { TARGET_COLUMNS } from '@/core/import/columns';
 import { previewImport } from '@/core/import/preview-import';
 import { readImportFile } from '@/core/import/read-import-file';
+import { previewStatement, readStatementFile } from '@/core/import/statement/preview-statement';
 import type { FormatQuestion } from '@/core/import/table/file-format';
+import { listMasters } from '@/core/masters/master-records';
 import { IMPORT_TARGETS, type ImportTarget } from '@/db/tables/import';
 import { describeFormatOption, describeRowError, describeRowNotice } from '@/features/import/describe-row';
+import { describeStatementError } from '@/features/reconciliation/statement/describe-statement-error';
 import { createI18n } from '@/i18n/create-i18n';
 import { createFormatter } from '@/i18n/formatter';
 import { translateError } from '@/i18n/translate-error';
@@ -56,6 +59,35 @@ async function previewRows(target: ImportTarget, fileName: string, bytes: Uint8A
   });
 }
 
+/** Reads `bytes` as a statement of Bank. The books are empty, so a row is new unless it precedes the account. */
+async function previewStatementRows(bytes: Uint8Array): Promise<object[]> {
+  const context = await createAprilMasters();
+  context.clock.setTime(new Date().toISOString());
+  const file = await readStatementFile(context, context.getId('Bank'), bytes);
+  if (!file.ok) exitWithErrors(file.errors);
+  const preview = await previewStatement(context, file.value);
+  if (preview.status === 'question') exitWithQuestion(preview.question);
+  if (preview.status === 'unreadable') exitWithMessage(describeStatementError(t, preview.error));
+  if (preview.status === 'columnsMissing') {
+    exitWithMessage(`${t('statement.columns.missingTitle')} ${t('statement.columns.missingMessage')}`);
+  }
+
+  const categories = await listMasters(context, 'categories');
+  return preview.rows.map(({ status, date, netAmount, classification, reference, narration, balance }) => ({
+    status: status === 'new' ? 'valid' : 'invalid',
+    date,
+    type: netAmount > 0 ? 'income' : 'expense',
+    amount: Math.abs(netAmount),
+    account: 'Bank',
+    category: categories.find(({ id }) => id === classification.categoryId)?.name,
+    party: null,
+    reference,
+    note: narration || null,
+    balance,
+    reasons: status === 'new' ? [] : [t('statement.preview.beforeOpening')],
+  }));
+}
+
 function readBytes(path: string): Uint8Array {
   try {
     // npm runs scripts in the repository root, and INIT_CWD is where it was called.
@@ -68,12 +100,17 @@ function readBytes(path: string): Uint8Array {
 async function printPreview(): Promise<void> {
   const { values: options, positionals } = parseArgs({
     allowPositionals: true,
-    options: { target: { type: 'string', default: 'transactions' } },
+    options: { target: { type: 'string', default: 'transactions' }, statement: { type: 'boolean' } },
   });
   const [path] = positionals;
   const target = IMPORT_TARGETS.find((candidate) => candidate === options.target);
-  if (!path || !target) exitWithMessage(`usage: preview-import FILE [--target ${IMPORT_TARGETS.join('|')}]`);
-  console.log(JSON.stringify({ rows: await previewRows(target, basename(path), readBytes(path)) }, null, 2));
+  if (!path || !target)
+    exitWithMessage(`usage: preview-import FILE [--target ${IMPORT_TARGETS.join('|')} | --statement]`);
+  const bytes = readBytes(path);
+  const rows = options.statement
+    ? await previewStatementRows(bytes)
+    : await previewRows(target, basename(path), bytes);
+  console.log(JSON.stringify({ rows }, null, 2));
 }
 
 void printPreview();

@@ -3,6 +3,7 @@ import type { CoreContext } from '@/core/common/context';
 import { createSampleAttendance } from './attendance';
 import { createSampleLedger } from './ledger';
 import { createSampleMasters } from './masters';
+import { createSampleReconciliations } from './reconciliations';
 import { createSampleContext, type SampleOptions } from './sample-context';
 
 /** Fills an empty database. Apart from ids, the result depends only on today's date and `options`. */
@@ -11,4 +12,5 @@ export async function createSampleFarm(coreContext: CoreContext, options: Sample
   const masters = await createSampleMasters(context);
   await createSampleLedger(context, masters);
   await createSampleAttendance(context, masters);
+  await createSampleReconciliations(context, masters);
 }

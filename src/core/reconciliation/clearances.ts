@@ -15,18 +15,22 @@ export interface SetClearedInput {
   isCleared: boolean;
 }
 
-/** Ticks the entries of `account` that meet `condition`, as cleared no later than `date`. */
+/** Ticks the entries of `account` that meet `condition`, as cleared no later than `date`. Returns their count. */
 export async function insertClearances(
   context: WriteContext,
   account: ReconciledAccount,
   date: CalendarDate,
   condition: RawBuilder<unknown>,
-): Promise<void> {
-  await sql`
-    replace into clearances (transactionSequence, accountId, netAmount, clearedDate)
-    select entries.sequence, ${account.id}, entries.netAmount, min(entries.date, ${date})
-    from ${selectAccountEntries(account)} where ${condition}
-  `.execute(context.database);
+): Promise<number> {
+  const { numInsertedOrUpdatedRows } = await context.database
+    .replaceInto('clearances')
+    .columns(['transactionSequence', 'accountId', 'netAmount', 'clearedDate'])
+    .expression(
+      sql`select entries.sequence, ${account.id}, entries.netAmount, min(entries.date, ${date})
+        from ${selectAccountEntries(account)} where ${condition}`,
+    )
+    .executeTakeFirstOrThrow();
+  return Number(numInsertedOrUpdatedRows);
 }
 
 /** Ticks or unticks transactions in the unfinished reconciliation. Reconciled transactions never change. */
@@ -47,5 +51,18 @@ export function setCleared(context: CoreContext, input: SetClearedInput): Promis
         select entries.sequence from ${selectAccountEntries(account)} where ${isSelected} and ${isCleared}
       )
     `.execute(writeContext.database);
+  });
+}
+
+/** Ticks the listed transactions that were entered after the one with the sequence `afterSequence`. */
+export function tickLaterEntries(
+  context: CoreContext,
+  { accountId, afterSequence }: { accountId: string; afterSequence: number },
+): Promise<Result<number>> {
+  return runWrite(context, async (writeContext) => {
+    const { account, draft } = await requireDraft(writeContext, accountId);
+    const { isListed, isCleared } = buildEntryConditions(account, draft.date);
+    const condition = sql`entries.sequence > ${afterSequence} and ${isListed} and not ${isCleared}`;
+    return insertClearances(writeContext, account, draft.date, condition);
   });
 }

@@ -4,7 +4,6 @@ import type { CalendarDate } from '@/core/common/calendar-date';
 import type { CoreContext } from '@/core/common/context';
 import { type AccountWithBalance, listAccountBalances } from '@/core/ledger/balances';
 import { IS_ACTIVE } from '@/core/ledger/transaction-sql';
-import { selectValues } from '@/db/select-values';
 
 export type ReconciliationStatus = 'uncleared' | 'cleared' | 'reconciled';
 
@@ -21,10 +20,10 @@ export interface AccountReconciliationState extends AccountWithBalance {
   hasDraft: boolean;
 }
 
-/** Returns the status of each side of `transactionIds` that counts in a balance, the paying account first. */
+/** Returns the status of each side of the transaction that counts in a balance, the paying account first. */
 export async function listReconciliationStatuses(
   context: CoreContext,
-  transactionIds: string[],
+  transactionId: string,
 ): Promise<TransactionSideStatus[]> {
   const { rows } = await sql<TransactionSideStatus>`
     select accounts.id as accountId, accounts.name as accountName, reconciliations.date as reconciledDate,
@@ -39,9 +38,9 @@ export async function listReconciliationStatuses(
       and clearances.accountId = accounts.id
       and clearances.netAmount = iif(type = 'income' or toAccountId = accounts.id, amount, -amount)
     left join reconciliations on reconciliations.id = clearances.reconciliationId
-    where transactions.id in ${selectValues(transactionIds)}
+    where transactions.id = ${transactionId}
       and ${IS_ACTIVE} and transactions.date >= accounts.openingDate
-    order by transactions.sequence, accounts.id = toAccountId
+    order by accounts.id = toAccountId
   `.execute(context.database);
   return rows;
 }

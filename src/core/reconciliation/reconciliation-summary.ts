@@ -18,6 +18,8 @@ export interface DraftSummary extends ReconciliationDraft {
   clearedCount: number;
   unclearedCount: number;
   unclearedTotal: Money;
+  /** The highest `transactions.sequence` in the account's balance, or 0. */
+  lastSequence: number;
 }
 
 export interface ReconciliationSummary {
@@ -34,6 +36,7 @@ interface EntryTotals {
   clearedCount: number;
   listedTotal: Money;
   listedCount: number;
+  lastSequence: number;
 }
 
 async function getEntryTotals(
@@ -48,7 +51,8 @@ async function getEntryTotals(
       total(entries.netAmount) filter (where ${isCleared}) as clearedTotal,
       count(*) filter (where ${isCleared}) as clearedCount,
       total(entries.netAmount) filter (where ${isListed}) as listedTotal,
-      count(*) filter (where ${isListed}) as listedCount
+      count(*) filter (where ${isListed}) as listedCount,
+      coalesce(max(entries.sequence), 0) as lastSequence
     from ${selectAccountEntries(account)}
   `.execute(context.database);
   return rows[0] as EntryTotals;
@@ -71,6 +75,7 @@ function createDraftSummary(account: Account, draft: ReconciliationDraft, totals
     clearedCount: totals.clearedCount,
     unclearedCount: totals.listedCount - totals.clearedCount,
     unclearedTotal: sumMoney([totals.listedTotal, -totals.clearedTotal]),
+    lastSequence: totals.lastSequence,
   };
 }
 

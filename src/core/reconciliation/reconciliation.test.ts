@@ -13,7 +13,7 @@ import {
 } from '@test/support/reconciliation-factories';
 import { createTestContext } from '@test/support/test-context';
 
-import { setCleared } from './clearances';
+import { setCleared, tickLaterEntries } from './clearances';
 import { discardReconciliation, startReconciliation } from './drafts';
 import { finishReconciliation, undoLastReconciliation } from './finish-reconciliation';
 import { getReconciliationPage } from './reconciliation-rows';
@@ -98,6 +98,18 @@ describe('an unfinished reconciliation', () => {
     expect((await getSummary(context)).draft?.difference).toBe(0);
   });
 
+  test('ticks only the transactions entered after a given one', async () => {
+    const context = await createBankContext();
+    const { accountId } = context;
+    const earlier = await insertExpense(context, { accountId });
+    await startDraft(context, 0);
+    await insertExpense(context, { accountId });
+
+    await tickLaterEntries(context, { accountId, afterSequence: earlier.sequence });
+
+    expect((await listDraftRows(context)).map(({ isCleared }) => isCleared)).toEqual([false, true]);
+  });
+
   test('can be discarded', async () => {
     const context = await createBankContext();
     await startDraft(context, 0);
@@ -168,7 +180,7 @@ describe('finishing', () => {
 
     await reconcileAll(context, 10_500_00);
 
-    expect(await listReconciliationStatuses(context, [transfer.id])).toMatchObject([
+    expect(await listReconciliationStatuses(context, transfer.id)).toMatchObject([
       { accountName: 'Cash', reconciliationStatus: 'uncleared' },
       { accountName: 'Bank', reconciliationStatus: 'reconciled', reconciledDate: '2026-04-30' },
     ]);
@@ -218,7 +230,7 @@ describe('a cash count', () => {
 
     await finishReconciliation(context, { accountId: context.accountId });
 
-    expect(await listReconciliationStatuses(context, [expense.id])).toMatchObject([
+    expect(await listReconciliationStatuses(context, expense.id)).toMatchObject([
       { reconciliationStatus: 'reconciled' },
     ]);
   });

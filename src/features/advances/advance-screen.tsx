@@ -14,6 +14,7 @@ import { QueryScreen } from '@/features/common/query-screen';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { getLineHref } from '@/features/payroll/payroll-hrefs';
 import { useRunTitle } from '@/features/payroll/run-queries';
+import { useReconciledGuard } from '@/features/reconciliation/use-reconciled-guard';
 import { Amount } from '@/ui/amount';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -57,19 +58,17 @@ function AdvanceContent({ advance, recoveries }: AdvanceData): ReactNode {
   const outstandingAmount = isVoid ? 0 : amount - recoveredAmount;
   const openSettlementEditor = (kind: SettlementKind): void =>
     router.push(getSettlementEditorHref(kind, { personId, advanceId: id, amount: outstandingAmount }));
+  const { confirmEdit } = useReconciledGuard();
+
+  async function openEditor(): Promise<void> {
+    if (await confirmEdit(advance.transactionId)) router.push(getAdvanceEditorHref({ id }));
+  }
+
   return (
     <Screen
       title={t(`advances.kinds.${advance.kind}`)}
       subtitle={advance.personName}
-      headerRight={
-        isEditable && (
-          <Chip
-            icon={Pencil}
-            label={t('common.edit')}
-            onPress={() => router.push(getAdvanceEditorHref({ id }))}
-          />
-        )
-      }
+      headerRight={isEditable && <Chip icon={Pencil} label={t('common.edit')} onPress={openEditor} />}
       footer={
         outstandingAmount > 0 && (
           <EqualColumns>

@@ -5,13 +5,13 @@ import type { CoreContext } from '@/core/common/context';
 import type { Result } from '@/core/common/result';
 import type { RecordStatus } from '@/db/tables/ledger';
 import { useCommand } from '@/features/common/use-command';
-import { useConfirm } from '@/features/common/use-confirm';
+import { useReconciledGuard } from '@/features/reconciliation/use-reconciled-guard';
 import { Button } from '@/ui/button';
 
 type StatusCommand = (context: CoreContext, id: string) => Promise<Result<void>>;
 
 type EntryStatusButtonProps = {
-  entry: { id: string; status: RecordStatus };
+  entry: { id: string; status: RecordStatus; transactionId: string | null };
   voidCommand: StatusCommand;
   restoreCommand: StatusCommand;
   voidConfirmation: { title: string; message: string };
@@ -20,13 +20,13 @@ type EntryStatusButtonProps = {
 /** Voids an active entry after a confirmation, and restores a void one. */
 export function EntryStatusButton(props: EntryStatusButtonProps): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const { confirmVoid } = useReconciledGuard();
   const { entry, voidCommand, restoreCommand, voidConfirmation } = props;
   const voiding = useCommand(voidCommand, { successMessage: t('advances.voided') });
   const restoring = useCommand(restoreCommand, { successMessage: t('advances.restored') });
 
   async function voidEntry(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmVoid(entry.transactionId, {
       ...voidConfirmation,
       confirmLabel: t('advances.void'),
       isDestructive: true,

@@ -8,6 +8,7 @@ import { requireSettlement, type Settlement } from '@/core/labour/advances/settl
 import { QueryScreen } from '@/features/common/query-screen';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { useMasterLabel } from '@/features/masters/master-queries';
+import { useReconciledGuard } from '@/features/reconciliation/use-reconciled-guard';
 import { Banner } from '@/ui/banner';
 import { Chip } from '@/ui/chip';
 import { HeroCard } from '@/ui/hero-card';
@@ -34,7 +35,12 @@ function SettlementContent({ settlement }: { settlement: Settlement }): ReactNod
   const { id, kind, amount } = settlement;
   const name = useMasterLabel('people', settlement.personId) ?? '';
   const isVoid = settlement.status === 'void';
-  const openEditor = (): void => router.push(getSettlementEditorHref(kind, { id }));
+  const { confirmEdit } = useReconciledGuard();
+
+  async function openEditor(): Promise<void> {
+    if (await confirmEdit(settlement.transactionId)) router.push(getSettlementEditorHref(kind, { id }));
+  }
+
   return (
     <Screen
       title={t(`advances.recoveryKinds.${kind}`)}

@@ -9,7 +9,7 @@ import {
   voidAdvance,
 } from '@/core/labour/advances/advance-lifecycle';
 import { useCommand } from '@/features/common/use-command';
-import { useConfirm } from '@/features/common/use-confirm';
+import { useReconciledGuard } from '@/features/reconciliation/use-reconciled-guard';
 import { translateError } from '@/i18n/translate-error';
 import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';
@@ -21,11 +21,11 @@ type UndoAdvanceButtonProps = { advance: AdvanceView; recoveries: RecoveryView[]
 /** Void or Restore for an advance with no recovery, and otherwise "Cancel advance" or the reason against it. */
 export function UndoAdvanceButton({ advance, recoveries }: UndoAdvanceButtonProps): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const { confirmVoid } = useReconciledGuard();
   const cancellation = useCommand(cancelAdvance, { successMessage: t('advances.detail.cancelled') });
 
   async function confirmCancellation(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmVoid(advance.transactionId, {
       title: t('advances.detail.cancelTitle'),
       message: t('advances.detail.cancelMessage', { amount: advance.recoveredAmount }),
       confirmLabel: t('advances.detail.cancel'),

@@ -9,6 +9,7 @@ import { useCommand } from '@/features/common/use-command';
 import { useConfirm } from '@/features/common/use-confirm';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { useProgress } from '@/features/common/use-progress';
+import { ImportStatementCard } from '@/features/reconciliation/import-statement-card';
 import { ListCard } from '@/ui/card';
 import { IconBadge } from '@/ui/icon-badge';
 import { ListRow } from '@/ui/list-row';
@@ -29,6 +30,7 @@ function ListHeader(): ReactNode {
   return (
     <Column style={{ marginBottom: SPACING.md }}>
       <SectionHeader title={t('import.chooseTarget')} />
+      <ImportStatementCard />
       <ListCard>
         {IMPORT_TARGETS.map((target) => (
           <ListRow
@@ -53,13 +55,13 @@ export function ImportScreen(): ReactNode {
   const query = useCoreQuery(['importBatches'], listImportBatches);
   const { fraction, onProgress, resetProgress } = useProgress();
   const undo = useCommand((context, batchId: string) => undoImport(context, batchId, onProgress), {
-    successMessage: (count) => t('import.batches.voided', { count }),
+    successMessage: (count) => (count > 0 ? t('import.batches.voided', { count }) : t('statement.undone')),
   });
 
-  async function confirmUndo({ id, fileName }: ImportBatch): Promise<void> {
+  async function confirmUndo({ id, fileName, target }: ImportBatch): Promise<void> {
     const isConfirmed = await confirm({
       title: t('import.batches.undoTitle', { fileName }),
-      message: t('import.batches.undoMessage'),
+      message: t(target === 'statement' ? 'statement.undoMessage' : 'import.batches.undoMessage'),
       confirmLabel: t('import.batches.undo'),
       isDestructive: true,
     });

@@ -1,4 +1,5 @@
 import { type Href, router } from 'expo-router';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
@@ -19,6 +20,13 @@ type ManageEntry = { title: string; subtitle: string; icon: IconComponent; tint:
 export function ManageScreen(): ReactNode {
   const { t } = useTranslation();
   const entries: ManageEntry[] = [
+    {
+      title: t('reconciliation.title'),
+      subtitle: t('reconciliation.manageHint'),
+      icon: CheckCheck,
+      tint: 'teal',
+      href: '/reconcile',
+    },
     {
       title: t('import.title'),
       subtitle: t('import.manageHint'),

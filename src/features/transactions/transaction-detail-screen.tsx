@@ -10,6 +10,7 @@ import { isOwnedByLabour } from '@/core/ledger/transaction-commands';
 import { findTransactionDetail, type TransactionDetail } from '@/core/ledger/transaction-detail';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { LabourSourceLink } from '@/features/payroll/labour-source-link';
+import { ReconciliationStatusCard } from '@/features/reconciliation/reconciliation-status-card';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { ListCard } from '@/ui/card';
@@ -69,6 +70,7 @@ function DetailContent({ transaction }: DetailProps): ReactNode {
           ({ label, value }) => value !== null && <KeyValueRow key={label} label={label} value={value} />,
         )}
       </ListCard>
+      <ReconciliationStatusCard transactionId={transaction.id} />
       <AuditTrail transactionId={transaction.id} />
       {transaction.status === 'active' && (
         <Button

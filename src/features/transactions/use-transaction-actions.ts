@@ -7,12 +7,12 @@ import { restoreLabourTransaction, voidLabourTransaction } from '@/core/labour/l
 import { isOwnedByLabour, restoreTransaction, voidTransaction } from '@/core/ledger/transaction-commands';
 import type { TransactionView } from '@/core/ledger/transaction-views';
 import { useCommand } from '@/features/common/use-command';
-import { useConfirm } from '@/features/common/use-confirm';
+import { useReconciledGuard } from '@/features/reconciliation/use-reconciled-guard';
 
 import { getTransactionTitle } from './transaction-row';
 
 type TransactionActions = {
-  openEditor: (transaction: TransactionView) => void;
+  openEditor: (transaction: TransactionView) => Promise<void>;
   confirmAndVoid: (transaction: TransactionView) => Promise<void>;
   restore: (transaction: TransactionView) => Promise<unknown>;
   isPending: boolean;
@@ -35,7 +35,7 @@ function restoreBySource(context: CoreContext, transaction: TransactionView): Pr
 /** The edit, void and restore actions of every screen that lists transactions. */
 export function useTransactionActions(): TransactionActions {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const { confirmEdit, confirmVoid } = useReconciledGuard();
   const voidCommand = useCommand(voidBySource, {
     successMessage: t('transactions.void.done'),
   });
@@ -43,12 +43,12 @@ export function useTransactionActions(): TransactionActions {
     successMessage: t('transactions.restore.done'),
   });
 
-  function openEditor({ id }: TransactionView): void {
-    router.push({ pathname: '/transactions/edit', params: { id } });
+  async function openEditor({ id }: TransactionView): Promise<void> {
+    if (await confirmEdit(id)) router.push({ pathname: '/transactions/edit', params: { id } });
   }
 
   async function confirmAndVoid(transaction: TransactionView): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmVoid(transaction.id, {
       title: t('transactions.void.title'),
       message: t('transactions.void.message', {
         title: getTransactionTitle(t, transaction),

@@ -13,6 +13,8 @@ import { history } from './history';
 import { masters } from './masters';
 import { payroll } from './payroll';
 import { reports } from './reports';
+import { reconciliation } from './reconciliation';
+import { statement } from './statement';
 import { shell } from './shell';
 import { lock } from './lock';
 import { wages } from './wages';
@@ -36,6 +38,8 @@ export const en = {
   masters,
   payroll,
   reports,
+  reconciliation,
+  statement,
   shell,
   lock,
   wages,

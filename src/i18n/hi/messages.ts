@@ -15,6 +15,8 @@ import { history } from './history';
 import { masters } from './masters';
 import { payroll } from './payroll';
 import { reports } from './reports';
+import { reconciliation } from './reconciliation';
+import { statement } from './statement';
 import { shell } from './shell';
 import { lock } from './lock';
 import { wages } from './wages';
@@ -38,6 +40,8 @@ export const hi: Translation<typeof en> = {
   masters,
   payroll,
   reports,
+  reconciliation,
+  statement,
   shell,
   lock,
   wages,

@@ -1,0 +1,1 @@
+export { ReconcileAccountsScreen as default } from '@/features/reconciliation/reconcile-accounts-screen';

@@ -1,0 +1,66 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { DraftSummary } from '@/core/reconciliation/reconciliation-summary';
+import { getRowPosition } from '@/ui/card';
+import { QueryView } from '@/ui/query-view';
+import { LIST_CONTENT_STYLE } from '@/ui/screen-body';
+import { SectionHeader } from '@/ui/section-header';
+import { Column } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { SPACING } from '@/ui/theme/metrics';
+
+import { TickRow } from './tick-row';
+import { useReconciliationRows } from './use-reconciliation-rows';
+
+type TickListProps = { draft: DraftSummary; header: ReactNode; footer: ReactNode };
+
+export function TickList({ draft, header, footer }: TickListProps): ReactNode {
+  const { t } = useTranslation();
+  const { query, setRowsCleared } = useReconciliationRows(draft.accountId);
+  const hasUncleared = draft.unclearedCount > 0;
+  const tickAllAction = {
+    label: t(hasUncleared ? 'reconciliation.draft.tickAll' : 'reconciliation.draft.untickAll'),
+    onPress: () => setRowsCleared(hasUncleared),
+  };
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  return (
+    <QueryView query={query}>
+      {(rows) => (
+        <FlashList
+          data={rows}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item, index }) => (
+            <TickRow
+              row={item}
+              position={getRowPosition(index, rows.length)}
+              onToggle={() => setRowsCleared(!item.isCleared, item.sequence)}
+            />
+          )}
+          ListHeaderComponent={
+            <Column style={{ marginBottom: SPACING.md }}>
+              {header}
+              <SectionHeader
+                title={t('reconciliation.draft.heading')}
+                action={rows.length > 0 ? tickAllAction : undefined}
+              />
+            </Column>
+          }
+          ListEmptyComponent={<Text color="textSecondary">{t('reconciliation.draft.empty')}</Text>}
+          ListFooterComponent={
+            query.hasNextPage ? null : <Column style={{ marginTop: SPACING.md }}>{footer}</Column>
+          }
+          onEndReached={loadNextPage}
+          onEndReachedThreshold={1.5}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={LIST_CONTENT_STYLE}
+        />
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,95 @@
+import type { reconciliation as english } from '../en/reconciliation';
+import type { Translation } from '../translation';
+
+export const reconciliation: Translation<typeof english> = {
+  title: 'खाता मिलान',
+  manageHint: 'खाते को पासबुक या गिनी हुई नकदी से मिलाएँ',
+  intro: 'जाँचें कि हर खाता अपनी पासबुक या हाथ की नकदी से मिलता है।',
+  lastReconciled: '{{date, date}} तक मिलान हो चुका',
+  neverReconciled: 'अभी मिलान नहीं हुआ',
+  inProgress: 'मिलान जारी',
+  importStatement: 'बैंक स्टेटमेंट इंपोर्ट करें',
+  importStatementHint: 'जो मिले उस पर टिक, जो छूटा वह जुड़ेगा',
+  start: {
+    byHand: 'या पासबुक देखकर मिलाएँ',
+    countCash: 'नकदी गिनें',
+    date: { passbook: 'पासबुक की तारीख', cash: 'गिनती की तारीख' },
+    balance: { passbook: 'पासबुक का बैलेंस', cash: 'गिनी हुई नकदी' },
+    cardHint: 'बकाया रकम माइनस के साथ लिखें।',
+    submit: { passbook: 'टिक करना शुरू करें', cash: 'हिसाब से मिलाएँ' },
+    changeTitle: 'तारीख और बैलेंस',
+    discard: 'यह मिलान छोड़ दें',
+    discardTitle: 'यह मिलान छोड़ दें?',
+    discardMessage: 'इसकी तारीख और बैलेंस हट जाएँगे। आपके लेन-देन और टिक वैसे ही रहेंगे।',
+    discardConfirm: 'छोड़ दें',
+    discardCancel: 'जारी रखें',
+  },
+  last: {
+    title: 'पिछला मिलान',
+    date: 'तारीख',
+    balance: 'बैलेंस',
+    undo: 'यह मिलान वापस लें',
+    undoTitle: '{{date, date}} का मिलान वापस लें?',
+    undoMessage: 'यह सुधार के लिए फिर खुलेगा और किसी अधूरे मिलान की जगह लेगा। इसमें कोई अंतर दर्ज हुआ था तो वह रद्द होगा।',
+    undone: 'मिलान फिर खुल गया',
+    changedTitle: '{{date, date}} के मिलान के बाद बदलाव',
+    changedUp:
+      'मिलान किए हिसाब का जोड़ अब {{amount, money}} ज़्यादा है। कोई लेन-देन या शुरुआती बैलेंस बदला है। इसे ठीक करने के लिए फिर मिलान करें।',
+    changedDown:
+      'मिलान किए हिसाब का जोड़ अब {{amount, money}} कम है। कोई लेन-देन या शुरुआती बैलेंस बदला है। इसे ठीक करने के लिए फिर मिलान करें।',
+  },
+  draft: {
+    stated: { passbook: '{{date, date}} को पासबुक में', cash: '{{date, date}} को गिनी नकदी' },
+    cleared: { passbook: 'टिक के हिसाब से बैलेंस', cash: 'हिसाब में नकदी' },
+    uncleared: 'बिना टिक ({{count, number}})',
+    changeLabel: 'तारीख और बैलेंस बदलें',
+    heading: 'पासबुक में हो तो टिक करें',
+    tickAll: 'सब टिक करें',
+    untickAll: 'सब टिक हटाएँ',
+    empty: 'इस तारीख तक कोई लेन-देन टिक के लिए बाकी नहीं है।',
+    addEntry: 'छूटा लेन-देन जोड़ें',
+    seeHistory: 'नकद लेन-देन देखें',
+    open: '{{title}} खोलें',
+  },
+  difference: {
+    passbook: {
+      none: 'पासबुक और आपके टिक मिलते हैं।',
+      more: 'पासबुक में आपके टिक से {{amount, money}} ज़्यादा है।',
+      less: 'पासबुक में आपके टिक से {{amount, money}} कम है।',
+    },
+    cash: {
+      none: 'नकदी और हिसाब मिलते हैं।',
+      more: 'गिनी नकदी हिसाब से {{amount, money}} ज़्यादा है।',
+      less: 'गिनी नकदी हिसाब से {{amount, money}} कम है।',
+    },
+  },
+  finish: {
+    action: 'मिलान पूरा करें',
+    withAdjustment: 'अंतर दर्ज करके पूरा करें',
+    adjustTitle: '{{amount, money}} का अंतर दर्ज करें?',
+    adjustIncome:
+      '{{account}} में {{date, date}} को {{amount, money}} की आमदनी “मिलान का अंतर” में जुड़ेगी। ऐसा तभी करें जब छूटा लेन-देन न मिले।',
+    adjustExpense:
+      '{{account}} में {{date, date}} को {{amount, money}} का ख़र्च “मिलान का अंतर” में जुड़ेगा। ऐसा तभी करें जब छूटा लेन-देन न मिले।',
+    unticked_one: '{{count, number}} लेन-देन पर अभी टिक नहीं है।',
+    unticked_other: '{{count, number}} लेन-देन पर अभी टिक नहीं है।',
+    adjustConfirm: 'दर्ज करके पूरा करें',
+    doneTitle: '{{account}} का मिलान हो गया',
+    doneMessage: '{{date, date}} को हिसाब {{amount, money}} से मिलता है।',
+    carried_one: 'बिना टिक का {{count, number}} लेन-देन अगली बार दिखेगा।',
+    carried_other: 'बिना टिक के {{count, number}} लेन-देन अगली बार दिखेंगे।',
+  },
+  status: {
+    uncleared: 'मिलान बाकी',
+    cleared: 'टिक किया',
+    reconciled: 'मिलान हो चुका',
+    reconciledOn: '{{date, date}} तक',
+  },
+  warning: {
+    title: 'मिलान हो चुका लेन-देन बदलें?',
+    message: '{{account}} में {{date, date}} तक इसका मिलान हो चुका है।',
+    edit: 'इसकी रकम या खाता बदलने पर हिसाब उस मिलान से नहीं मिलेगा।',
+    void: 'इसके बिना हिसाब उस मिलान से नहीं मिलेगा।',
+    confirm: 'फिर भी बदलें',
+  },
+};
