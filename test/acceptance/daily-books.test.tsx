@@ -33,7 +33,7 @@ test('check 1: first run with 5,000.00 in cash opens an empty Dashboard', async 
   expect(screen.getByRole('button', { name: 'Add first transaction' })).toBeOnTheScreen();
 });
 
-test('check 2: an expense lowers the balance and appears in History', async () => {
+test('check 2: an expense lowers the balance and appears in History and in the Fuel report', async () => {
   const context = await createTestContext({ openingBalance: 5_000_00 });
   await insertCategory(context, { name: 'Fuel' });
   const { user } = await renderApp(context);
@@ -46,6 +46,9 @@ test('check 2: an expense lowers the balance and appears in History', async () =
   expect(await findTotalBalance('₹3,800.00')).toBeOnTheScreen();
   await pressControl(user, 'History', 'tab');
   expect(await screen.findByRole('button', { name: /^Fuel.*−₹1,200.00/ })).toBeOnTheScreen();
+  await pressControl(user, 'Reports', 'tab');
+  await pressControl(user, /^Income and expense/);
+  expect(await screen.findByRole('button', { name: /^Fuel ?₹1,200.00.*1 transaction$/ })).toBeOnTheScreen();
 });
 
 test('check 3: a transfer needs two accounts and moves both balances', async () => {

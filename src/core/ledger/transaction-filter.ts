@@ -14,6 +14,7 @@ export interface TransactionFilter {
   startDate?: CalendarDate;
   endDate?: CalendarDate;
   type?: TransactionType;
+  excludesInvestments?: boolean;
   /** Matches either side of a transfer. */
   accountIds?: string[];
   /** Selects exactly what makes up the balance of `accountIds`: no row before an account's opening date. */
@@ -100,6 +101,7 @@ export function buildFilterCondition(filter: TransactionFilter): Condition {
       sql`+transactions.categoryId in (select id from categories where ${sql.ref(flag)} = ${filter[flag]})`,
     );
   }
+  if (filter.excludesInvestments) conditions.push(sql`transactions.type != 'investment'`);
   if (flow) conditions.push(buildFlowConditions(filter)[flow === 'in' ? 'isInflow' : 'isOutflow']);
   if (units !== undefined) conditions.push(matchUnits(units));
   if (filter.excludedCategoryIds) {

@@ -68,6 +68,16 @@ function listConditions(t: TFunction, formatter: Formatter, filter: TransactionF
   if (filter.excludedCategoryIds ?? filter.excludedSources) {
     addCondition(['excludedCategoryIds', 'excludedSources'], t('history.chips.withoutPayroll'));
   }
+  if (filter.excludesInvestments)
+    addCondition(['excludesInvestments'], t('history.chips.withoutInvestments'));
+  if (filter.isFarmInput) addCondition(['isFarmInput'], t('history.chips.farmInputs'));
+  addCondition(
+    ['flow'],
+    filter.flow && t(filter.flow === 'in' ? 'reports.fields.moneyIn' : 'reports.fields.moneyOut'),
+  );
+  if (filter.units === null) addCondition(['units'], t('history.chips.noQuantity'));
+  if (filter.units)
+    addCondition(['units'], t('history.chips.unit', { unit: filter.units[0] || t('common.none') }));
   addCondition(['sourceRef'], filter.sourceRef && t('history.chips.linked'));
   return conditions;
 }

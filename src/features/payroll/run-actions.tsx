@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { findDefaultAccount } from '@/core/ledger/default-account';
 import { useCommand } from '@/features/common/use-command';
 import { useConfirm } from '@/features/common/use-confirm';
 import { useCoreQuery } from '@/features/common/use-core-query';
+import { getReportHref } from '@/features/reports/report-href';
 import { Button } from '@/ui/button';
 import { EqualColumns } from '@/ui/stack';
 
@@ -40,6 +42,12 @@ export function RunActions({ details }: { details: RunDetails }): ReactNode {
   return (
     <>
       <EqualColumns>
+        <Button
+          variant="secondary"
+          icon={FileText}
+          label={t('reports.titles.wageSheet')}
+          onPress={() => router.navigate(getReportHref({ kind: 'wageSheet', payrollRunId: run.id }))}
+        />
         {canReopen && (
           <Button variant="secondary" icon={LockOpen} label={t('payroll.run.reopen')} onPress={reopenRun} />
         )}

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { RunDetails } from '@/core/labour/payroll/run-details';
 import { QueryScreen } from '@/features/common/query-screen';
+import { RunReportLinks } from '@/features/reports/run-report-links';
 import { getRowPosition } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { HeroCard } from '@/ui/hero-card';
@@ -50,6 +51,7 @@ function RunContent({ details }: { details: RunDetails }): ReactNode {
         contentContainerStyle={LIST_CONTENT_STYLE}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={lines.length > 0 ? <RunHeader details={details} /> : null}
+        ListFooterComponent={lines.length > 0 ? <RunReportLinks run={run} /> : null}
         ListEmptyComponent={
           <EmptyState
             icon={Users}

@@ -19,7 +19,8 @@ function formatCaptionPart(
   { key, type, phrase }: ReportColumn,
   { cells }: ReportRow,
 ): string {
-  const cell = cells[key];
+  // An overpayment is stored as a negative cost, and its phrase already gives the direction.
+  const cell = key === 'overpayments' ? -Number(cells[key]) : cells[key];
   const isMoney = type === 'money' && typeof cell === 'number';
   const value = isMoney
     ? formatMoney(cell, locale.currency, { omitsZeroFraction: !cells.unit })

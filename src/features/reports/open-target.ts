@@ -3,6 +3,7 @@ import { type Href, router } from 'expo-router';
 import type { ReportTarget } from '@/core/reports/report';
 import { getHistoryHref } from '@/features/history/history-href';
 import { getWorkerHref } from '@/features/labour/labour-href';
+import { getMasterDetailHref } from '@/features/masters/master-routes';
 import { getLineHref, getRunHref } from '@/features/payroll/payroll-hrefs';
 
 import { getReportHref } from './report-href';
@@ -16,7 +17,7 @@ function getTargetHref(target: ReportTarget, title: string): Href {
     case 'transaction':
       return `/transactions/${target.id}`;
     case 'asset':
-      return { pathname: '/masters/detail', params: { table: 'assets', id: target.id } };
+      return getMasterDetailHref('assets', target.id);
     case 'worker':
       return getWorkerHref(target.id);
     case 'payrollRun':

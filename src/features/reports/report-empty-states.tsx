@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { REPORT_OPTIONS, type ReportKind } from '@/core/reports/report-request';
+import { getMasterEditorHref, getMastersHref } from '@/features/masters/master-routes';
 import { MasterPicker } from '@/features/masters/pickers/master-picker';
 import { EmptyState } from '@/ui/empty-state';
 
@@ -11,9 +12,9 @@ import { REPORT_STYLES } from './report-styles';
 import type { RequestProps } from './report-toolbar';
 
 const ACTION_HREFS = {
-  addAsset: '/masters/edit?table=assets',
+  addAsset: getMasterEditorHref('assets'),
   addTransaction: '/transactions/edit',
-  openCategories: '/masters?table=categories',
+  openCategories: getMastersHref('categories'),
   openLabour: '/labour',
 } satisfies Record<string, Href>;
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { buildReport } from '@/core/reports/build-report';
 import { REPORT_OPTIONS, type ReportRequest } from '@/core/reports/report-request';
+import { QueryScreen } from '@/features/common/query-screen';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { Chip } from '@/ui/chip';
 import { QueryView } from '@/ui/query-view';
@@ -89,13 +90,9 @@ export function ReportScreen(): ReactNode {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ link: string }>();
   const link = JSON.parse(params.link) as ReportLink;
-  const query = useReportDefaults(link);
-  if (query.data) return <ReportView key={params.link} {...query.data} />;
   return (
-    <Screen title={t(`reports.titles.${link.kind}`)}>
-      <QueryView query={query} skeleton={<ReportSkeleton />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <QueryScreen query={useReportDefaults(link)} title={t(`reports.titles.${link.kind}`)}>
+      {(defaults) => <ReportView key={params.link} {...defaults} />}
+    </QueryScreen>
   );
 }

@@ -174,8 +174,7 @@ export async function buildIncomeExpense(
   const getTotals = (key: keyof CashFlow): GroupTotals[] => totalsByKey.get(key) ?? [];
   const income = sumTotals(getTotals('income')).amount;
   const expense = sumTotals(getTotals('expense')).amount;
-  const excludedCategoryIds = [...new Set(getTotals('investment').map(({ categoryId }) => categoryId))];
-  const netTarget = createHistoryTarget({ ...filter, isOperating: true, excludedCategoryIds });
+  const netTarget = createHistoryTarget({ ...filter, isOperating: true, excludesInvestments: true });
 
   return {
     headline: {

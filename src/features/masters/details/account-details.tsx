@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { listAccountBalances } from '@/core/ledger/balances';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { AccountReconciliationCard } from '@/features/reconciliation/account-reconciliation-card';
+import { ReportLinkRow } from '@/features/reports/report-link-row';
 import { Amount } from '@/ui/amount';
 import { ListCard } from '@/ui/card';
 import { HeroCard } from '@/ui/hero-card';
@@ -33,6 +34,7 @@ export function AccountDetails({ record }: DetailsProps<'accounts'>): ReactNode 
       />
       <ListCard>
         <HistoryRow name={record.name} filter={{ accountIds: [record.id], isBalance: true }} />
+        <ReportLinkRow kind="accountStatement" filters={{ accountId: record.id }} />
       </ListCard>
       <AccountReconciliationCard account={record} />
     </>

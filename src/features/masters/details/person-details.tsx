@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getPersonLabel } from '@/core/masters/people';
 import { getWorkerHref } from '@/features/labour/labour-href';
+import { ReportLinkRow } from '@/features/reports/report-link-row';
 import { ListCard } from '@/ui/card';
 import { IconBadge } from '@/ui/icon-badge';
 import { ListRow } from '@/ui/list-row';
@@ -36,6 +37,7 @@ export function PersonDetails({ record }: DetailsProps<'people'>): ReactNode {
           />
         )}
         <HistoryRow name={getPersonLabel(record)} filter={{ personId: record.id }} />
+        <ReportLinkRow kind="partyStatement" filters={{ personId: record.id }} />
       </ListCard>
     </>
   );
