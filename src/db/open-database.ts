@@ -14,6 +14,10 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
     await sql`pragma synchronous = full`.execute(database);
     // A restore grows the write-ahead log to the size of the data. This shrinks it afterwards.
     await sql`pragma journal_size_limit = 8388608`.execute(database);
+    // The default of expo-sqlite's build, but not of Node's.
+    await sql`pragma temp_store = memory`.execute(database);
+    // 16 MB. A bulk write of attendance touches one index page for each worker, which exceeds the default 2 MB.
+    await sql`pragma cache_size = -16000`.execute(database);
     await sql`pragma foreign_keys = on`.execute(database);
     await applyMigrations(database);
     return database;

@@ -18,10 +18,13 @@ import { listTableSchemas } from './table-schemas';
 
 /** One array of values for each row: those of `table.columns`, then the keys of `table.keySourceNames`. */
 function serialiseRows({ table, rows }: RowBatch): string {
-  const valueLists = rows.map((row) => [
-    ...table.columns.map(({ name }) => row[name]),
-    ...table.keySourceNames.map((name) => createNameKey((row[name] as string | null) ?? '') || null),
-  ]);
+  const valueLists = rows.map((row) => {
+    const values = table.columns.map(({ name }) => row[name]);
+    for (const name of table.keySourceNames) {
+      values.push(createNameKey((row[name] as string | null) ?? '') || null);
+    }
+    return values;
+  });
   return JSON.stringify(valueLists);
 }
 
@@ -45,12 +48,14 @@ async function insertBatch(database: Database, batch: RowBatch): Promise<void> {
   const { name, columns, keySourceNames } = batch.table;
   const names = [...columns.map((column) => column.name), ...keySourceNames.map((source) => `${source}Key`)];
   const values = sql.raw(names.map((_, index) => `value ->> ${index}`).join(', '));
+  // Values are extracted from JSONB twice as fast as from text.
+  const fileRows = sql`select jsonb(value) as value from json_each(${serialiseRows(batch)})`;
   // `or ignore` skips a row that breaks a constraint. An error could not be told from a storage failure.
   const { numInsertedOrUpdatedRows } = await database
     .insertInto(name as never)
     .orIgnore()
     .columns(names as never[])
-    .expression(sql`select ${values} from json_each(${serialiseRows(batch)})`)
+    .expression(sql`with fileRows as materialized (${fileRows}) select ${values} from fileRows`)
     .executeTakeFirstOrThrow();
   if (Number(numInsertedOrUpdatedRows) !== batch.rows.length) await rejectSkippedRow(database, batch);
 }

@@ -12,7 +12,7 @@ import {
 } from './format';
 import { createLineParser, HEADER_LINE_PATTERN } from './line-parser';
 
-const CHUNK_BYTE_COUNT = 256 * 1024;
+const CHUNK_BYTE_COUNT = 96 * 1024;
 const CHUNK_ROW_COUNT = 500;
 const SAMPLE_BYTE_COUNT = 4096;
 const LINE_FEED = 0x0a;
