@@ -1,6 +1,7 @@
 import type { DeviceServices } from '@/services/services';
 
 import { showConfirmationDialog } from './confirm';
+import { browserDatabaseRecovery } from './database-recovery';
 import { BrowserDatePicker } from './date-picker';
 import { browserDocumentPicker, browserFileCache, browserShareSheet } from './files';
 import { createLocalStorage } from './local-storage';
@@ -10,6 +11,7 @@ import { browserPdfPrinter } from './pdf-printer';
 export function createBrowserStandIns(): Partial<DeviceServices> {
   return {
     confirm: showConfirmationDialog,
+    databaseRecovery: browserDatabaseRecovery,
     DatePicker: BrowserDatePicker,
     documentPicker: browserDocumentPicker,
     fileCache: browserFileCache,

@@ -3,7 +3,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { openDatabase } from '@/db/open-database';
 import type { Database } from '@/db/tables';
 
-const DATABASE_FILE_NAME = 'farm-finance.db';
+export const DATABASE_FILE_NAME = 'farm-finance.db';
 
 export async function openDeviceDatabase(): Promise<Database> {
   return openDatabase(await openDatabaseAsync(DATABASE_FILE_NAME));

@@ -9,6 +9,7 @@ import type { DeviceServices } from '@/services/services';
 import { deviceAuthenticator } from './authenticator';
 import { showConfirmationAlert } from './confirm';
 import { deviceCryptography } from './cryptography';
+import { deviceDatabaseRecovery } from './database-recovery';
 import { NativeDatePicker } from './date-picker';
 import { deviceDocumentPicker } from './document-picker';
 import { deviceFileCache } from './file-cache';
@@ -25,6 +26,7 @@ export function createDeviceServices(): DeviceServices {
     clock: { now: () => new Date() },
     confirm: showConfirmationAlert,
     cryptography: deviceCryptography,
+    databaseRecovery: deviceDatabaseRecovery,
     DatePicker: NativeDatePicker,
     deviceLanguageCode: getLocales()[0].languageCode,
     documentPicker: deviceDocumentPicker,

@@ -7,7 +7,7 @@ import { type DocumentKind, type DocumentPicker, runFileOperation } from '@/core
 // Messaging apps and downloads often report `application/octet-stream`, as does JSON before Android 10.
 const GENERIC_MIME_TYPES = ['text/*', 'application/octet-stream'];
 
-export const MIME_TYPES: Record<DocumentKind, string[]> = {
+const MIME_TYPES: Record<DocumentKind, string[]> = {
   table: [
     'text/csv',
     'text/comma-separated-values',

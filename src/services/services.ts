@@ -4,6 +4,7 @@ import type { CoreContext } from '@/core/common/context';
 import type { Authenticator } from '@/core/common/devices/authenticator';
 import type { Confirm } from '@/core/common/devices/confirm';
 import type { Cryptography } from '@/core/common/devices/cryptography';
+import type { DatabaseRecovery } from '@/core/common/devices/database-recovery';
 import type { DocumentPicker, FileCache, ShareSheet } from '@/core/common/devices/files';
 import type { Haptics } from '@/core/common/devices/haptics';
 import type { KeyValueStorage } from '@/core/common/devices/key-value-storage';
@@ -18,6 +19,7 @@ export interface Services extends CoreContext {
   authenticator: Authenticator;
   confirm: Confirm;
   cryptography: Cryptography;
+  databaseRecovery: DatabaseRecovery;
   DatePicker: ComponentType<DatePickerProps>;
   /** The ISO 639 code of the device's first language. */
   deviceLanguageCode: string | null;

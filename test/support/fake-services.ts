@@ -16,6 +16,7 @@ export function createFakeServices({ database, clock, generateId }: TestContext)
     generateId,
     appVersion: '1.2.3',
     confirm: jest.fn(async (_request: ConfirmationRequest) => true),
+    databaseRecovery: { openReplacement: jest.fn(), activateReplacement: jest.fn() },
     DatePicker: FakeDatePicker,
     deviceLanguageCode: 'en',
     haptics: { notifySuccess: jest.fn(), notifyError: jest.fn(), notifySelection: jest.fn() },

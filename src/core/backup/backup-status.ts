@@ -1,3 +1,4 @@
+import { listAuditEntries } from '@/core/common/audit';
 import { convertToCalendarDate, countDaysBetween, getToday } from '@/core/common/calendar-date';
 import type { CoreContext } from '@/core/common/context';
 import type { KeyValueStorage } from '@/core/common/devices/key-value-storage';
@@ -52,4 +53,10 @@ export async function getBackupStatus(context: BackupContext): Promise<BackupSta
   const ageDayCount = countDaysBetween(convertToCalendarDate(startTime), getToday(context.clock));
   // A backup dated in the future, by a wrong clock, must not silence the reminder until that date.
   return { lastBackupAt, ageDayCount, isOverdue: isOld || ageDayCount < 0 };
+}
+
+/** True when the record `entityId` has an audit entry that no backup holds. */
+export async function hasChangedSinceBackup(context: BackupContext, entityId: string): Promise<boolean> {
+  const lastBackupAt = (await context.preferenceStorage.getItem(STORAGE_KEY)) ?? '';
+  return (await listAuditEntries(context, entityId)).some(({ at }) => at > lastBackupAt);
 }

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getToday } from '@/core/common/calendar-date';
 import { type Dashboard, getDashboard } from '@/core/ledger/dashboard';
+import { BackupReminder } from '@/features/backup/backup-banners';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { useOrganisation } from '@/features/settings/use-organisation';
 import { NoTransactions } from '@/features/transactions/no-transactions';
@@ -28,6 +29,7 @@ function DashboardContent({ dashboard }: { dashboard: Dashboard }): ReactNode {
   return (
     <>
       <DashboardHeader dashboard={dashboard} />
+      <BackupReminder />
       <AccountsSection dashboard={dashboard} />
       <DuplicatesSection dashboard={dashboard} />
       {dashboard.hasTransactions ? (

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FirstRunRestoreButtons } from '@/features/backup/first-run-restore-buttons';
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@/i18n/language';
 import { usePreferences } from '@/services/preferences';
 import { Button } from '@/ui/button';
@@ -46,6 +47,7 @@ export function WelcomeView({ onStart }: { onStart: () => void }): ReactNode {
   const footer = (
     <>
       <Button label={t('firstRun.welcome.start')} onPress={onStart} />
+      <FirstRunRestoreButtons />
     </>
   );
   return (

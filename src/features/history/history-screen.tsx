@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TransactionFilter } from '@/core/ledger/transaction-filter';
 import { useDebouncedValue } from '@/features/common/use-debounced-value';
+import { HistoryExportButton } from '@/features/export/history-export-button';
 import { NoTransactions } from '@/features/transactions/no-transactions';
 import { Chip } from '@/ui/chip';
 import { ChipBar } from '@/ui/chip-bar';
@@ -49,7 +50,13 @@ function History({ variant, title, initialFilter = {} }: HistoryProps): ReactNod
   // `title` describes only the filter that it came with.
   const currentTitle = (filter === initialFilter && title) || t('history.title');
   return (
-    <Screen variant={variant} title={currentTitle} toolbar={toolbar} isScrollable={false}>
+    <Screen
+      variant={variant}
+      title={currentTitle}
+      headerRight={<HistoryExportButton filter={appliedFilter} />}
+      toolbar={toolbar}
+      isScrollable={false}
+    >
       <HistoryList
         filter={appliedFilter}
         emptyState={isNarrowed ? <NoMatchState onClear={clearFilters} /> : <NoTransactions />}

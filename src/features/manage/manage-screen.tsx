@@ -2,6 +2,7 @@ import { type Href, router } from 'expo-router';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Settings from 'lucide-react-native/icons/settings';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -33,6 +34,13 @@ export function ManageScreen(): ReactNode {
       icon: FileDown,
       tint: 'teal',
       href: '/import',
+    },
+    {
+      title: t('backup.title'),
+      subtitle: t('backup.manageSubtitle'),
+      icon: ShieldCheck,
+      tint: 'green',
+      href: '/backup',
     },
     {
       title: t('settings.title'),

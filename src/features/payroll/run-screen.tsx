@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RunDetails } from '@/core/labour/payroll/run-details';
+import { PaydayBackupOffer } from '@/features/backup/backup-banners';
 import { QueryScreen } from '@/features/common/query-screen';
 import { RunReportLinks } from '@/features/reports/run-report-links';
 import { getRowPosition } from '@/ui/card';
@@ -87,6 +88,7 @@ function RunHeader({ details }: { details: RunDetails }): ReactNode {
         )}
       </HeroCard>
       <RunNotices details={details} />
+      {run.status === 'paid' && <PaydayBackupOffer payrollRunId={run.id} />}
       <SectionHeader title={t('payroll.run.workers')} />
     </Column>
   );

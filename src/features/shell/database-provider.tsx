@@ -6,6 +6,7 @@ import { getCurrency } from '@/core/common/currency';
 import { resetLock } from '@/core/lock/reset-lock';
 import { DatabaseTooNewError } from '@/db/errors';
 import type { Database } from '@/db/tables';
+import { RecoveryScreen } from '@/features/backup/restore/recovery-screen';
 import { preloadOrganisation, useOptionalOrganisation } from '@/features/settings/use-organisation';
 import type { DeviceServices, Services } from '@/services/services';
 import { ServicesContext } from '@/services/services-context';
@@ -23,7 +24,7 @@ export interface DatabaseProviderProps {
 
 type Startup =
   | { status: 'ready'; services: Services; queryClient: QueryClient }
-  | { status: 'cannotOpen' | 'databaseTooNew' };
+  | { status: 'cannotOpen' | 'databaseTooNew' | 'recovering' };
 
 /** Data is local and changes only through the app, so a query runs again only when it is invalidated. */
 function createQueryClient(): QueryClient {
@@ -39,14 +40,18 @@ async function startApp(
   deviceServices: DeviceServices,
   openDatabase: () => Promise<Database>,
 ): Promise<Startup> {
+  let database: Database | undefined;
   try {
-    const services = { ...deviceServices, database: await openDatabase() };
+    database = await openDatabase();
+    const services = { ...deviceServices, database };
     const queryClient = createQueryClient();
     const organisation = await preloadOrganisation(queryClient, services);
     if (organisation === null) await resetLock(services);
     return { status: 'ready', services, queryClient };
   } catch (error) {
     console.error(error);
+    // A recovery renames the file, which must not be open then.
+    await database?.destroy().catch(console.error);
     return { status: error instanceof DatabaseTooNewError ? 'databaseTooNew' : 'cannotOpen' };
   }
 }
@@ -66,8 +71,13 @@ export function DatabaseProvider({ services, openDatabase, children }: DatabaseP
   }, [startup, services, openDatabase]);
 
   if (startup === null) return null;
-  if (startup.status !== 'ready')
-    return <FailureScreen failure={startup.status} onRetry={() => setStartup(null)} />;
+  if (startup.status !== 'ready') {
+    const restartApp = (): void => setStartup(null);
+    if (startup.status === 'recovering') return <RecoveryScreen services={services} onClose={restartApp} />;
+    const startRecovery =
+      startup.status === 'cannotOpen' ? () => setStartup({ status: 'recovering' }) : undefined;
+    return <FailureScreen failure={startup.status} onRetry={restartApp} onRestore={startRecovery} />;
+  }
   return (
     <ServicesContext value={startup.services}>
       <QueryClientProvider client={startup.queryClient}>

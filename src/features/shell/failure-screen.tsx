@@ -7,10 +7,14 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { EmptyState } from '@/ui/empty-state';
 import { createStyles } from '@/ui/theme/create-styles';
 
-type FailureScreenProps = { failure: 'cannotOpen' | 'databaseTooNew' | 'unexpected'; onRetry: () => void };
+type FailureScreenProps = {
+  failure: 'cannotOpen' | 'databaseTooNew' | 'unexpected';
+  onRetry: () => void;
+  onRestore?: () => void;
+};
 
 /** Replaces the whole app, so it depends on neither the router nor the database. */
-export function FailureScreen({ failure, onRetry }: FailureScreenProps): ReactNode {
+export function FailureScreen({ failure, onRetry, onRestore }: FailureScreenProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   return (
@@ -22,6 +26,7 @@ export function FailureScreen({ failure, onRetry }: FailureScreenProps): ReactNo
           title={t(`shell.${failure}.title`)}
           message={t(`shell.${failure}.message`)}
           action={{ label: t('common.retry'), onPress: onRetry }}
+          secondaryAction={onRestore && { label: t('restore.backup.title'), onPress: onRestore }}
         />
       </ScrollView>
     </SafeAreaView>

@@ -1,9 +1,11 @@
 import { advances } from './advances';
 import { attendance } from './attendance';
+import { backup, restore } from './backup';
 import { common } from './common';
 import { dashboard } from './dashboard';
 import { duplicates } from './duplicates';
 import { errors } from './errors';
+import { exportMessages } from './export';
 import { extraPay } from './extra-pay';
 import { importMessages } from './import';
 import { firstRun } from './first-run';
@@ -25,10 +27,13 @@ import { settings } from './settings';
 export const en = {
   advances,
   attendance,
+  backup,
+  restore,
   common,
   dashboard,
   duplicates,
   errors,
+  export: exportMessages,
   extraPay,
   import: importMessages,
   firstRun,

@@ -2,10 +2,12 @@ import type { en } from '../en/messages';
 import type { Translation } from '../translation';
 import { advances } from './advances';
 import { attendance } from './attendance';
+import { backup, restore } from './backup';
 import { common } from './common';
 import { dashboard } from './dashboard';
 import { duplicates } from './duplicates';
 import { errors } from './errors';
+import { exportMessages } from './export';
 import { extraPay } from './extra-pay';
 import { importMessages } from './import';
 import { firstRun } from './first-run';
@@ -27,10 +29,13 @@ import { settings } from './settings';
 export const hi: Translation<typeof en> = {
   advances,
   attendance,
+  backup,
+  restore,
   common,
   dashboard,
   duplicates,
   errors,
+  export: exportMessages,
   extraPay,
   import: importMessages,
   firstRun,

@@ -1,0 +1,1 @@
+export { UndoRestoreScreen as default } from '@/features/backup/restore/restore-screens';

@@ -1,0 +1,1 @@
+export { FirstRunConfigurationScreen as default } from '@/features/backup/restore/restore-screens';

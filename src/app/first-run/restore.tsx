@@ -1,0 +1,1 @@
+export { FirstRunRestoreScreen as default } from '@/features/backup/restore/restore-screens';

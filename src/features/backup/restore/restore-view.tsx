@@ -1,0 +1,77 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import FileCog from 'lucide-react-native/icons/file-cog';
+import FileX from 'lucide-react-native/icons/file-x';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ComponentType, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { translateError } from '@/i18n/translate-error';
+import { Card } from '@/ui/card';
+import { EmptyState } from '@/ui/empty-state';
+import { ProgressBar } from '@/ui/progress-bar';
+import type { ScreenProps } from '@/ui/screen';
+import { Text } from '@/ui/text';
+
+import { ComparisonStep } from './comparison-step';
+import type { RestoreFlow } from './use-restore-flow';
+
+const ICONS = { backup: ArchiveRestore, undo: Undo2, configuration: FileCog };
+
+function StatusContent({ flow: { kind, state, fraction, chooseSource } }: { flow: RestoreFlow }): ReactNode {
+  const { t } = useTranslation();
+  if (state.step === 'choosing') {
+    return (
+      <EmptyState
+        icon={ICONS[kind]}
+        title={t(`restore.${kind}.heading`)}
+        message={t(`restore.${kind}.message`)}
+        action={{ label: t(`restore.${kind}.choose`), onPress: chooseSource }}
+      />
+    );
+  }
+  if (state.step === 'failed') {
+    return (
+      <EmptyState
+        tone="warning"
+        icon={FileX}
+        title={t('restore.failed')}
+        message={state.errors.map((error) => translateError(t, error)).join(' ')}
+        action={{
+          label: kind === 'undo' ? t('common.retry') : t('restore.chooseAnother'),
+          onPress: chooseSource,
+        }}
+      />
+    );
+  }
+  const isChecking = state.step === 'checking';
+  return (
+    <Card>
+      <ProgressBar label={isChecking ? t('restore.checking') : t('restore.restoring')} fraction={fraction} />
+      {!isChecking && <Text variant="secondary">{t('restore.keepOpen')}</Text>}
+    </Card>
+  );
+}
+
+type RestoreViewProps = {
+  flow: RestoreFlow;
+  /** `Screen`, or `StandaloneScreen` outside the router. */
+  Frame: ComponentType<ScreenProps>;
+  onBack?: () => void;
+  /** Shown above the first step. */
+  notice?: ReactNode;
+};
+
+export function RestoreView({ flow, Frame, onBack, notice }: RestoreViewProps): ReactNode {
+  const { t } = useTranslation();
+  const { kind, state } = flow;
+  const frameProps: ScreenProps = { variant: 'stack', title: t(`restore.${kind}.title`), onBack };
+  if (state.step === 'comparing') {
+    return <ComparisonStep flow={flow} comparison={state.comparison} Frame={Frame} frameProps={frameProps} />;
+  }
+  return (
+    <Frame {...frameProps}>
+      {state.step === 'choosing' && notice}
+      <StatusContent flow={flow} />
+    </Frame>
+  );
+}
