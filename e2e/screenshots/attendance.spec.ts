@@ -55,7 +55,7 @@ test('attendance on a new farm', async ({ app }) => {
   await app.press(t('attendance.addWorker'));
   await app.press(t('common.save'));
   await app.capture('attendance-new-worker-error');
-  await app.fill(t('masters.fields.name'), 'Ramesh Pawar');
+  await app.fill(new RegExp(`^${t('masters.fields.name')}$`), 'Ramesh Pawar');
   await app.fill(t('wages.dailyWage'), '400');
   await app.capture('attendance-new-worker');
   await app.press(t('common.save'));

@@ -9,6 +9,7 @@ import { saveAttendance } from '@/core/labour/save-attendance';
 import { useCommand } from '@/features/common/use-command';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
+import { Skeleton } from '@/ui/skeleton';
 import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { createStyles } from '@/ui/theme/create-styles';
@@ -36,7 +37,7 @@ export function AttendanceFooter({
   const { run, isPending } = useCommand(saveAttendance, { successMessage: t('attendance.saved', { date }) });
 
   async function saveMarks(): Promise<void> {
-    if (marks.size === 0) return showToast({ message: t('attendance.nothingToSave') });
+    if (marks.size === 0) return showToast({ tone: 'error', message: t('attendance.nothingToSave') });
     const result = await run({
       date,
       entries: [...marks].map(([personId, mark]) => ({ personId, ...mark })),
@@ -75,6 +76,14 @@ export function AttendanceFooter({
         <Text variant="secondary">{details.filter(Boolean).join(' · ')}</Text>
       </View>
       {renderAction()}
+    </Row>
+  );
+}
+
+export function FooterSkeleton(): ReactNode {
+  return (
+    <Row style={useStyles().footer}>
+      <Skeleton height={16} width="45%" />
     </Row>
   );
 }

@@ -1,17 +1,18 @@
 import { router } from 'expo-router';
 import Gift from 'lucide-react-native/icons/gift';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getAttendanceDay } from '@/core/labour/attendance-day';
 import { listMasters } from '@/core/masters/master-records';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { LabourFrame } from '@/features/labour/labour-frame';
+import { useLabourParams } from '@/features/labour/use-labour-params';
 import { Chip } from '@/ui/chip';
 import { QueryView } from '@/ui/query-view';
 import { Row } from '@/ui/stack';
 
-import { AttendanceFooter } from './attendance-footer';
+import { AttendanceFooter, FooterSkeleton } from './attendance-footer';
 import { AttendanceList } from './attendance-list';
 import { AttendanceSkeleton } from './attendance-skeleton';
 import { DayStepper } from './day-stepper';
@@ -21,7 +22,7 @@ import { ZoneFilter } from './zone-filter';
 export function AttendanceSegment(): ReactNode {
   const { t } = useTranslation();
   const { date, changeDate } = useSheetDate();
-  const [selectedZoneId, setSelectedZoneId] = useState<string | null>(null);
+  const { zoneId: selectedZoneId = null, setParams } = useLabourParams();
   const query = useCoreQuery(['attendanceDay', date], async (context) => ({
     ...(await getAttendanceDay(context, date)),
     zones: await listMasters(context, 'zones'),
@@ -37,6 +38,7 @@ export function AttendanceSegment(): ReactNode {
       getZoneName: (zoneId: string | null) => zoneNames.get(zoneId),
     };
   }, [date, selectedZoneId, day]);
+  const footer = day && day.workers.length > 0 && <AttendanceFooter workers={day.workers} scope={scope} />;
 
   return (
     <LabourFrame
@@ -45,10 +47,13 @@ export function AttendanceSegment(): ReactNode {
       toolbar={
         <Row>
           <DayStepper date={date} onChange={changeDate} />
-          <ZoneFilter zoneId={selectedZoneId} onChange={setSelectedZoneId} />
+          <ZoneFilter
+            zoneId={selectedZoneId}
+            onChange={(zoneId) => setParams({ zoneId: zoneId ?? undefined })}
+          />
         </Row>
       }
-      footer={day && day.workers.length > 0 && <AttendanceFooter workers={day.workers} scope={scope} />}
+      footer={query.isPending ? <FooterSkeleton /> : footer}
     >
       <QueryView query={query} skeleton={<AttendanceSkeleton />}>
         {(loadedDay) => <AttendanceList key={scope.zoneId} day={loadedDay} scope={scope} />}

@@ -7,7 +7,7 @@ import { insertZone } from '@test/support/factories';
 import { pickDate } from '@test/support/fake-date-picker';
 import { insertAttendance, insertWorker } from '@test/support/labour-factories';
 import { insertAdvance } from '@test/support/payroll-factories';
-import { renderApp } from '@test/support/render-app';
+import { navigateTo, renderApp } from '@test/support/render-app';
 import { createTestContext } from '@test/support/test-context';
 
 // Every component of the sheet renders a Text, so these calls show which components rendered.
@@ -78,6 +78,16 @@ describe('attendance sheet', () => {
       { status: 'absent', zoneId: north.id },
       { status: 'leave', zoneId: river.id },
     ]);
+  });
+
+  test('warns of unsaved marks when another tab opens', async () => {
+    const { context } = await createFarm();
+    const { user } = await renderApp(context, { url: '/labour' });
+    await user.press(await findRadio('Ramesh: Absent'));
+
+    await user.press(screen.getByRole('tab', { name: 'History' }));
+
+    expect(await screen.findByText('Attendance for 30 Apr is not saved.')).toBeOnTheScreen();
   });
 
   test('changes the date only after the user agrees to discard unsaved marks', async () => {
@@ -154,7 +164,7 @@ describe('attendance sheet', () => {
 
     await user.press(statusButton);
 
-    const rowTexts = ['W1', 'Worker 101', 'No wage yet', 'Overtime', 'Present', 'Half day', 'Absent', 'Leave'];
+    const rowTexts = ['W1', 'Worker 101', 'No wage', 'Overtime', 'Present', 'Half day', 'Absent', 'Leave'];
     const countTexts = ['1 of 500 marked', '499 unmarked · ₹0 earned', 'Save day'];
     expect(mockRecordText.mock.calls.flat()).toEqual([...rowTexts, ...countTexts]);
   });
@@ -203,6 +213,17 @@ describe('worker page', () => {
     expect(await findButton('28 Apr: Present')).toBeOnTheScreen();
     expect(screen.getByText('₹1,200 earned, not yet in a finalised payroll')).toBeOnTheScreen();
     expect(screen.getByText('Owes after wages').parent.parent).toHaveTextContent(/₹3,800\.00/);
+  });
+
+  test('a calendar day opens the attendance sheet of that date', async () => {
+    const { context, ramesh } = await createFarm();
+    const { user } = await renderApp(context, { url: '/history' });
+    await screen.findByRole('tab', { name: 'Labour' });
+    await navigateTo(`/workers/${ramesh.id}`);
+
+    await user.press(await findButton('20 Apr: Unmarked'));
+
+    expect(await findButton('Mon, 20 Apr')).toBeOnTheScreen();
   });
 
   test('adds piece work in the zone of the worker', async () => {

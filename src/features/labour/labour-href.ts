@@ -5,8 +5,8 @@ import type { CalendarDate } from '@/core/common/calendar-date';
 export const LABOUR_SEGMENTS = ['attendance', 'advances', 'payroll'] as const;
 export type LabourSegment = (typeof LABOUR_SEGMENTS)[number];
 
-/** `date` is that of the attendance sheet, which otherwise shows today. */
-export type LabourParams = { segment?: LabourSegment; date?: CalendarDate };
+/** `date` and `zoneId` are those of the attendance sheet, which otherwise shows all zones today. */
+export type LabourParams = { segment?: LabourSegment; date?: CalendarDate; zoneId?: string };
 
 export function getLabourHref(params: LabourParams): Href {
   return { pathname: '/labour', params };

@@ -11,11 +11,12 @@ type LabourParamState = LabourParams & {
 
 /** The route parameters of the Labour tab. An invalid value counts as absent. */
 export function useLabourParams(): LabourParamState {
-  const { segment, date } = useLocalSearchParams<{ segment?: string; date?: string }>();
+  const { segment, date, zoneId } = useLocalSearchParams<Partial<Record<keyof LabourParams, string>>>();
   const { setParams } = useNavigation<Pick<LabourParamState, 'setParams'>>();
   return {
     segment: LABOUR_SEGMENTS.find((name) => name === segment) ?? 'attendance',
     date: date && isCalendarDate(date) ? date : undefined,
+    zoneId,
     setParams,
   };
 }

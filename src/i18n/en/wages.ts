@@ -14,7 +14,7 @@ export const wages = {
   current: 'Current',
   upcoming: 'Upcoming',
   upcomingRate: 'The wage becomes {{amount, shortMoney}} from {{date, date}}.',
-  none: 'No wage yet',
+  none: 'No wage',
   missing: 'No wage is set, so days worked count as zero and payroll cannot be finalised.',
   set: 'Set wage',
   change: 'Change wage',
