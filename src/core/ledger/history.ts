@@ -7,7 +7,7 @@ import { selectValues } from '@/db/select-values';
 
 import { buildFilterCondition, buildFlowConditions, type TransactionFilter } from './transaction-filter';
 import { TOTAL_AMOUNT } from './transaction-sql';
-import { selectTransactionViews, type TransactionView } from './transaction-views';
+import { type TransactionView, VIEW_COLUMNS, VIEW_TABLES } from './transaction-views';
 
 export const HISTORY_PAGE_SIZE = 50;
 
@@ -43,40 +43,19 @@ function selectNetAmount(filter: TransactionFilter): RawBuilder<Money> {
   return sql`case when ${isInflow} then transactions.amount when ${isOutflow} then -transactions.amount else 0 end`;
 }
 
-/** The net amount of the rows that follow `cursor` on its date. */
-async function getDayRemainder(
-  context: CoreContext,
-  filter: TransactionFilter,
-  cursor: HistoryCursor,
-): Promise<Money> {
-  const { total } = await context.database
-    .selectFrom('transactions')
-    .select(sql<number>`total(${selectNetAmount(filter)})`.as('total'))
-    .where(buildFilterCondition(filter))
-    .where('date', '=', cursor.date)
-    .where('sequence', '<', cursor.sequence)
-    .executeTakeFirstOrThrow();
-  return total;
-}
-
 /** Returns one page of `filter`, newest first. */
 export async function getHistoryPage(
   context: CoreContext,
   filter: TransactionFilter,
   cursor: HistoryCursor | null = null,
 ): Promise<HistoryPage> {
-  let query = selectTransactionViews(context)
-    .select(selectNetAmount(filter).as('netAmount'))
-    .where(buildFilterCondition(filter))
-    .orderBy('transactions.date', 'desc')
-    .orderBy('transactions.sequence', 'desc')
-    .limit(HISTORY_PAGE_SIZE + 1);
-  if (cursor) {
-    query = query.where(
-      sql<boolean>`(transactions.date, transactions.sequence) < (${cursor.date}, ${cursor.sequence})`,
-    );
-  }
-  const rows = await query.execute();
+  const isSelected = buildFilterCondition(filter);
+  const signedAmount = selectNetAmount(filter);
+  const afterCursor = cursor ? sql`and (date, sequence) < (${cursor.date}, ${cursor.sequence})` : sql``;
+  const { rows } = await sql<HistoryRow>`
+    select ${VIEW_COLUMNS}, ${signedAmount} as netAmount from ${VIEW_TABLES}
+    where ${isSelected} ${afterCursor} order by date desc, sequence desc limit ${sql.lit(HISTORY_PAGE_SIZE + 1)}
+  `.execute(context.database);
   const [nextRow] = rows.splice(HISTORY_PAGE_SIZE);
   const lastRow = rows.at(-1);
 
@@ -86,12 +65,14 @@ export async function getHistoryPage(
   }
   if (!nextRow || !lastRow) return { rows, dayTotals, nextCursor: null };
 
-  const nextCursor = { date: lastRow.date, sequence: lastRow.sequence };
-  const partialTotal = dayTotals[nextRow.date];
-  if (partialTotal !== undefined) {
-    dayTotals[nextRow.date] = sumMoney([partialTotal, await getDayRemainder(context, filter, nextCursor)]);
+  if (nextRow.date in dayTotals) {
+    // The last day continues on the next page.
+    const { rows: wholeDays } = await sql<{ total: Money }>`
+      select total(${signedAmount}) as total from transactions where ${isSelected} and date = ${nextRow.date}
+    `.execute(context.database);
+    dayTotals[nextRow.date] = sumMoney(wholeDays.map(({ total }) => total));
   }
-  return { rows, dayTotals, nextCursor };
+  return { rows, dayTotals, nextCursor: { date: lastRow.date, sequence: lastRow.sequence } };
 }
 
 async function getOpeningBalance(context: CoreContext, accountIds: string[]): Promise<Money> {

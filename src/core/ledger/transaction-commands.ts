@@ -54,7 +54,7 @@ export async function createDuplicateOutcome(
     status: 'duplicate',
     matches: await listTransactionViews(
       context,
-      matches.map(({ id }) => id),
+      matches.map(({ sequence }) => sequence),
     ),
   };
 }

@@ -1,7 +1,9 @@
+import { sql } from 'kysely';
+
 import type { CoreContext } from '@/core/common/context';
 import type { Transaction } from '@/db/tables/ledger';
 
-import { selectTransactionViews, type TransactionView } from './transaction-views';
+import { type TransactionView, VIEW_COLUMNS, VIEW_TABLES } from './transaction-views';
 
 export interface TransactionDetail extends TransactionView, Transaction {
   subcategoryName: string | null;
@@ -14,19 +16,15 @@ export async function findTransactionDetail(
   context: CoreContext,
   id: string,
 ): Promise<TransactionDetail | null> {
-  const detail = await selectTransactionViews(context)
-    .leftJoin('subcategories', 'subcategories.id', 'transactions.subcategoryId')
-    .leftJoin('costCentres', 'costCentres.id', 'transactions.costCentreId')
-    .leftJoin('zones', 'zones.id', 'transactions.zoneId')
-    .leftJoin('assets', 'assets.id', 'transactions.assetId')
-    .selectAll('transactions')
-    .select([
-      'subcategories.name as subcategoryName',
-      'costCentres.name as costCentreName',
-      'zones.name as zoneName',
-      'assets.name as assetName',
-    ])
-    .where('transactions.id', '=', id)
-    .executeTakeFirst();
-  return detail ?? null;
+  const { rows } = await sql<TransactionDetail>`
+    select transactions.*, ${VIEW_COLUMNS}, subcategories.name as subcategoryName,
+      costCentres.name as costCentreName, zones.name as zoneName, assets.name as assetName
+    from ${VIEW_TABLES}
+      left join subcategories on subcategories.id = transactions.subcategoryId
+      left join costCentres on costCentres.id = transactions.costCentreId
+      left join zones on zones.id = transactions.zoneId
+      left join assets on assets.id = transactions.assetId
+    where transactions.id = ${id}
+  `.execute(context.database);
+  return rows[0] ?? null;
 }

@@ -1,13 +1,12 @@
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 
 import type { CoreContext } from '@/core/common/context';
 import { selectValues } from '@/db/select-values';
-import type { Tables } from '@/db/tables';
 import type { Transaction } from '@/db/tables/ledger';
 
-import { selectPersonLabel } from '@/core/masters/person-label-sql';
+import { PERSON_LABEL_SQL } from '@/core/masters/person-label-sql';
 
-const VIEW_COLUMNS = [
+const STORED_COLUMNS = [
   'sequence',
   'id',
   'type',
@@ -22,7 +21,7 @@ const VIEW_COLUMNS = [
 ] as const;
 
 /** What a list row shows of a transaction. */
-export interface TransactionView extends Pick<Transaction, (typeof VIEW_COLUMNS)[number]> {
+export interface TransactionView extends Pick<Transaction, (typeof STORED_COLUMNS)[number]> {
   accountName: string;
   toAccountName: string | null;
   categoryName: string | null;
@@ -33,34 +32,30 @@ export interface TransactionView extends Pick<Transaction, (typeof VIEW_COLUMNS)
   isBeforeOpening: boolean;
 }
 
-export type TransactionViewQuery = SelectQueryBuilder<Tables, 'transactions', TransactionView>;
+// Constant SQL text, because the query builder takes longer to assemble these clauses than SQLite takes to run them.
 
-/** Selects `TransactionView` rows. Qualify the columns of further clauses with `transactions.`. */
-export function selectTransactionViews(context: CoreContext): TransactionViewQuery {
-  return context.database
-    .selectFrom('transactions')
-    .leftJoin('accounts', 'accounts.id', 'transactions.accountId')
-    .leftJoin('accounts as toAccounts', 'toAccounts.id', 'transactions.toAccountId')
-    .leftJoin('categories', 'categories.id', 'transactions.categoryId')
-    .leftJoin('people', 'people.id', 'transactions.personId')
-    .select(VIEW_COLUMNS.map((column) => `transactions.${column}` as const))
-    .select([
-      'accounts.name as accountName',
-      'toAccounts.name as toAccountName',
-      'categories.name as categoryName',
-      'categories.icon as categoryIcon',
-      'categories.colour as categoryColour',
-      selectPersonLabel<string | null>().as('personName'),
-      sql`transactions.date < max(accounts.openingDate, coalesce(toAccounts.openingDate, ''))`.as(
-        'isBeforeOpening',
-      ),
-    ]) as unknown as TransactionViewQuery;
-}
+/** The select list of a `TransactionView`, for a query on `VIEW_TABLES`. */
+export const VIEW_COLUMNS = sql.raw(`
+  ${STORED_COLUMNS.map((column) => `transactions.${column}`).join(', ')},
+  accounts.name as accountName, toAccounts.name as toAccountName,
+  categories.name as categoryName, categories.icon as categoryIcon, categories.colour as categoryColour,
+  ${PERSON_LABEL_SQL} as personName,
+  transactions.date < max(accounts.openingDate, coalesce(toAccounts.openingDate, '')) as isBeforeOpening`);
 
-/** Returns the transactions of `ids` in entry order. */
-export function listTransactionViews(context: CoreContext, ids: string[]): Promise<TransactionView[]> {
-  return selectTransactionViews(context)
-    .where('transactions.id', 'in', selectValues(ids))
-    .orderBy('transactions.sequence')
-    .execute();
+export const VIEW_TABLES = sql.raw(`transactions
+  left join accounts on accounts.id = transactions.accountId
+  left join accounts as toAccounts on toAccounts.id = transactions.toAccountId
+  left join categories on categories.id = transactions.categoryId
+  left join people on people.id = transactions.personId`);
+
+/** Returns the transactions of `sequences` in entry order. */
+export async function listTransactionViews(
+  context: CoreContext,
+  sequences: number[],
+): Promise<TransactionView[]> {
+  const { rows } = await sql<TransactionView>`
+    select ${VIEW_COLUMNS} from ${VIEW_TABLES}
+    where transactions.sequence in ${selectValues(sequences)} order by transactions.sequence
+  `.execute(context.database);
+  return rows;
 }

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { CoreContext } from '@/core/common/context';
 import type { Money } from '@/core/common/money';
 import { HISTORY_PAGE_SIZE, type HistoryCursor } from '@/core/ledger/history';
-import { selectTransactionViews, type TransactionView } from '@/core/ledger/transaction-views';
+import { type TransactionView, VIEW_COLUMNS, VIEW_TABLES } from '@/core/ledger/transaction-views';
 import { requireMaster } from '@/core/masters/master-records';
 
 import { buildEntryConditions, selectAccountEntries } from './account-entries';
@@ -39,12 +39,11 @@ export async function getReconciliationPage(
     from ${selectAccountEntries(account)} where ${isAfterCursor} and ${isListed}
     order by entries.date, entries.sequence limit ${sql.lit(HISTORY_PAGE_SIZE + 1)}
   )`;
-  const rows = await selectTransactionViews(context)
-    .innerJoin(page.as('page'), (join) => join.onRef('page.sequence', '=', 'transactions.sequence'))
-    .select(['transactions.reference', 'page.netAmount', 'page.isCleared'])
-    .orderBy('transactions.date')
-    .orderBy('transactions.sequence')
-    .execute();
+  const { rows } = await sql<ReconciliationRow>`
+    select ${VIEW_COLUMNS}, transactions.reference, page.netAmount, page.isCleared
+    from ${VIEW_TABLES} join ${page} as page on page.sequence = transactions.sequence
+    order by transactions.date, transactions.sequence
+  `.execute(context.database);
   const [nextRow] = rows.splice(HISTORY_PAGE_SIZE);
   const lastRow = rows.at(-1);
   return { rows, nextCursor: nextRow && lastRow ? { date: lastRow.date, sequence: lastRow.sequence } : null };

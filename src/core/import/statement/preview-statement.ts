@@ -10,10 +10,9 @@ import {
   rejectInput,
   type Result,
 } from '@/core/common/result';
-import { selectTransactionViews, type TransactionView } from '@/core/ledger/transaction-views';
+import { listTransactionViews, type TransactionView } from '@/core/ledger/transaction-views';
 import { requireMaster } from '@/core/masters/master-records';
 import { requireOrganisation } from '@/core/settings/organisation';
-import { selectValues } from '@/db/select-values';
 import type { Account } from '@/db/tables/masters';
 
 import { decideFileFormat, type FileFormat, type FormatQuestion } from '../table/file-format';
@@ -85,13 +84,10 @@ async function createStatementRows(
 ): Promise<StatementRow[]> {
   const plan = await planStatement(context, account, movements);
   const suggestClassification = await loadClassificationSuggester(context, account.id, plan);
-  const matches = await selectTransactionViews(context)
-    .where(
-      'transactions.sequence',
-      'in',
-      selectValues(plan.flatMap(({ matchedSequence }) => matchedSequence ?? [])),
-    )
-    .execute();
+  const matches = await listTransactionViews(
+    context,
+    plan.flatMap(({ matchedSequence }) => matchedSequence ?? []),
+  );
   const matchesBySequence = new Map<number | null, TransactionView>(
     matches.map((view) => [view.sequence, view]),
   );
