@@ -3,6 +3,7 @@ import type { CoreContext } from '@/core/common/context';
 import { createSampleAttendance } from './attendance';
 import { createSampleLedger } from './ledger';
 import { createSampleMasters } from './masters';
+import { createSamplePayroll } from './payroll';
 import { createSampleReconciliations } from './reconciliations';
 import { createSampleContext, type SampleOptions } from './sample-context';
 
@@ -11,6 +12,7 @@ export async function createSampleFarm(coreContext: CoreContext, options: Sample
   const context = createSampleContext(coreContext, options);
   const masters = await createSampleMasters(context);
   await createSampleLedger(context, masters);
-  await createSampleAttendance(context, masters);
+  const workers = await createSampleAttendance(context, masters);
+  await createSamplePayroll(context, masters, workers);
   await createSampleReconciliations(context, masters);
 }
