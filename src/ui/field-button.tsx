@@ -56,7 +56,11 @@ export function FieldButton({
   const body = (
     <View style={styles.body}>
       {!isLabelHidden && <Text variant="caption">{label}</Text>}
-      <Text weight={value ? 600 : 400} color={value ? 'text' : 'textSecondary'} numberOfLines={2}>
+      <Text
+        weight={value ? 600 : 400}
+        color={value ? 'text' : 'textSecondary'}
+        numberOfLines={isLabelHidden ? 1 : 2}
+      >
         {text}
       </Text>
     </View>

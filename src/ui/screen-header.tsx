@@ -64,6 +64,6 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingVertical: spacing.xs,
   },
   headerWithButton: { paddingLeft: spacing.xs },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: spacing.xs },
   right: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginLeft: spacing.sm },
 }));

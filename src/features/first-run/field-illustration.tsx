@@ -13,8 +13,8 @@ export function FieldIllustration(): ReactNode {
   return (
     <View aria-hidden style={CONTAINER_STYLE}>
       <Svg width="100%" height="100%" viewBox="0 0 390 190" preserveAspectRatio="xMidYMin slice">
-        <Circle cx={296} cy={52} r={46} fill={colors.chartExpense} opacity={0.2} />
-        <Circle cx={296} cy={52} r={30} fill={colors.chartExpense} />
+        <Circle cx={264} cy={52} r={46} fill={colors.chartExpense} opacity={0.2} />
+        <Circle cx={264} cy={52} r={30} fill={colors.chartExpense} />
         <Path d="M0 50Q110 20 220 56T390 56V190H0Z" fill={colors.headerTile} />
         <Path d="M0 112Q170 58 390 88V190H0Z" fill={colors.accent} />
         {FURROW_OFFSETS.map((offset) => (
