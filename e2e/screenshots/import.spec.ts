@@ -1,7 +1,7 @@
 import { type AppDriver, test } from '../support/app-fixture';
 
 const HEADER = 'date,type,amount,account,to_account,category,party,reference,note';
-const MILK_ROWS = [20, 21, 22].map(
+const MILK_ROWS = [26, 27, 28].map(
   (day) => `${day}/04/2026,income,"1,850",Cash,,Milk sales,Shivneri Dairy,,`,
 );
 const CASH_BOOK = [

@@ -74,6 +74,7 @@ export type ImportErrorCode =
   | 'nameUnknown' // value, noun
   | 'nameAmbiguous' // value, candidates
   | 'nameIndistinct' // value, noun
+  | 'textLost' // value
   | 'digitsLost' // value
   | 'wageWithoutWorkerRole'
   | 'totalRow'

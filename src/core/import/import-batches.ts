@@ -2,7 +2,7 @@ import type { RawBuilder } from 'kysely';
 
 import { writeAuditEntries } from '@/core/common/audit';
 import type { CoreContext, WriteContext } from '@/core/common/context';
-import { processInChunks, type ProgressListener } from '@/core/common/progress';
+import type { ProgressListener } from '@/core/common/progress';
 import { rejectInput, type Result } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
 import { IS_ACTIVE } from '@/core/ledger/transaction-sql';
@@ -12,8 +12,6 @@ import type { ImportBatch } from '@/db/tables/import';
 import type { Transaction } from '@/db/tables/ledger';
 
 import { deleteStatementImport } from './statement/delete-statement-import';
-
-const CHUNK_SIZE = 250;
 
 /** Records an import. Its transactions have the source `import` and the batch's id as `sourceRef`. */
 export async function insertImportBatch(
@@ -48,28 +46,17 @@ export function canUndoImport({ target, undoneAt }: ImportBatch): boolean {
   return undoneAt === null && (target === 'transactions' || target === 'statement');
 }
 
-/** Calls `processRecords` on chunks of the batch's transactions that meet `condition`, and returns their count. */
-export async function processBatchTransactions(
-  context: WriteContext,
-  { batchId, condition }: { batchId: string; condition: RawBuilder<boolean> },
-  processRecords: (records: Transaction[]) => Promise<void>,
-  onProgress?: ProgressListener,
-): Promise<number> {
-  const transactions = context.database.selectFrom('transactions');
-  const keys = await transactions
-    .select('sequence')
+export function listBatchTransactions(
+  context: CoreContext,
+  batchId: string,
+  condition: RawBuilder<boolean>,
+): Promise<Transaction[]> {
+  return context.database
+    .selectFrom('transactions')
+    .selectAll()
     .where('sourceRef', '=', batchId)
     .where(condition)
     .execute();
-  async function processChunk(sequences: number[]): Promise<void> {
-    await processRecords(
-      await transactions.selectAll().where('sequence', 'in', selectValues(sequences)).execute(),
-    );
-  }
-  // Later rows go first: they carry the flags, which voiding an earlier row would otherwise have to clear.
-  const sequences = keys.map(({ sequence }) => sequence).sort((first, second) => second - first);
-  await processInChunks(sequences, CHUNK_SIZE, processChunk, onProgress);
-  return sequences.length;
 }
 
 /** Voids the active transactions of the batch `batchId` and returns their count. */
@@ -94,11 +81,8 @@ export function undoImport(
       { entityType: 'importBatches', entityId: batchId, action: 'void', before, after },
     ]);
     if (before.target === 'statement') await deleteStatementImport(writeContext, batchId);
-    return processBatchTransactions(
-      writeContext,
-      { batchId, condition: IS_ACTIVE },
-      (records) => markTransactionsVoid(writeContext, records),
-      onProgress,
-    );
+    const records = await listBatchTransactions(writeContext, batchId, IS_ACTIVE);
+    await markTransactionsVoid(writeContext, records, onProgress);
+    return records.length;
   });
 }

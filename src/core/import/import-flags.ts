@@ -1,29 +1,31 @@
 import type { CoreContext } from '@/core/common/context';
-import type { ProgressListener } from '@/core/common/progress';
+import { processInChunks, type ProgressListener } from '@/core/common/progress';
 import type { Result } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
 import { IS_SUSPECTED } from '@/core/ledger/transaction-sql';
-import { updateTransactions } from '@/core/ledger/write-transactions';
+import { UPDATE_CHUNK_SIZE, updateTransactions } from '@/core/ledger/write-transactions';
 
-import { processBatchTransactions } from './import-batches';
+import { listBatchTransactions } from './import-batches';
 
 export interface FlaggedImport {
-  id: string;
   fileName: string;
   suspectedCount: number;
 }
 
-/** Returns the imports that have suspected duplicates, newest first. */
-export function listFlaggedImports(context: CoreContext): Promise<FlaggedImport[]> {
-  return context.database
-    .selectFrom('transactions')
-    .crossJoin('importBatches')
-    .whereRef('importBatches.id', '=', 'transactions.sourceRef')
+/** Returns null when no transaction of the batch `batchId` is a suspected duplicate. */
+export async function findFlaggedImport(
+  context: CoreContext,
+  batchId: string,
+): Promise<FlaggedImport | null> {
+  const flaggedImport = await context.database
+    .selectFrom('importBatches')
+    .innerJoin('transactions', 'transactions.sourceRef', 'importBatches.id')
+    .where('importBatches.id', '=', batchId)
     .where(IS_SUSPECTED)
-    .select(({ fn }) => ['importBatches.id', 'fileName', fn.countAll<number>().as('suspectedCount')])
+    .select(({ fn }) => ['fileName', fn.countAll<number>().as('suspectedCount')])
     .groupBy('importBatches.id')
-    .orderBy('importBatches.at', 'desc')
-    .execute();
+    .executeTakeFirst();
+  return flaggedImport ?? null;
 }
 
 /** Marks every suspected transaction of the batch `batchId` as not a duplicate, and returns their count. */
@@ -32,12 +34,14 @@ export function clearImportFlags(
   batchId: string,
   onProgress?: ProgressListener,
 ): Promise<Result<number>> {
-  return runWrite(context, (writeContext) =>
-    processBatchTransactions(
-      writeContext,
-      { batchId, condition: IS_SUSPECTED },
-      (records) => updateTransactions(writeContext, records, { duplicateFlag: 'cleared' }),
+  return runWrite(context, async (writeContext) => {
+    const records = await listBatchTransactions(writeContext, batchId, IS_SUSPECTED);
+    await processInChunks(
+      records,
+      UPDATE_CHUNK_SIZE,
+      (chunk) => updateTransactions(writeContext, chunk, { duplicateFlag: 'cleared' }),
       onProgress,
-    ),
-  );
+    );
+    return records.length;
+  });
 }

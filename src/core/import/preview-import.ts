@@ -1,7 +1,7 @@
 import type { CoreContext } from '@/core/common/context';
 import { getCurrency } from '@/core/common/currency';
 import { groupBy } from '@/core/common/group-by';
-import type { ProgressListener } from '@/core/common/progress';
+import { type ProgressListener, yieldToEventLoop } from '@/core/common/progress';
 import { requireOrganisation } from '@/core/settings/organisation';
 import type { ImportTarget } from '@/db/tables/import';
 
@@ -102,9 +102,11 @@ export async function previewImport(
     quantities: listSamples(file.rows, QUANTITY_COLUMNS),
   };
   const currency = getCurrency((await requireOrganisation(context)).currencyCode);
+  await yieldToEventLoop();
   const decision = decideFileFormat(samples, currency, answers);
   if (decision.status === 'question') return decision;
 
+  await yieldToEventLoop();
   const source = { file, format: decision.format, createsMissingParties };
   const { rows } = await planImport(context, source, onProgress);
   const counts = { valid: 0, invalid: 0, duplicate: 0 };

@@ -37,6 +37,12 @@ test('does not read a column of another unit as the amount', async () => {
   });
 });
 
+test('does not take a row that contains a column synonym for the header', async () => {
+  expect(await readLines(['roles,phone', 'worker,1', 'supplier,2'], 'people')).toMatchObject({
+    errors: [{ code: 'columnsMissing', params: { rowNumber: 1, columns: 'name' } }],
+  });
+});
+
 test('refuses a repeated column', async () => {
   expect(await readLines(['date,type,amount,account,Amount', 'a,b,c,d,e'])).toMatchObject({
     errors: [{ code: 'columnRepeated', params: { column: 'amount' } }],
@@ -60,6 +66,17 @@ test.each([
   ['zones', ['name,acres', 'Grand total,12']],
 ])('marks a totals row of %s', async (target, lines) => {
   expect(unwrapResult(await readLines(lines, target)).rows[0].errors).toEqual([{ code: 'totalRow' }]);
+});
+
+test.each([
+  ['? 50,Cash,,', ['amount']],
+  ['50,Cash,????,', ['party']],
+  ['50,Cash,,???? ???', ['note']],
+  ['50,Cash,,???', []],
+])('finds the text that a legacy encoding replaced in %s', async (cells, columns) => {
+  const file = await readLines(['date,type,amount,account,party,note', `a,b,${cells}`]);
+
+  expect(unwrapResult(file).rows[0].errors.map(({ field }) => field)).toEqual(columns);
 });
 
 test.each(IMPORT_TARGETS)('reads every column of the %s template', async (target) => {

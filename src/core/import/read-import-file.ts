@@ -20,15 +20,22 @@ export interface ImportFile {
   rows: FileRow[];
   /** The header names of the columns that the target does not have. */
   ignoredColumns: string[];
+  /** The number of non-empty rows above the header. */
+  preambleRowCount: number;
 }
 
 /** The column of each header cell, or undefined for an unknown name. */
 type HeaderColumns = (ImportColumn | undefined)[];
 
 const CHUNK_SIZE = 500;
+const MAX_SCORED_COLUMN_COUNT = 4;
 /** The hint in `Amount (Rs.)` or `Date (DD/MM/YYYY)`, as it appears in a header key. */
 const HEADER_HINT_PATTERN = /((in)?(₹|rs|inr|rupees)|(dd|mm|yy){3,4})$/;
 const BLANK_CELL_PATTERN = /^[-–—]*$/;
+/** Excel's plain CSV format replaces `₹` and each Devanagari character with `?`, and the result is valid UTF-8. */
+const LOST_WORDS_PATTERN = /\?{2,} \?{2,}/;
+const LOST_VALUE_PATTERN = /^\?{2,}$|^\? ?\d/;
+const FREE_TEXT_COLUMNS = ['note', 'description', 'reference'];
 const TOTAL_LABEL_PATTERN = /^((grand|sub)[ -]?)?totals?:?$|^(कुल|योग|कुल योग)$/i;
 
 function createHeaderMatcher(target: ImportTarget): (cells: string[]) => HeaderColumns {
@@ -49,12 +56,11 @@ function createHeaderMatcher(target: ImportTarget): (cells: string[]) => HeaderC
   };
 }
 
-/** Optional columns only break a tie, so that a later, wider header cannot hide the rows of the first one. */
+/** The count is capped, so that a later, wider header cannot hide the rows below the first one. */
 function scoreHeader(target: ImportTarget, headerColumns: HeaderColumns): number {
-  const requiredColumns = REQUIRED_COLUMNS[target];
-  const requiredCount = requiredColumns.filter((column) => headerColumns.includes(column)).length;
-  const hasOptionalColumn = headerColumns.some((column) => column && !requiredColumns.includes(column));
-  return 2 * requiredCount + Number(hasOptionalColumn);
+  const knownCount = Math.min(headerColumns.filter(Boolean).length, MAX_SCORED_COLUMN_COUNT);
+  const hasRequiredColumns = REQUIRED_COLUMNS[target].every((column) => headerColumns.includes(column));
+  return 2 * knownCount + Number(hasRequiredColumns);
 }
 
 function checkHeader(target: ImportTarget, headerColumns: HeaderColumns, rowNumber: number): AppError | null {
@@ -83,6 +89,14 @@ function isTotalRow(target: ImportTarget, row: TableRow, cells: FileRow['cells']
   return REQUIRED_COLUMNS[target].some((column) => TOTAL_LABEL_PATTERN.test(cells[column] ?? firstCell));
 }
 
+function checkLostText(cells: FileRow['cells']): AppError[] {
+  const lostCell = Object.entries(cells).find(
+    ([column, text]) =>
+      LOST_WORDS_PATTERN.test(text) || (LOST_VALUE_PATTERN.test(text) && !FREE_TEXT_COLUMNS.includes(column)),
+  );
+  return lostCell ? [{ code: 'textLost', field: lostCell[0], params: { value: lostCell[1] } }] : [];
+}
+
 /** Reads `bytes` as a table of `target`. It does not touch the database. */
 export async function readImportFile(
   target: ImportTarget,
@@ -92,7 +106,7 @@ export async function readImportFile(
   const matchHeader = createHeaderMatcher(target);
   const table = await readTable(bytes, (cells) => scoreHeader(target, matchHeader(cells)));
   if (!table.ok) return table;
-  const { header } = table.value;
+  const { header, preamble } = table.value;
   const headerColumns = matchHeader(header.cells);
   const headerError = checkHeader(target, headerColumns, header.rowNumber);
   if (headerError) return createFailure(headerError);
@@ -102,10 +116,12 @@ export async function readImportFile(
   await processInChunks(table.value.rows, CHUNK_SIZE, (chunk) => {
     for (const row of chunk) {
       const cells = mapCells(row, headerColumns);
-      const errors: AppError[] = isTotalRow(target, row, cells) ? [{ code: 'totalRow' }] : checkRowWidth(row);
+      const errors: AppError[] = isTotalRow(target, row, cells)
+        ? [{ code: 'totalRow' }]
+        : [...checkRowWidth(row), ...checkLostText(cells)];
       rows.push({ rowNumber: row.rowNumber, cells, errors });
     }
   });
   const ignoredColumns = header.cells.filter((cell, index) => cell !== '' && !headerColumns[index]);
-  return createSuccess({ name, target, rows, ignoredColumns });
+  return createSuccess({ name, target, rows, ignoredColumns, preambleRowCount: preamble.length });
 }

@@ -1,6 +1,7 @@
 import { writeAuditEntries } from '@/core/common/audit';
 import type { CoreContext, WriteContext } from '@/core/common/context';
 import { createNameKey } from '@/core/common/name-key';
+import { processInChunks, type ProgressListener } from '@/core/common/progress';
 import { rejectInput } from '@/core/common/result';
 import { insertRows } from '@/db/insert-rows';
 import { selectValues } from '@/db/select-values';
@@ -19,6 +20,8 @@ export interface TransactionOrigin {
   source: TransactionSource;
   sourceRef: string | null;
 }
+
+export const UPDATE_CHUNK_SIZE = 250;
 
 export const MANUAL_ORIGIN: TransactionOrigin = { source: 'manual', sourceRef: null };
 
@@ -142,10 +145,21 @@ export async function editTransaction(
 }
 
 /** Voids the active ones of `records`. A void record is never flagged. */
-export async function markTransactionsVoid(context: WriteContext, records: Transaction[]): Promise<void> {
+export async function markTransactionsVoid(
+  context: WriteContext,
+  records: Transaction[],
+  onProgress?: ProgressListener,
+): Promise<void> {
   const activeRecords = records.filter(({ status }) => status === 'active');
-  await updateTransactions(context, activeRecords, { status: 'void', duplicateFlag: 'none' }, 'void');
-  await unflagUnmatched(context, activeRecords);
+  const changes = { status: 'void', duplicateFlag: 'none' } as const;
+  await processInChunks(
+    activeRecords,
+    UPDATE_CHUNK_SIZE,
+    (chunk) => updateTransactions(context, chunk, changes, 'void'),
+    onProgress,
+  );
+  // All are voided first, so that `records` are never compared with each other, which would be quadratic.
+  await processInChunks(activeRecords, UPDATE_CHUNK_SIZE, (chunk) => unflagUnmatched(context, chunk));
 }
 
 /** Restores `record` if it is void, and runs the duplicate check again. */

@@ -14,7 +14,7 @@ import {
 import { useCommand } from '@/features/common/use-command';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { getHistoryHref } from '@/features/history/history-href';
-import { FlaggedImports } from '@/features/import/flagged-imports';
+import { ImportFlagsBanner } from '@/features/import/import-flags-banner';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { IconButton } from '@/ui/icon-button';
@@ -92,7 +92,9 @@ export function DuplicatesScreen(): ReactNode {
       }
       footer={step && <ReviewFooter step={step} onMove={setPosition} />}
     >
-      <FlaggedImports />
+      {step?.suspect.source === 'import' && step.suspect.sourceRef && (
+        <ImportFlagsBanner batchId={step.suspect.sourceRef} />
+      )}
       <QueryView query={query}>
         {(pair) => (pair ? <DuplicatePairView pair={pair} /> : <NoDuplicates />)}
       </QueryView>

@@ -16,6 +16,7 @@ export function NoTransactions(): ReactNode {
         icon: Plus,
         onPress: () => router.push('/transactions/edit'),
       }}
+      secondaryAction={{ label: t('import.fromFile'), onPress: () => router.push('/import') }}
     />
   );
 }

@@ -7,9 +7,9 @@ export const importMessages = {
     transactions: {
       name: 'Transactions',
       title: 'Import transactions',
-      hint: 'A cash book, or an export from this app',
+      hint: 'A cash book or an export',
     },
-    people: { name: 'People', title: 'Import people', hint: 'Customers, suppliers, and workers with wages' },
+    people: { name: 'People', title: 'Import people', hint: 'Customers, suppliers and workers' },
     categories: { name: 'Categories', title: 'Import categories', hint: 'With their subcategories' },
     accounts: { name: 'Accounts', title: 'Import accounts', hint: 'With their opening balances' },
     costCentres: { name: 'Cost centres', title: 'Import cost centres', hint: 'Crops and activities' },
@@ -105,7 +105,7 @@ export const importMessages = {
     headings: {
       valid: 'These rows will be imported',
       invalid: 'These rows will be left out',
-      duplicate: 'These rows are already recorded',
+      duplicate: 'Already recorded',
     },
     empty: {
       valid: 'No row can be imported as it is.',
@@ -114,6 +114,8 @@ export const importMessages = {
     },
     columnError: '{{column}}: {{message}}',
     columnEmpty: '{{column}} is missing.',
+    preamble_one: '{{count}} row above the column names is skipped.',
+    preamble_other: '{{count}} rows above the column names are skipped.',
     ignoredColumns: 'These columns are not imported: {{columns}}.',
     unknownNames: 'Names that the app does not know',
     addName: 'Add {{name}}',
@@ -125,7 +127,7 @@ export const importMessages = {
     unknownParties_one: '{{count}} name is not in People',
     unknownParties_other: '{{count}} names are not in People',
     importAnyway: 'Import anyway',
-    importAnywayHint: 'Saved as a possible duplicate',
+    importAnywayHint: 'Marks it as a possible duplicate',
     keepAll: 'Import all anyway',
     keepNone: 'Leave all out',
     checking: 'Checking the rows',
@@ -163,7 +165,7 @@ export const importMessages = {
     complete: 'Everything in {{fileName}} is now in your records.',
     leftOut_one: '{{count, number}} row of {{fileName}} was left out.',
     leftOut_other: '{{count, number}} rows of {{fileName}} were left out.',
-    seeRecords: 'See them',
+    seeRecords: 'See what was imported',
   },
   batches: {
     title: 'Past imports',

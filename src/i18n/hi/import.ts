@@ -8,7 +8,7 @@ export const importMessages: Translation<typeof english> = {
   chooseTarget: 'आपकी फ़ाइल में क्या है?',
   targets: {
     transactions: { name: 'लेन-देन', title: 'लेन-देन इंपोर्ट करें', hint: 'रोकड़ बही, या इसी ऐप का एक्सपोर्ट' },
-    people: { name: 'लोग', title: 'लोग इंपोर्ट करें', hint: 'ग्राहक, सप्लायर, और दिहाड़ी के साथ मज़दूर' },
+    people: { name: 'लोग', title: 'लोग इंपोर्ट करें', hint: 'ग्राहक, सप्लायर और मज़दूर' },
     categories: { name: 'श्रेणियाँ', title: 'श्रेणियाँ इंपोर्ट करें', hint: 'उपश्रेणियों के साथ' },
     accounts: { name: 'खाते', title: 'खाते इंपोर्ट करें', hint: 'शुरुआती बैलेंस के साथ' },
     costCentres: { name: 'लागत केंद्र', title: 'लागत केंद्र इंपोर्ट करें', hint: 'फ़सलें और काम' },
@@ -94,7 +94,7 @@ export const importMessages: Translation<typeof english> = {
     changeFile: 'दूसरी फ़ाइल चुनें',
     row: 'लाइन {{rowNumber}}',
     statuses: { valid: 'सही', invalid: 'गलत', duplicate: 'दोहरी' },
-    headings: { valid: 'ये लाइनें इंपोर्ट होंगी', invalid: 'ये लाइनें छोड़ दी जाएँगी', duplicate: 'ये लाइनें पहले से दर्ज हैं' },
+    headings: { valid: 'ये लाइनें इंपोर्ट होंगी', invalid: 'ये लाइनें छोड़ दी जाएँगी', duplicate: 'पहले से दर्ज' },
     empty: {
       valid: 'कोई लाइन ऐसे ही इंपोर्ट नहीं हो सकती।',
       invalid: 'किसी लाइन में गलती नहीं है।',
@@ -102,6 +102,8 @@ export const importMessages: Translation<typeof english> = {
     },
     columnError: '{{column}}: {{message}}',
     columnEmpty: '{{column}} खाली है।',
+    preamble_one: 'कॉलम के नामों के ऊपर की {{count}} लाइन छोड़ दी गई है।',
+    preamble_other: 'कॉलम के नामों के ऊपर की {{count}} लाइनें छोड़ दी गई हैं।',
     ignoredColumns: 'ये कॉलम इंपोर्ट नहीं होंगे: {{columns}}।',
     unknownNames: 'ये नाम ऐप में नहीं हैं',
     addName: '{{name}} जोड़ें',
@@ -150,7 +152,7 @@ export const importMessages: Translation<typeof english> = {
     complete: '{{fileName}} का सब कुछ अब आपके रिकॉर्ड में है।',
     leftOut_one: '{{fileName}} की {{count, number}} लाइन छोड़ दी गई।',
     leftOut_other: '{{fileName}} की {{count, number}} लाइनें छोड़ दी गईं।',
-    seeRecords: 'इन्हें देखें',
+    seeRecords: 'जो इंपोर्ट हुआ, वह देखें',
   },
   batches: {
     title: 'पिछले इंपोर्ट',

@@ -6,7 +6,7 @@ import { importCsv, listStoredTransactions, previewCsv } from '@test/support/imp
 import { createTestContext } from '@test/support/test-context';
 
 import { undoImport } from '../import-batches';
-import { clearImportFlags, listFlaggedImports } from '../import-flags';
+import { clearImportFlags, findFlaggedImport } from '../import-flags';
 
 const OPTIONS = { createsMissingParties: true };
 
@@ -116,9 +116,11 @@ test('clears the flags of one import only', async () => {
   const otherBatch = await importCsv(context, createLines(['2026-04-04,Dairy']));
 
   expect(await clearImportFlags(context, context.batch.id)).toEqual({ ok: true, value: 2 });
-  expect(await listFlaggedImports(context)).toEqual([
-    { id: otherBatch.id, fileName: 'book.csv', suspectedCount: 1 },
-  ]);
+  expect(await findFlaggedImport(context, context.batch.id)).toBeNull();
+  expect(await findFlaggedImport(context, otherBatch.id)).toEqual({
+    fileName: 'book.csv',
+    suspectedCount: 1,
+  });
 });
 
 describe('undoImport', () => {

@@ -72,6 +72,9 @@ export function PreviewList({
         value={status}
         onChange={setChosenStatus}
       />
+      {file.preambleRowCount > 0 && (
+        <Banner tone="info" message={t('import.preview.preamble', { count: file.preambleRowCount })} />
+      )}
       {file.ignoredColumns.length > 0 && (
         <Banner
           message={t('import.preview.ignoredColumns', {
@@ -80,7 +83,7 @@ export function PreviewList({
         />
       )}
       {options}
-      {status === 'invalid' && <UnknownNames names={preview.unknownNames} />}
+      {status === 'invalid' && <UnknownNames names={preview.unknownNames} isReadOnly={isReadOnly} />}
       {rows.length > 0 && (
         <SectionHeader
           title={t(`import.preview.headings.${status}`)}

@@ -23,9 +23,14 @@ const ADDABLE_TABLES: Partial<Record<ImportColumn, MasterTable>> = {
   zone: 'zones',
 };
 
-function UnknownNameRow({ column, name, rowCount }: UnknownName): ReactNode {
+function UnknownNameRow({
+  column,
+  name,
+  rowCount,
+  isReadOnly,
+}: UnknownName & { isReadOnly: boolean }): ReactNode {
   const { t } = useTranslation();
-  const table = ADDABLE_TABLES[column];
+  const table = isReadOnly ? undefined : ADDABLE_TABLES[column];
   return (
     <ListRow
       title={truncateText(name)}
@@ -37,7 +42,13 @@ function UnknownNameRow({ column, name, rowCount }: UnknownName): ReactNode {
   );
 }
 
-export function UnknownNames({ names }: { names: UnknownName[] }): ReactNode {
+export function UnknownNames({
+  names,
+  isReadOnly,
+}: {
+  names: UnknownName[];
+  isReadOnly: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   if (names.length === 0) return null;
   const hiddenCount = names.length - MAX_LISTED_COUNT;
@@ -46,7 +57,11 @@ export function UnknownNames({ names }: { names: UnknownName[] }): ReactNode {
       <SectionHeader title={t('import.preview.unknownNames')} />
       <ListCard>
         {names.slice(0, MAX_LISTED_COUNT).map((unknownName) => (
-          <UnknownNameRow key={`${unknownName.column} ${unknownName.name}`} {...unknownName} />
+          <UnknownNameRow
+            key={`${unknownName.column} ${unknownName.name}`}
+            {...unknownName}
+            isReadOnly={isReadOnly}
+          />
         ))}
         {hiddenCount > 0 && (
           <ListRow title={t('import.preview.moreNames', { count: hiddenCount })} titleColor="textSecondary" />

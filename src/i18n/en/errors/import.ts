@@ -35,6 +35,8 @@ export const importErrors: Record<ImportErrorCode, string> = {
   nameUnknown: 'There is no {{noun}} named “{{value}}”.',
   nameAmbiguous: '“{{value}}” could be any of: {{candidates}}. Write the one that you mean in full.',
   nameIndistinct: 'More than one {{noun}} is named “{{value}}”. Tell them apart in Masters first.',
+  textLost:
+    '“{{value}}” has question marks where Hindi letters or ₹ were. Save the original again as “CSV UTF-8”.',
   digitsLost:
     'The spreadsheet has shortened this number to “{{value}}”. Format the column as text and type it again.',
   wageWithoutWorkerRole: 'Only a worker can have a wage. Add the role “worker”, or leave the wage empty.',

@@ -28,6 +28,7 @@ export const importErrors: Record<ImportErrorCode, string> = {
   nameUnknown: '“{{value}}” नाम से कोई {{noun}} नहीं है।',
   nameAmbiguous: '“{{value}}” इनमें से कोई भी हो सकता है: {{candidates}}। सही वाला पूरा लिखें।',
   nameIndistinct: '“{{value}}” नाम से एक से ज़्यादा {{noun}} हैं। पहले सूचियों में उन्हें अलग पहचान दें।',
+  textLost: '“{{value}}” में हिंदी अक्षरों या ₹ की जगह प्रश्न चिह्न हैं। असली फ़ाइल को फिर से “CSV UTF-8” में सेव करें।',
   digitsLost: 'स्प्रेडशीट ने यह नंबर छोटा करके “{{value}}” कर दिया है। कॉलम को टेक्स्ट बनाकर नंबर फिर से लिखें।',
   wageWithoutWorkerRole: 'दिहाड़ी सिर्फ़ मज़दूर की होती है। भूमिका में “worker” जोड़ें, या दिहाड़ी खाली छोड़ें।',
   totalRow: 'यह कुल जोड़ की लाइन लगती है।',

@@ -2,7 +2,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { clearImportFlags, type FlaggedImport, listFlaggedImports } from '@/core/import/import-flags';
+import { clearImportFlags, type FlaggedImport, findFlaggedImport } from '@/core/import/import-flags';
 import { useCommand } from '@/features/common/use-command';
 import { useConfirm } from '@/features/common/use-confirm';
 import { useCoreQuery } from '@/features/common/use-core-query';
@@ -10,17 +10,19 @@ import { useProgress } from '@/features/common/use-progress';
 import { Banner } from '@/ui/banner';
 import { ProgressBar } from '@/ui/progress-bar';
 
-/** For Duplicates review: offers to clear all the flags of each import that has more than one. */
-export function FlaggedImports(): ReactNode {
+/** For Duplicates review: offers to clear all the flags of the import `batchId`, if it has more than one. */
+export function ImportFlagsBanner({ batchId }: { batchId: string }): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const { data: flaggedImports = [] } = useCoreQuery(['flaggedImports'], listFlaggedImports);
+  const { data: flaggedImport } = useCoreQuery(['flaggedImport', batchId], (context) =>
+    findFlaggedImport(context, batchId),
+  );
   const { fraction, onProgress, resetProgress } = useProgress();
-  const clear = useCommand((context, batchId: string) => clearImportFlags(context, batchId, onProgress), {
+  const clear = useCommand((context) => clearImportFlags(context, batchId, onProgress), {
     successMessage: (count) => t('import.flags.cleared', { count }),
   });
 
-  async function confirmClear({ id, fileName, suspectedCount: count }: FlaggedImport): Promise<void> {
+  async function confirmClear({ fileName, suspectedCount: count }: FlaggedImport): Promise<void> {
     const isConfirmed = await confirm({
       title: t('import.flags.clearTitle', { count }),
       message: t('import.flags.clearMessage', { fileName }),
@@ -28,20 +30,18 @@ export function FlaggedImports(): ReactNode {
     });
     if (!isConfirmed) return;
     resetProgress();
-    await clear.run(id);
+    await clear.run();
   }
 
   if (clear.isPending) return <ProgressBar label={t('import.flags.clearing')} fraction={fraction} />;
-  return flaggedImports
-    .filter(({ suspectedCount }) => suspectedCount > 1)
-    .map((flaggedImport) => (
-      <Banner
-        key={flaggedImport.id}
-        tone="info"
-        icon={FileSpreadsheet}
-        title={flaggedImport.fileName}
-        message={t('import.flags.message', { count: flaggedImport.suspectedCount })}
-        action={{ label: t('import.flags.clear'), onPress: () => confirmClear(flaggedImport) }}
-      />
-    ));
+  if (!flaggedImport || flaggedImport.suspectedCount < 2) return null;
+  return (
+    <Banner
+      tone="info"
+      icon={FileSpreadsheet}
+      title={flaggedImport.fileName}
+      message={t('import.flags.message', { count: flaggedImport.suspectedCount })}
+      action={{ label: t('import.flags.clear'), onPress: () => confirmClear(flaggedImport) }}
+    />
+  );
 }
