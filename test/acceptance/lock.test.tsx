@@ -1,11 +1,15 @@
 import { backgroundApp, setAppState } from '@test/support/app-state';
+import { pressControl, typeAmount } from '@test/support/editor-steps';
+import { insertCategory } from '@test/support/factories';
 import { createFakeServices } from '@test/support/fake-services';
 import { createServicesWithPin, enterDigits, PIN, pressButton } from '@test/support/lock-steps';
+import { takeNetworkCalls } from '@test/support/network-guard';
 import { navigateTo, renderApp } from '@test/support/render-app';
 import { createTestContext } from '@test/support/test-context';
+import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
-import { Platform } from 'react-native';
+import { Linking as AndroidLinking, Platform } from 'react-native';
 
 const FARM_NAME = 'Green Valley Farm';
 const LOCKED_TITLE = 'Your books are locked';
@@ -27,6 +31,11 @@ async function launchUnlocked(url?: string) {
 async function unlockApp(services) {
   services.authenticator.result = 'success';
   await pressButton('Unlock');
+}
+
+function setLaunchUrl(url: string) {
+  if (Platform.OS === 'ios') jest.mocked(Linking.getLinkingURL).mockReturnValueOnce(url);
+  else jest.mocked(AndroidLinking.getInitialURL).mockResolvedValueOnce(url);
 }
 
 /** Queries skip what is hidden from the accessibility tree. */
@@ -61,6 +70,30 @@ describe('acceptance check 11: lock on return', () => {
   });
 });
 
+describe('acceptance check 12: no network needed', () => {
+  afterEach(() => onlineManager.setOnline(true));
+
+  // Every other screen test runs under the same network guard.
+  test('records an expense and shows it in History and a report while offline', async () => {
+    onlineManager.setOnline(false);
+    const context = await createTestContext({ openingBalance: 5_000_00 });
+    await insertCategory(context, { name: 'Fuel' });
+    const { user } = await renderApp(context);
+
+    await pressControl(user, 'Add');
+    await typeAmount(user, '1200');
+    await pressControl(user, 'Fuel', 'radio');
+    await pressControl(user, 'Save expense');
+    await pressControl(user, 'History', 'tab');
+    await screen.findByRole('button', { name: /^Fuel.*₹1,200.00/ });
+    await pressControl(user, 'Reports', 'tab');
+    await pressControl(user, /^Income and expense/);
+
+    expect(await screen.findByRole('button', { name: /^Fuel ?₹1,200.00/ })).toBeVisible();
+    expect(takeNetworkCalls()).toEqual([]);
+  });
+});
+
 describe('while locked', () => {
   test('mounts no screen after a cancelled prompt at launch, and offers no PIN', async () => {
     const context = await createTestContext();
@@ -74,7 +107,7 @@ describe('while locked', () => {
   });
 
   test('shows nothing for a deep link at launch, and opens the Dashboard on unlock', async () => {
-    jest.mocked(Linking.getLinkingURL).mockReturnValueOnce('farmfinance://settings');
+    setLaunchUrl('farmfinance://settings');
     const context = await createTestContext();
     const services = createFakeServices(context);
     services.authenticator.result = 'failure';

@@ -3,7 +3,7 @@ import { createFakeServices } from '@test/support/fake-services';
 import { choosePin, createServicesWithPin, enterDigits, PIN, pressButton } from '@test/support/lock-steps';
 import { renderApp } from '@test/support/render-app';
 import { createEmptyContext, createTestContext } from '@test/support/test-context';
-import { act, renderHook, screen } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
 
 import { setPin } from '@/core/lock/set-pin';
 import { resolveUnlockMethods } from '@/core/lock/unlock-methods';
@@ -36,6 +36,24 @@ describe('the PIN', () => {
 
     expect(await screen.findByText(UNLOCKED_TEXT)).toBeVisible();
     expect(await verifySecret(services, 'recoveryCode', recoveryCode)).toBe(true);
+  });
+
+  test('cannot be skipped at the end of first run on a phone with no lock', async () => {
+    const context = await createEmptyContext();
+    const services = createFakeServices(context);
+    services.authenticator.result = 'not-enrolled';
+    await renderApp(context, { services });
+    await pressButton('Get started');
+    await fireEvent.changeText(await screen.findByLabelText('Farm name'), 'Green Valley Farm');
+    await pressButton('Continue');
+    await screen.findByText('Choose categories');
+    await pressButton('Continue');
+    await pressButton('Add Cash');
+
+    await pressButton('Finish setup');
+
+    const startButton = await screen.findByRole('button', { name: 'Set a PIN' });
+    expect(screen.getAllByRole('button')).toEqual([startButton]);
   });
 
   test('unlocks after a failed prompt', async () => {

@@ -1,3 +1,4 @@
+import { backgroundApp } from '@test/support/app-state';
 import { renderApp } from '@test/support/render-app';
 import { takeNetworkCalls } from '@test/support/network-guard';
 import { createFakeServices } from '@test/support/fake-services';
@@ -20,6 +21,17 @@ test('uses Hindi on a phone whose language is Hindi', async () => {
   await renderApp(context, { services: { ...createFakeServices(context), deviceLanguageCode: 'hi' } });
 
   expect(await screen.findByRole('tab', { name: 'होम' })).toBeOnTheScreen();
+});
+
+test('shows the new month on the Dashboard after a return to the app past midnight', async () => {
+  const context = await createTestContext();
+  context.clock.setTime('2026-04-30T23:59');
+  await renderApp(context);
+  await screen.findByText('April income');
+
+  await backgroundApp(context.clock, 2);
+
+  expect(await screen.findByText('May income')).toBeOnTheScreen();
 });
 
 test('explains a database that cannot be opened, and opens it on retry', async () => {
