@@ -17,9 +17,11 @@ export function splitRange(
   getNextStart: (start: CalendarDate) => CalendarDate,
 ): DateRange[] {
   const ranges: DateRange[] = [];
-  for (let start = range.start; start <= range.end; start = getNextStart(start)) {
-    const end = addDays(getNextStart(start), -1);
-    ranges.push({ start, end: end < range.end ? end : range.end });
+  let { start } = range;
+  while (start <= range.end) {
+    const nextStart = getNextStart(start);
+    ranges.push({ start, end: nextStart > range.end ? range.end : addDays(nextStart, -1) });
+    start = nextStart;
   }
   return ranges;
 }

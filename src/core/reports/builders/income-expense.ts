@@ -1,12 +1,13 @@
 import { groupBy } from '@/core/common/group-by';
-import { type Money, sumMoney } from '@/core/common/money';
+import { sumMoney } from '@/core/common/money';
 import { type CashFlow, getCashFlowKey } from '@/core/ledger/category-totals';
-import { listPeriodTotals } from '@/core/ledger/monthly-totals';
 import type { TransactionFilter } from '@/core/ledger/transaction-filter';
 
-import { listChartPeriods } from '../chart-periods';
+import { type ChartPeriod, listChartPeriods } from '../chart-periods';
 import {
+  type CategoryPeriodTotals,
   type GroupTotals,
+  listCategoryPeriodTotals,
   listGroupTotals,
   listSubcategoryTotals,
   type SubcategoryTotals,
@@ -137,25 +138,25 @@ function createSection(
   };
 }
 
-async function createChart(
-  context: ReportContext,
+function createChart(
+  locale: ReportLocale,
   request: ReportRequest,
-  { income, expense }: { income: Money; expense: Money },
-): Promise<ReportChart | undefined> {
-  const { locale } = context;
-  const periods = listChartPeriods(locale, request.range);
-  if (periods.length === 1 || income + expense === 0) return undefined;
-  const filter = createTransactionFilter(request.range, request.filters);
-  const totals = await listPeriodTotals(context, periods, filter);
+  periods: ChartPeriod[],
+  categories: CategoryPeriodTotals[],
+): ReportChart | undefined {
+  const seriesList = (['income', 'expense'] as const).map((key) => ({
+    label: locale.translate(`cashFlow.${key}`),
+    members: categories.filter((category) => getCashFlowKey(category) === key),
+  }));
+  if (periods.length === 1 || seriesList.every(({ members }) => members.length === 0)) return undefined;
   return {
-    series: [
-      { label: locale.translate('cashFlow.income'), total: income },
-      { label: locale.translate('cashFlow.expense'), total: expense },
-    ],
-    groups: totals.map((period, index) => ({
-      label: periods[index]?.label ?? '',
-      amounts: [period.income, period.expense],
-      target: createReportTarget({ ...request, range: { start: period.start, end: period.end } }),
+    series: seriesList.map(({ label, members }) => ({ label, total: sumTotals(members).amount })),
+    groups: periods.map(({ label, ...range }, index) => ({
+      label,
+      amounts: seriesList.map(({ members }) =>
+        sumMoney(members.map(({ periodAmounts }) => periodAmounts[index] ?? 0)),
+      ),
+      target: createReportTarget({ ...request, range }),
     })),
   };
 }
@@ -167,7 +168,10 @@ export async function buildIncomeExpense(
   const { locale } = context;
   const grouping = getGrouping(request) ?? 'category';
   const filter = createTransactionFilter(request.range, request.filters);
-  const totals = await listGroupTotals(context, filter, `${grouping}Id`);
+  const periods = listChartPeriods(locale, request.range);
+  const categories = await listCategoryPeriodTotals(context, filter, periods);
+  const totals: GroupTotals[] =
+    grouping === 'category' ? categories : await listGroupTotals(context, filter, `${grouping}Id`);
   const groupingData = await loadGroupingData(context, grouping, filter, totals);
 
   const totalsByKey = groupBy(totals, getCashFlowKey);
@@ -182,7 +186,7 @@ export async function buildIncomeExpense(
       isSigned: true,
     },
     figures: [],
-    chart: await createChart(context, request, { income, expense }),
+    chart: createChart(locale, request, periods, categories),
     sections: (Object.keys(CASH_FLOW_FILTERS) as (keyof CashFlow)[]).map((key) =>
       createSection(
         locale,

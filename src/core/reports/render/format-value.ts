@@ -48,14 +48,3 @@ export function formatFigure(locale: ReportLocale, { type, value, isSigned }: Re
     ? formatMoney(value, locale.currency, { hasPlusSign: isSigned })
     : formatValue(locale, type, value);
 }
-
-/** `formatValue` with a cache of dates and marks, which repeat in a long report and are slow to format. */
-export function createValueFormatter(locale: ReportLocale): (type: ValueType, value: CellValue) => string {
-  const cachedTexts = new Map<CellValue, string>();
-  return (type, value) => {
-    if (type !== 'date' && type !== 'mark') return formatValue(locale, type, value);
-    const text = cachedTexts.get(value) ?? formatValue(locale, type, value);
-    cachedTexts.set(value, text);
-    return text;
-  };
-}

@@ -2,12 +2,10 @@ import { processInChunks } from '@/core/common/progress';
 
 import type { Report, ReportColumn, ReportRow, ReportSection } from '../report';
 import type { ReportLocale } from '../report-locale';
-import { createValueFormatter, isNumericType } from './format-value';
+import { formatValue, isNumericType } from './format-value';
 import { renderElement, renderText } from './html';
 
 const ROWS_PER_CHUNK = 100;
-
-type ValueFormatter = ReturnType<typeof createValueFormatter>;
 
 function getCellClass({ type, role }: ReportColumn): string {
   if (role === 'title') return 'text name';
@@ -23,12 +21,12 @@ async function renderRows(rows: ReportRow[], renderRow: (row: ReportRow) => stri
 /** The title is in the table's head, so that it repeats on each page with the column labels. */
 async function renderTable(
   { title, layout, columns, rows, total }: ReportSection,
-  formatValue: ValueFormatter,
+  locale: ReportLocale,
 ): Promise<string> {
   const classNames = columns.map(getCellClass);
   function renderRow({ cells }: ReportRow, className: string): string {
     const cellsHtml = columns.map(({ key, type }, index) =>
-      renderText('td', classNames[index] ?? '', formatValue(type, cells[key])),
+      renderText('td', classNames[index] ?? '', formatValue(locale, type, cells[key])),
     );
     return renderElement('tr', className, cellsHtml);
   }
@@ -51,10 +49,10 @@ async function renderTable(
 async function renderSlips(
   { title, columns, rows }: ReportSection,
   report: Report,
-  formatValue: ValueFormatter,
+  locale: ReportLocale,
 ): Promise<string> {
   function renderLine({ key, label, type, role }: ReportColumn, { cells }: ReportRow): string {
-    const text = formatValue(type, cells[key]);
+    const text = formatValue(locale, type, cells[key]);
     if (role === 'title') return renderText('p', 'strong', text);
     if (type === 'signature') return renderText('p', 'signature', label);
     if (text === '') return '';
@@ -71,11 +69,10 @@ async function renderSlips(
 }
 
 export async function renderSections(report: Report, locale: ReportLocale): Promise<string> {
-  const formatValue = createValueFormatter(locale);
   const parts: string[] = [];
   await processInChunks(report.sections, 1, async ([section]) => {
-    if (section?.layout === 'slips') parts.push(await renderSlips(section, report, formatValue));
-    else if (section) parts.push(await renderTable(section, formatValue));
+    if (section?.layout === 'slips') parts.push(await renderSlips(section, report, locale));
+    else if (section) parts.push(await renderTable(section, locale));
   });
   return renderElement('main', '', parts);
 }

@@ -5,35 +5,30 @@ import { processInChunks, type ProgressListener } from '@/core/common/progress';
 import { type CellValue, countReportRows, type Report, type ReportColumn, type ReportRow } from '../report';
 import type { ValueType } from '../report-fields';
 import type { ReportLocale } from '../report-locale';
-import { createValueFormatter } from './format-value';
+import { formatValue } from './format-value';
 
 const ROWS_PER_CHUNK = 250;
 
-type CellConverter = (type: ValueType, value: CellValue) => CsvCell;
-
 /** Amounts are plain decimals and dates are `YYYY-MM-DD`, which a spreadsheet reads as numbers and dates. */
-function createCellConverter(locale: ReportLocale): CellConverter {
-  const formatValue = createValueFormatter(locale);
-  return (type, value) => {
-    if (typeof value !== 'number') return type === 'mark' ? formatValue(type, value) : (value ?? null);
-    if (type === 'money') return createDecimalCell(value, locale.currency.decimals);
-    return { decimalText: formatValue(type, value) };
-  };
+function convertCell(locale: ReportLocale, type: ValueType, value: CellValue): CsvCell {
+  if (typeof value !== 'number') return type === 'mark' ? formatValue(locale, type, value) : (value ?? null);
+  if (type === 'money') return createDecimalCell(value, locale.currency.decimals);
+  return { decimalText: formatValue(locale, type, value) };
 }
 
 function convertRow(
   { cells, parentTitle }: ReportRow,
   columns: ReportColumn[],
-  convertCell: CellConverter,
+  locale: ReportLocale,
 ): CsvCell[] {
   return columns.map(({ key, type, role }) =>
     role === 'title' && parentTitle !== undefined
       ? `${parentTitle} › ${cells[key]}`
-      : convertCell(type, cells[key]),
+      : convertCell(locale, type, cells[key]),
   );
 }
 
-function createHeadingRows(report: Report, locale: ReportLocale, convertCell: CellConverter): CsvCell[][] {
+function createHeadingRows(report: Report, locale: ReportLocale): CsvCell[][] {
   return [
     [report.organisation.name],
     [report.title],
@@ -44,7 +39,7 @@ function createHeadingRows(report: Report, locale: ReportLocale, convertCell: Ce
     [],
     ...[report.headline, ...report.figures].map(({ label, type, value }) => [
       label,
-      convertCell(type, value),
+      convertCell(locale, type, value),
     ]),
   ];
 }
@@ -55,13 +50,12 @@ export async function writeReportCsv(
   file: WritableFile,
   onProgress?: ProgressListener,
 ): Promise<void> {
-  const convertCell = createCellConverter(locale);
   const totalCount = countReportRows(report);
   let completedCount = 0;
-  await file.appendText(formatCsvFile(createHeadingRows(report, locale, convertCell)));
+  await file.appendText(formatCsvFile(createHeadingRows(report, locale)));
   for (const { title, columns, rows, total } of report.sections) {
     const appendRows = (chunk: ReportRow[]): Promise<void> =>
-      file.appendText(formatCsvRows(chunk.map((row) => convertRow(row, columns, convertCell))));
+      file.appendText(formatCsvRows(chunk.map((row) => convertRow(row, columns, locale))));
     await file.appendText(formatCsvRows([[], [title], columns.map(({ label }) => label)]));
     await processInChunks(rows, ROWS_PER_CHUNK, async (chunk) => {
       await appendRows(chunk);
