@@ -65,6 +65,7 @@ test('report periods, filters and empty states', async ({ app }) => {
   await app.press(app.t('reports.fields.zone'), 'tab');
   await app.capture('report-year-by-zone');
 
+  await expect(app.getControl(app.t('reports.export.action'))).toBeEnabled();
   await app.press(app.t('reports.export.action'));
   await app.capture('report-export');
   await app.press(app.t('common.close'));

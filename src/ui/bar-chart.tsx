@@ -16,6 +16,8 @@ import { Touchable } from './touchable';
 const PLOT_HEIGHT = 132;
 const TICK_LABEL_HEIGHT = 18;
 const MAX_GROUP_LABEL_COUNT = 7;
+/** Up to this many groups are each wider than `GROUP_LABEL_WIDTH`. */
+const MAX_WIDE_GROUP_COUNT = 4;
 const GROUP_LABEL_WIDTH = 56;
 
 export type BarSeries = { label: string; color: ColorRole; total?: Money };
@@ -73,7 +75,13 @@ export function BarChart({ series, groups, onPressGroup }: BarChartProps): React
                 style={styles.group}
               >
                 {index % labelInterval === 0 && (
-                  <Text variant="caption" align="center" allowFontScaling={false} style={styles.groupLabel}>
+                  <Text
+                    variant="caption"
+                    align="center"
+                    allowFontScaling={false}
+                    numberOfLines={1}
+                    style={groups.length > MAX_WIDE_GROUP_COUNT ? styles.groupLabel : styles.wideGroupLabel}
+                  >
                     {group.label}
                   </Text>
                 )}
@@ -154,5 +162,6 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   gridLine: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: colors.divider },
   groups: { position: 'absolute', inset: 0, flexDirection: 'row' },
   group: { flex: 1, minWidth: 0, alignItems: 'center', justifyContent: 'flex-end' },
+  wideGroupLabel: { maxWidth: '100%' },
   groupLabel: { width: GROUP_LABEL_WIDTH, maxWidth: GROUP_LABEL_WIDTH },
 }));

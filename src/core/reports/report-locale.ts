@@ -55,6 +55,7 @@ export type ReportLabel =
   | 'expenseAndLabour'
   | 'noCostCentre'
   | 'noCrop'
+  | 'noQuantity'
   | 'noSubcategory'
   | 'noZone'
   | 'none'

@@ -1,7 +1,5 @@
 import type { DatePreset, DateRange } from '@/core/common/date-range';
 
-import type { ReportField } from './report-fields';
-
 export const REPORT_FILTER_KEYS = ['accountId', 'categoryId', 'personId', 'costCentreId', 'zoneId'] as const;
 export type ReportFilterKey = (typeof REPORT_FILTER_KEYS)[number];
 
@@ -114,7 +112,9 @@ const FILTER_FIELDS = {
   zoneId: 'zone',
 } as const;
 
+type FilterField = (typeof FILTER_FIELDS)[ReportFilterKey] | 'worker';
+
 /** The field whose label names the filter `key` in a report of `kind`. */
-export function getFilterField(kind: ReportKind, key: ReportFilterKey): ReportField {
+export function getFilterField(kind: ReportKind, key: ReportFilterKey): FilterField {
   return key === 'personId' && REPORT_OPTIONS[kind].isAboutWorkers ? 'worker' : FILTER_FIELDS[key];
 }

@@ -2,6 +2,7 @@ import type { CalendarDate } from '@/core/common/calendar-date';
 import type { DateRange } from '@/core/common/date-range';
 import type { Money } from '@/core/common/money';
 import type { TransactionFilter } from '@/core/ledger/transaction-filter';
+import type { AccountKind } from '@/db/tables/masters';
 import type { Organisation } from '@/db/tables/settings';
 
 import type { ReportField, ValueType } from './report-fields';
@@ -53,6 +54,7 @@ export interface ReportRow {
   /** The icon and colour of the row's category. */
   icon?: string | null;
   colour?: string | null;
+  accountKind?: AccountKind;
 }
 
 export interface ReportSection {

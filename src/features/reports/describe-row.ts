@@ -14,21 +14,24 @@ export type RowDescription = {
   figures: ReportFigure[];
 };
 
-function formatCaptionPart(
-  locale: ReportLocale,
-  { key, type, phrase }: ReportColumn,
-  { cells }: ReportRow,
-): string {
-  // An overpayment is stored as a negative cost, and its phrase already gives the direction.
-  const cell = key === 'overpayments' ? -Number(cells[key]) : cells[key];
-  const isMoney = type === 'money' && typeof cell === 'number';
-  const value = isMoney
-    ? formatMoney(cell, locale.currency, { omitsZeroFraction: !cells.unit })
-    : formatValue(locale, type, cell);
-  if (!phrase) return cell === 0 && type === 'percent' ? '<1%' : value;
-  return locale
-    .translate(`phrases.${phrase}`, { value, count: Number(value), unit: cells.unit ?? '' })
-    .trim();
+const NO_BREAK_SPACE = '\u00A0';
+
+function formatCaptionValue(locale: ReportLocale, { key, type }: ReportColumn, { cells }: ReportRow): string {
+  const cell = cells[key];
+  if (type === 'percent' && cell === 0) return '<1%';
+  if (type !== 'money') return formatValue(locale, type, cell);
+  // An overpayment is a negative cost, and its phrase already gives the direction.
+  const amount = key === 'overpayments' ? -Number(cell) : Number(cell);
+  const isUnitPrice = Boolean(cells.unit);
+  return formatMoney(amount, locale.currency, { omitsZeroFraction: !isUnitPrice });
+}
+
+function formatCaptionPart(locale: ReportLocale, column: ReportColumn, row: ReportRow): string {
+  const value = formatCaptionValue(locale, column, row);
+  if (!column.phrase) return value;
+  const params = { value, count: Number(value), unit: row.cells.unit ?? '' };
+  // Keeps a number on the same line as the word that follows it.
+  return locale.translate(`phrases.${column.phrase}`, params).trim().replace(/(\d) /g, `$1${NO_BREAK_SPACE}`);
 }
 
 export function describeRow(locale: ReportLocale, columns: ReportColumn[], row: ReportRow): RowDescription {
@@ -51,7 +54,7 @@ export function describeRow(locale: ReportLocale, columns: ReportColumn[], row: 
 
   return {
     title: titleColumn ? String(cells[titleColumn.key]) : '',
-    caption: captionParts.join(' · '),
+    caption: captionParts.join(`${NO_BREAK_SPACE}· `),
     value:
       valueColumn &&
       (valueColumn.key === 'daysWorked'

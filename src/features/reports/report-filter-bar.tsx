@@ -35,7 +35,7 @@ function FilterChip({
     <>
       <Chip
         icon={MASTER_TABLE_STYLES[table].icon}
-        label={id === null ? description : (name ?? label)}
+        label={id === null ? description : (name ?? t(`reports.all.${field}`))}
         accessibilityLabel={isApplied ? description : t('reports.filterBy', { label })}
         variant={isApplied ? 'tinted' : 'outlined'}
         onPress={() => setIsOpen(true)}
@@ -47,7 +47,7 @@ function FilterChip({
           title={label}
           role={field === 'worker' ? 'isWorker' : undefined}
           isOptional
-          noneLabel={t('reports.all')}
+          noneLabel={t(`reports.all.${field}`)}
           showsArchived
           value={id}
           onChange={(value) => setFilter(value ?? undefined)}

@@ -5,7 +5,6 @@ import { formatValue } from '@/core/reports/render/format-value';
 import { Amount } from '@/ui/amount';
 import { Card, ListCard } from '@/ui/card';
 import { KeyValueRow } from '@/ui/key-value-row';
-import { ListRow } from '@/ui/list-row';
 import { RankedRow } from '@/ui/ranked-row';
 import { RowFrame } from '@/ui/row-frame';
 import { SplitLine } from '@/ui/split-line';
@@ -21,20 +20,38 @@ import { FigureTiles } from './report-summary';
 import { getRowTint, RowBadge } from './row-badge';
 import { useReportLocale } from './use-report-locale';
 
+const MAX_CAPTION_LINE_COUNT = 4;
+
 type RowProps = RowItem & RowDescription & { onPress?: () => void };
 
-function RowValue({
-  value,
-  isSigned,
-  balance,
-}: Pick<RowDescription, 'value' | 'isSigned' | 'balance'>): ReactNode {
-  if (typeof value === 'string') return <Text variant="bodyStrong">{value}</Text>;
-  if (value === undefined) return balance !== undefined && <Amount amount={balance} />;
+type RowLinesProps = Omit<RowDescription, 'figures'> & { isTotal?: boolean };
+
+/** The title and the value, above the caption and the balance. With no value, the balance is on the first line. */
+function RowLines({ title, caption, value, isSigned, balance, isTotal }: RowLinesProps): ReactNode {
+  const styles = useStyles();
+  const mainValue = value ?? balance;
+  const hasSecondAmount = value !== undefined && balance !== undefined;
+  const end =
+    typeof mainValue === 'number' ? (
+      <Amount amount={mainValue} isSigned={isSigned && value !== undefined} />
+    ) : (
+      <Text variant="bodyStrong">{mainValue}</Text>
+    );
   return (
-    <>
-      <Amount amount={value} isSigned={isSigned} />
-      {balance !== undefined && <Amount amount={balance} size="small" color="textSecondary" />}
-    </>
+    <View style={styles.fill}>
+      <SplitLine end={end}>
+        <Text variant="bodyStrong" weight={isTotal ? 700 : undefined}>
+          {title}
+        </Text>
+      </SplitLine>
+      {(caption !== '' || hasSecondAmount) && (
+        <SplitLine end={hasSecondAmount && <Amount amount={balance} size="small" color="textSecondary" />}>
+          <Text variant="secondary" numberOfLines={MAX_CAPTION_LINE_COUNT}>
+            {caption}
+          </Text>
+        </SplitLine>
+      )}
+    </View>
   );
 }
 
@@ -88,17 +105,14 @@ function NestedRow({ position, title, value, onPress }: RowProps): ReactNode {
 
 function EntryRow(props: RowProps): ReactNode {
   const styles = useStyles();
-  const { section, row, position, title, caption, onPress } = props;
+  const { section, row, position, title, onPress } = props;
   const markColumns = section.columns.filter(({ role }) => role === 'mark');
   return (
     <ListCard position={position}>
-      <ListRow
-        leading={<RowBadge section={section} row={row} title={title} />}
-        title={title}
-        subtitle={caption}
-        trailing={<RowValue {...props} />}
-        onPress={onPress}
-      />
+      <RowFrame onPress={onPress}>
+        <RowBadge section={section} row={row} title={title} />
+        <RowLines {...props} />
+      </RowFrame>
       {markColumns.length > 0 && (
         <View style={styles.belowRow}>
           <MarkCalendar columns={markColumns} cells={row.cells} />
@@ -109,19 +123,12 @@ function EntryRow(props: RowProps): ReactNode {
 }
 
 /** A section with a running balance ends with that balance instead of the sum of its rows. */
-function TotalRow({ position, title, caption, value, isSigned, balance, onPress }: RowProps): ReactNode {
-  const trailing = (
-    <RowValue value={balance === undefined ? value : undefined} isSigned={isSigned} balance={balance} />
-  );
+function TotalRow(props: RowProps): ReactNode {
+  const { position, value, balance, onPress } = props;
   return (
-    <ListRow
-      position={position}
-      title={title}
-      titleColor="link"
-      subtitle={caption}
-      trailing={trailing}
-      onPress={onPress}
-    />
+    <RowFrame position={position} onPress={onPress}>
+      <RowLines {...props} value={balance === undefined ? value : undefined} isTotal />
+    </RowFrame>
   );
 }
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { ColumnKey, ReportRow, ReportSection } from '@/core/reports/report';
 import type { MasterTable } from '@/db/tables/masters';
-import { MASTER_TABLE_STYLES } from '@/features/masters/master-badge';
+import { AccountBadge, MASTER_TABLE_STYLES } from '@/features/masters/master-badge';
 import { CategoryBadge, getCategoryTint } from '@/ui/category-badge';
 import { Avatar, IconBadge } from '@/ui/icon-badge';
 import type { TintName } from '@/ui/theme/colors';
@@ -39,6 +39,7 @@ export function RowBadge({
   title: string;
 }): ReactNode {
   if (row.icon) return <CategoryBadge icon={row.icon} colour={row.colour} />;
+  if (row.accountKind) return <AccountBadge kind={row.accountKind} />;
   // Only a transfer is a transaction without a category.
   if (row.target?.type === 'transaction') return <IconBadge icon={ArrowLeftRight} />;
   const table = getRowTable(section);

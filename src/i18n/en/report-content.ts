@@ -3,7 +3,7 @@ export const reportContent = {
   titles: {
     monthlySummary: 'Monthly summary',
     incomeExpense: 'Income and expense',
-    profit: 'Profit by zone and crop',
+    profit: 'Zone and crop profit',
     sales: 'Sales and prices',
     inputRegister: 'Input register',
     accountStatement: 'Account statement',
@@ -141,6 +141,7 @@ export const reportContent = {
     hoursAtRate: '{{hours}} h × {{amount, shortMoney}}',
     noCostCentre: 'No cost centre',
     noCrop: 'No crop',
+    noQuantity: 'No quantity entered',
     noSubcategory: 'No subcategory',
     noZone: 'No zone',
     none: 'None',

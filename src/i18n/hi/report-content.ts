@@ -143,6 +143,7 @@ export const reportContent: Translation<typeof english> = {
     hoursAtRate: '{{hours}} घंटे × {{amount, shortMoney}}',
     noCostCentre: 'बिना लागत केंद्र',
     noCrop: 'बिना फ़सल',
+    noQuantity: 'मात्रा नहीं लिखी',
     noSubcategory: 'बिना उप-श्रेणी',
     noZone: 'बिना ज़ोन',
     none: 'कोई नहीं',

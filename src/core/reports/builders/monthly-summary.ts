@@ -108,8 +108,9 @@ async function loadBalanceList(context: ReportContext, { end }: DateRange): Prom
   );
   const createTarget = (accountIds: string[]): ReportTarget =>
     createHistoryTarget({ accountIds, isBalance: true, endDate: end });
-  const rows = accounts.map(({ id, name, balance }) => ({
+  const rows = accounts.map(({ id, name, kind, balance }) => ({
     cells: { account: name, amount: balance },
+    accountKind: kind,
     target: createTarget([id]),
   }));
   return {

@@ -5,7 +5,7 @@ import type { TransactionFilter } from '@/core/ledger/transaction-filter';
 import { QUANTITY_DECIMALS } from '@/core/ledger/transaction-schema';
 
 import type { ReportContent, ReportRow } from '../report';
-import type { ReportContext } from '../report-locale';
+import type { ReportContext, ReportLocale } from '../report-locale';
 import {
   calculateUnitAmount,
   createColumns,
@@ -30,7 +30,7 @@ function getProductKey({ categoryId, subcategoryId, quantity, unit }: Sale): str
   return `${categoryId} ${subcategoryId} ${quantity === null ? '' : `/${createNameKey(unit ?? '')}`}`;
 }
 
-function createProductRow(sales: Sale[], filter: TransactionFilter, defaultUnit: string): ReportRow {
+function createProductRow(sales: Sale[], filter: TransactionFilter, locale: ReportLocale): ReportRow {
   const [{ category, categoryId, subcategoryId, icon, colour, unit, quantity: firstQuantity }] = sales as [
     Sale,
   ];
@@ -43,9 +43,10 @@ function createProductRow(sales: Sale[], filter: TransactionFilter, defaultUnit:
       product: category,
       ...(hasQuantity && {
         quantity,
-        unit: unit ?? defaultUnit,
+        unit: unit ?? locale.translate('labels.defaultUnit'),
         averagePrice: calculateUnitAmount(amount, quantity, QUANTITY_DECIMALS),
       }),
+      note: hasQuantity ? null : locale.translate('labels.noQuantity'),
       transactionCount: sales.length,
       amount,
     },
@@ -55,9 +56,9 @@ function createProductRow(sales: Sale[], filter: TransactionFilter, defaultUnit:
   };
 }
 
-function createSaleRow(sale: Sale, defaultUnit: string): ReportRow {
+function createSaleRow(sale: Sale, locale: ReportLocale): ReportRow {
   const { date, category, party, reference, quantity, amount } = sale;
-  const unit = quantity === null ? null : (sale.unit ?? defaultUnit);
+  const unit = quantity === null ? null : (sale.unit ?? locale.translate('labels.defaultUnit'));
   const price = quantity === null ? null : calculateUnitAmount(amount, quantity, QUANTITY_DECIMALS);
   return createEntryRow(sale, { date, product: category, party, reference, quantity, unit, price, amount });
 }
@@ -76,11 +77,10 @@ export async function buildSales(
     .select(['transactions.categoryId', 'subcategoryId', 'quantityThousandths as quantity', 'unit'])
     .execute();
 
-  const defaultUnit = locale.translate('labels.defaultUnit');
   const productRows = [...groupBy(sales, getProductKey).values()]
-    .map((productSales) => createProductRow(productSales, filter, defaultUnit))
+    .map((productSales) => createProductRow(productSales, filter, locale))
     .sort((first, second) => Number(second.cells.amount) - Number(first.cells.amount));
-  const saleRows = sales.map((sale) => createSaleRow(sale, defaultUnit));
+  const saleRows = sales.map((sale) => createSaleRow(sale, locale));
   const target = createHistoryTarget(filter);
 
   return {
@@ -92,6 +92,7 @@ export async function buildSales(
         layout: 'ranking',
         columns: createColumns(locale, {
           product: 'title',
+          note: 'caption',
           quantity: 'phrase',
           unit: 'fileOnly',
           averagePrice: 'phrase',

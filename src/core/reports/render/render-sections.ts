@@ -6,6 +6,8 @@ import { formatValue, isNumericType } from './format-value';
 import { renderElement, renderText } from './html';
 
 const ROWS_PER_CHUNK = 100;
+/** A table with more columns has smaller text. */
+const MAX_REGULAR_COLUMN_COUNT = 7;
 
 function getCellClass({ type, role }: ReportColumn): string {
   if (role === 'title') return 'text name';
@@ -42,7 +44,7 @@ async function renderTable(
     renderRow(row, row.parentTitle === undefined ? '' : 'nested'),
   );
   const body = renderElement('tbody', '', total ? [...rowsHtml, renderRow(total, 'total')] : rowsHtml);
-  return renderElement('table', layout, [head, body]);
+  return renderElement('table', columns.length > MAX_REGULAR_COLUMN_COUNT ? 'dense' : layout, [head, body]);
 }
 
 /** Each slip repeats the organisation and the period, because it is cut out and handed over. */

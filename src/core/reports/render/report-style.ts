@@ -47,6 +47,7 @@ td.signature { width: 100pt; height: 32pt; border: 0.5pt solid #cfccc0; }
 .total { break-before: avoid; }
 .total td { border-top: 1pt solid #17211b; border-bottom: 0; font-weight: 700; }
 .total td.signature { height: auto; border-width: 1pt 0 0; border-color: #17211b; }
+.dense td { font-size: 8pt; }
 .ranking th.numeric { width: 15%; }
 
 .twoColumns main { display: flex; flex-wrap: wrap; justify-content: space-between; align-items: flex-start; }
