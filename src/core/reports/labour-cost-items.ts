@@ -6,12 +6,15 @@ import type { DateRange } from '@/core/common/date-range';
 import { divideRounded } from '@/core/common/decimal';
 import { groupBy } from '@/core/common/group-by';
 import { type Money, requireSafeTotal, sumMoney } from '@/core/common/money';
+import { processInChunks } from '@/core/common/progress';
 import { calculateExactPay, EXACT_PAY_SCALE } from '@/core/labour/calculate-pay';
 import { type AllocatedEarnings, listAllocatedEarnings } from '@/core/labour/earnings';
 import { countDaysWorked } from '@/core/labour/payroll/calculate-line';
 import type { CostAllocation } from '@/db/tables/labour';
 
 import type { ReportFilters } from './report-request';
+
+const WORKERS_PER_CHUNK = 200;
 
 interface CostItem extends CostAllocation {
   personId: string;
@@ -83,9 +86,11 @@ export async function listLabourCostItems(
   filters: ReportFilters = {},
 ): Promise<LabourCostItem[]> {
   const earningsList = await listAllocatedEarnings(context, { range, personId: filters.personId });
-  const attendanceCosts = [...groupBy(earningsList, ({ personId }) => personId).values()]
-    .flatMap(priceEarnings)
-    .filter(({ daysWorked }) => daysWorked > 0);
+  const workers = [...groupBy(earningsList, ({ personId }) => personId).values()];
+  const attendanceCosts: AttendanceCost[] = [];
+  await processInChunks(workers, WORKERS_PER_CHUNK, (chunk) => {
+    attendanceCosts.push(...chunk.flatMap(priceEarnings).filter(({ daysWorked }) => daysWorked > 0));
+  });
   const filterKeys = (['personId', 'zoneId', 'costCentreId'] as const).filter(
     (key) => filters[key] !== undefined,
   );

@@ -3,11 +3,14 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 import type { CalendarDate } from '@/core/common/calendar-date';
 import type { CoreContext } from '@/core/common/context';
 import type { Money } from '@/core/common/money';
+import { processInChunks } from '@/core/common/progress';
 import { buildFilterCondition, type TransactionFilter } from '@/core/ledger/transaction-filter';
 import { selectPersonLabel } from '@/core/masters/person-label-sql';
 import type { Tables } from '@/db/tables';
 
 import type { ReportCells, ReportRow } from './report';
+
+const ENTRIES_PER_CHUNK = 5000;
 
 /** What every report that lists transactions shows of one. */
 export interface TransactionEntry {
@@ -40,6 +43,18 @@ export function selectTransactionEntries(context: CoreContext, filter: Transacti
     .where(buildFilterCondition(filter))
     .orderBy('transactions.date')
     .orderBy('transactions.sequence') as unknown as EntryQuery;
+}
+
+/** Converts `entries` in order, yielding between chunks. An entry for which `createRow` returns null has no row. */
+export async function convertEntries<Entry>(
+  entries: Entry[],
+  createRow: (entry: Entry) => ReportRow | null,
+): Promise<ReportRow[]> {
+  const rows: ReportRow[] = [];
+  await processInChunks(entries, ENTRIES_PER_CHUNK, (chunk) => {
+    rows.push(...chunk.map(createRow).filter((row) => row !== null));
+  });
+  return rows;
 }
 
 export function createEntryRow({ id, icon, colour }: TransactionEntry, cells: ReportCells): ReportRow {

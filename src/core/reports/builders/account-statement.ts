@@ -17,7 +17,7 @@ import {
   sumColumn,
 } from '../report-parts';
 import type { ReportRequest } from '../report-request';
-import { createEntryRow, selectTransactionEntries } from '../transaction-entries';
+import { convertEntries, createEntryRow, selectTransactionEntries } from '../transaction-entries';
 
 /** Maps the id of each account to the description of a transfer from or to it. */
 async function loadTransferDescriptions(
@@ -52,20 +52,17 @@ async function listStatementRows(
     ])
     .execute();
 
-  const rows: ReportRow[] = [];
   let balance = broughtForward;
-  for (const entry of entries) {
+  const rows = await convertEntries(entries, (entry) => {
     const { date, amount, party, reference, note, isInflow } = entry;
     balance = requireSafeTotal(balance + (isInflow ? amount : -amount));
-    if (!entry.isMatch) continue;
+    if (!entry.isMatch) return null;
     const description =
       entry.category ?? transferDescriptions.get(entry.otherAccountId)?.[isInflow ? 'in' : 'out'];
     const moneyIn = isInflow ? amount : null;
     const moneyOut = isInflow ? null : amount;
-    rows.push(
-      createEntryRow(entry, { date, description, party, reference, note, moneyIn, moneyOut, balance }),
-    );
-  }
+    return createEntryRow(entry, { date, description, party, reference, note, moneyIn, moneyOut, balance });
+  });
   return { rows, closingBalance: balance };
 }
 

@@ -16,7 +16,12 @@ import {
   sumColumn,
 } from '../report-parts';
 import type { ReportRequest } from '../report-request';
-import { createEntryRow, selectTransactionEntries, type TransactionEntry } from '../transaction-entries';
+import {
+  convertEntries,
+  createEntryRow,
+  selectTransactionEntries,
+  type TransactionEntry,
+} from '../transaction-entries';
 
 interface Sale extends TransactionEntry {
   categoryId: string | null;
@@ -80,7 +85,7 @@ export async function buildSales(
   const productRows = [...groupBy(sales, getProductKey).values()]
     .map((productSales) => createProductRow(productSales, filter, locale))
     .sort((first, second) => Number(second.cells.amount) - Number(first.cells.amount));
-  const saleRows = sales.map((sale) => createSaleRow(sale, locale));
+  const saleRows = await convertEntries(sales, (sale) => createSaleRow(sale, locale));
   const target = createHistoryTarget(filter);
 
   return {
