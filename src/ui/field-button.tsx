@@ -9,10 +9,12 @@ import { Icon, type IconComponent } from './icon';
 import { IconButton } from './icon-button';
 import type { ViewInstance } from './screen-body';
 import { Text } from './text';
-import { MIN_TOUCH_SIZE } from './theme/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from './theme/metrics';
 import { Touchable } from './touchable';
 
 const CLEAR_BUTTON_STYLE = { position: 'absolute', top: 4, right: 0 } as const;
+
+const TOOLBAR_STYLE = { minHeight: MIN_TOUCH_SIZE + 2, gap: 0, paddingRight: SPACING.sm, paddingVertical: 0 };
 
 export type FieldButtonProps = FieldMessages & {
   label: string;
@@ -50,7 +52,7 @@ export function FieldButton({
   const boxStyle = [
     styles.control,
     styles.labelled,
-    isLabelHidden && { minHeight: MIN_TOUCH_SIZE + 2 },
+    isLabelHidden && TOOLBAR_STYLE,
     error !== undefined && styles.invalid,
   ];
   const body = (
