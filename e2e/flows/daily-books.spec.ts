@@ -4,30 +4,11 @@ import { expect } from '@playwright/test';
 import Papa from 'papaparse';
 
 import { type AppDriver, test } from '../support/app-fixture';
+import { completeFirstRun } from '../support/april-first-run';
 import { typeAmount } from '../support/editor';
 
 const START_TIME = '2026-04-30T10:00';
 const CASH_BOOK = readFileSync('test/fixtures/april-cash-book.csv', 'utf8');
-
-async function completeFirstRun(app: AppDriver) {
-  await app.press('Get started');
-  await app.fill('Farm name', 'Green Valley Farm');
-  await app.press('Continue');
-  await app.getText('Choose categories').waitFor();
-  await app.press('Continue');
-  for (const [suggestion, name, balance] of [
-    ['Add Cash', 'Cash', '50000'],
-    ['Add Bank account', 'Bank', '200000'],
-  ]) {
-    await app.press(suggestion);
-    await app.fill('Name', name);
-    await app.fill('Opening balance', balance);
-    await app.press(/^Opening date:/);
-    await app.pickDate('2026-04-01');
-  }
-  await app.press('Finish setup');
-  await app.press('Not now');
-}
 
 /** Selects `name` in the open picker, and adds it in place if it does not exist. */
 async function pickOrAdd(app: AppDriver, name: string) {

@@ -1,4 +1,5 @@
 import { type AppDriver, test } from '../support/app-fixture';
+import { pickFile } from '../support/pick-file';
 
 const HEADER = 'date,type,amount,account,to_account,category,party,reference,note';
 const MILK_ROWS = [26, 27, 28].map(
@@ -14,12 +15,6 @@ const CASH_BOOK = [
   '21/04/2026,expense,900,HDFC,,Fuel,,,',
   '31/02/2026,expense,-50,Cash,,Refreshments,,,Tea',
 ];
-
-async function pickFile(app: AppDriver, control: string | RegExp, name: string, lines: string[]) {
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.press(control);
-  await (await fileChooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) });
-}
 
 async function openTarget(app: AppDriver, target: 'transactions' | 'people', name: string, lines: string[]) {
   await app.press(app.t(`import.targets.${target}.title`));

@@ -18,6 +18,8 @@ import { Text } from '@/ui/text';
 import { createStyles } from '@/ui/theme/create-styles';
 import { Touchable } from '@/ui/touchable';
 
+import { getCounterpartyName } from './reconciliation-text';
+
 type TickRowProps = { row: ReconciliationRow; position: RowPosition; onToggle: () => void };
 
 export function TickRow({ row, position, onToggle }: TickRowProps): ReactNode {
@@ -26,10 +28,9 @@ export function TickRow({ row, position, onToggle }: TickRowProps): ReactNode {
   const { formatDate, formatShortDate } = useFormatter();
   const isThisYear = row.date.slice(0, 4) === useToday().slice(0, 4);
   const title = getTransactionTitle(t, row);
-  const otherAccountName = row.toAccountName && (row.netAmount < 0 ? row.toAccountName : row.accountName);
   const details = [
     isThisYear ? formatShortDate(row.date) : formatDate(row.date),
-    otherAccountName ?? row.personName ?? row.note,
+    getCounterpartyName(row, row.netAmount) ?? row.note,
     row.reference,
   ];
   return (

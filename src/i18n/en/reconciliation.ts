@@ -2,11 +2,11 @@ export const reconciliation = {
   title: 'Reconcile',
   manageHint: 'Check an account against its passbook or a cash count',
   intro: 'Check that each account agrees with its passbook, or with the cash in hand.',
-  lastReconciled: 'Reconciled up to {{date, date}}',
+  lastReconciled: 'Reconciled {{date, date}}',
   neverReconciled: 'Not reconciled yet',
   inProgress: 'In progress',
   importStatement: 'Import a bank statement',
-  importStatementHint: 'Ticks what matches and adds what is missing',
+  importStatementHint: 'Ticks the matches, adds the rest',
   start: {
     byHand: 'Or go by the passbook',
     countCash: 'Count the cash',

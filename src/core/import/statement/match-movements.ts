@@ -25,81 +25,92 @@ export interface MatchCandidate {
   reconciledDate: CalendarDate | null;
 }
 
-interface Pair {
-  movement: Movement;
-  candidate: MatchCandidate;
+/** A movement or a candidate with the values that matching compares many times. */
+interface Comparable {
+  dayIndex: number;
+  text: string;
+  referenceNumbers: string[];
 }
+type ComparedMovement = Comparable & { movement: Movement };
+type ComparedCandidate = Comparable & { candidate: MatchCandidate };
 
 const CHEQUE_PATTERN = /\b(chq|cheque|clg|clearing|cts|micr)|चेक/;
 const MIN_REFERENCE_NUMBER_LENGTH = 3;
-const AMOUNT_CHUNK_SIZE = 100;
+const CHUNK_SIZE = 100;
 
 /** The days by which the bank's date may follow the transaction's, closest first: 0, 1, -1, 2, -2 and so on. */
 const DAY_GAPS = Array.from({ length: CHEQUE_CLEARING_DAYS + 1 }, (_, gap) =>
   gap > 0 && gap <= LATE_ENTRY_DAYS ? [gap, -gap] : [gap],
 ).flat();
 
-function listReferenceNumbers(text: string): string[] {
-  return (text.match(/\d+/g) ?? [])
+function createComparable(date: CalendarDate, text: string, referenceText: string): Comparable {
+  const referenceNumbers = (referenceText.match(/\d+/g) ?? [])
     .filter((digits) => digits.length >= MIN_REFERENCE_NUMBER_LENGTH)
-    .map((digits) => digits.replace(/^0+/, ''));
+    .map((digits) => digits.replace(/^0+/, ''))
+    .filter((digits) => digits !== '');
+  return { dayIndex: countDaysBetween('1970-01-01', date), text, referenceNumbers };
 }
 
-/** True when `movementText` names the candidate's party or has a number of its reference. */
-function isNamedIn(movementText: string, { personKey, referenceKey }: MatchCandidate): boolean {
-  if (personKey !== null && movementText.includes(personKey)) return true;
-  if (referenceKey === null) return false;
-  const movementNumbers = listReferenceNumbers(movementText);
-  return listReferenceNumbers(referenceKey).some(
-    (digits) => digits !== '' && movementNumbers.includes(digits),
-  );
+function prepareMovement(movement: Movement): ComparedMovement {
+  const text = createNameKey(`${movement.narration} ${movement.reference ?? ''}`);
+  return { movement, ...createComparable(movement.date, text, text) };
 }
 
-function canMatch({ movement, candidate }: Pair, movementText: string, dayGap: number): boolean {
-  if (candidate.reconciledDate !== null && movement.date > candidate.reconciledDate) return false;
-  if (dayGap <= CLEARING_DAYS) return true;
-  const { referenceKey, noteKey } = candidate;
-  return (
-    CHEQUE_PATTERN.test(`${movementText} ${referenceKey ?? ''} ${noteKey ?? ''}`) ||
-    isNamedIn(movementText, { ...candidate, personKey: null })
-  );
+function prepareCandidate(candidate: MatchCandidate): ComparedCandidate {
+  const { date, referenceKey, noteKey } = candidate;
+  return {
+    candidate,
+    ...createComparable(date, `${referenceKey ?? ''} ${noteKey ?? ''}`, referenceKey ?? ''),
+  };
 }
 
-function getDayIndex({ date }: { date: CalendarDate }): number {
-  return countDaysBetween('1970-01-01', date);
+function hasSharedNumber(row: ComparedMovement, entry: ComparedCandidate): boolean {
+  return entry.referenceNumbers.some((digits) => row.referenceNumbers.includes(digits));
 }
 
-/** Pairs `movements` with `candidates`, which all have one net amount. */
-function pairByDate(movements: Movement[], candidates: MatchCandidate[]): Pair[] {
-  const candidatesByDay = groupBy(candidates, getDayIndex);
-  const unpaired = new Set(
-    movements.map((movement) => ({
-      movement,
-      dayIndex: getDayIndex(movement),
-      text: createNameKey(`${movement.narration} ${movement.reference ?? ''}`),
-    })),
-  );
-  const pairs: Pair[] = [];
+/** True when the row names the entry's party or has a number of its reference. */
+function isNamedBy(row: ComparedMovement, entry: ComparedCandidate): boolean {
+  const { personKey } = entry.candidate;
+  return (personKey !== null && row.text.includes(personKey)) || hasSharedNumber(row, entry);
+}
+
+function canMatch(row: ComparedMovement, entry: ComparedCandidate): boolean {
+  const { reconciledDate } = entry.candidate;
+  if (reconciledDate !== null && row.movement.date > reconciledDate) return false;
+  if (row.dayIndex - entry.dayIndex <= CLEARING_DAYS) return true;
+  return CHEQUE_PATTERN.test(row.text) || CHEQUE_PATTERN.test(entry.text) || hasSharedNumber(row, entry);
+}
+
+/** Adds to `matches` the pairs among `movements` and `candidates`, which all have one net amount. */
+async function pairByDate(
+  movements: Movement[],
+  candidates: MatchCandidate[],
+  matches: Map<Movement, MatchCandidate>,
+): Promise<void> {
+  const entriesByDay = groupBy(candidates.map(prepareCandidate), ({ dayIndex }) => dayIndex);
+  let rows = movements.map(prepareMovement);
+
+  function pairRow(row: ComparedMovement, dayGap: number, mustBeNamed: boolean): void {
+    const entries = entriesByDay.get(row.dayIndex - dayGap) ?? [];
+    const entry = entries.find((other) => (!mustBeNamed || isNamedBy(row, other)) && canMatch(row, other));
+    if (!entry) return;
+    matches.set(row.movement, entry.candidate);
+    entries.splice(entries.indexOf(entry), 1);
+    if (entries.length === 0) entriesByDay.delete(entry.dayIndex);
+  }
+
   for (const dayGap of DAY_GAPS) {
     // Among equally close transactions, one that the row names goes first.
     for (const mustBeNamed of [true, false]) {
-      for (const entry of unpaired) {
-        const { movement, dayIndex, text } = entry;
-        const dayCandidates = candidatesByDay.get(dayIndex - dayGap);
-        const candidate = dayCandidates?.find(
-          (other) =>
-            canMatch({ movement, candidate: other }, text, dayGap) &&
-            (!mustBeNamed || isNamedIn(text, other)),
-        );
-        if (!dayCandidates || !candidate) continue;
-        dayCandidates.splice(dayCandidates.indexOf(candidate), 1);
-        unpaired.delete(entry);
-        pairs.push({ movement, candidate });
-      }
+      const pairableRows = rows.filter(({ dayIndex }) => entriesByDay.has(dayIndex - dayGap));
+      if (pairableRows.length === 0) break;
+      await processInChunks(pairableRows, CHUNK_SIZE, (chunk) =>
+        chunk.forEach((row) => pairRow(row, dayGap, mustBeNamed)),
+      );
+      rows = rows.filter(({ movement }) => !matches.has(movement));
     }
-    if (unpaired.size === 0 || pairs.length === candidates.length) break;
+    if (rows.length === 0 || entriesByDay.size === 0) return;
   }
-  return pairs;
 }
 
 /** Matches each movement to at most one candidate of the same net amount, the closest dates of the file first. */
@@ -112,12 +123,9 @@ export async function matchMovements(
     candidatesByAmount.has(netAmount),
   );
   const matches = new Map<Movement, MatchCandidate>();
-  await processInChunks(movementsByAmount, AMOUNT_CHUNK_SIZE, (chunk) => {
-    for (const [netAmount, group] of chunk) {
-      for (const { movement, candidate } of pairByDate(group, candidatesByAmount.get(netAmount) ?? [])) {
-        matches.set(movement, candidate);
-      }
-    }
+  await processInChunks(movementsByAmount, CHUNK_SIZE, async (chunk) => {
+    for (const [netAmount, group] of chunk)
+      await pairByDate(group, candidatesByAmount.get(netAmount) ?? [], matches);
   });
   return matches;
 }

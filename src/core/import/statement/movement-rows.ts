@@ -22,8 +22,11 @@ const CHUNK_SIZE = 500;
 
 /** What banks print in a cell that has no value. */
 const PLACEHOLDER_PATTERN = /^([-–—*=_.]+|n\/?a|nil|null)$/i;
-const BALANCE_LABEL_PATTERN =
-  /^((opening|closing) bal(ance)?\b.*|(bal(ance)? )?([bc]\/f|(brought|carried) (forward|fwd)).*|(प्रारंभिक|अंतिम) शेष)$/;
+const BALANCE_LABEL = String.raw`(opening|closing) bal(ance)?|(bal(ance)? )?([bc]/f|(brought|carried) (forward|fwd))|(प्रारंभिक|अंतिम) शेष`;
+/** The label may be followed by a date or a figure, but not by other words. */
+const BALANCE_LABEL_PATTERN = new RegExp(
+  String.raw`^(${BALANCE_LABEL}|balance(?= (as )?on))( (as )?(on|of|at) .*|[^a-z]*)$`,
+);
 const TOTAL_LABEL_PATTERN = /^((grand|page|sub|transactions?) ?)?(totals?|sum|कुल( योग)?|योग)[ :]*$/;
 
 function mapRow(row: TableRow, columns: StatementColumns, balanceDirectionIndex = -1): MovementRow {
@@ -52,9 +55,11 @@ function hasAmount(row: MovementRow, currency: Currency): boolean {
 
 /** True for an opening balance, a closing balance or a total. A dated payment to a shop named Total is not one. */
 function isSummaryRow(row: MovementRow, isDated: boolean): boolean {
-  if (isDated) return BALANCE_LABEL_PATTERN.test(createNameKey(row.narration));
+  if (isDated && row.narration !== '') return BALANCE_LABEL_PATTERN.test(createNameKey(row.narration));
   const labels = row.cells.map(createNameKey);
-  return labels.some((label) => BALANCE_LABEL_PATTERN.test(label) || TOTAL_LABEL_PATTERN.test(label));
+  return labels.some(
+    (label) => BALANCE_LABEL_PATTERN.test(label) || (!isDated && TOTAL_LABEL_PATTERN.test(label)),
+  );
 }
 
 /** True when `row` holds only the rest of the narration of the row above it. */

@@ -17,9 +17,15 @@ import type { Account } from '@/db/tables/masters';
 
 import { decideFileFormat, type FileFormat, type FormatQuestion } from '../table/file-format';
 import { createRowWidthCheck, readTable, type Table } from '../table/read-table';
-import { listMovementRows } from './movement-rows';
+import { AMOUNT_FIELDS, listMovementRows, type MovementRow } from './movement-rows';
 import { getMovementRange, type PlannedMovement, planStatement } from './plan-statement';
-import { lacksDirections, listFormatSamples, type Movement, readMovements } from './read-movements';
+import {
+  lacksDirections,
+  listFormatSamples,
+  type Movement,
+  readMovements,
+  rejectRow,
+} from './read-movements';
 import { checkRunningBalance } from './running-balance';
 import {
   createHeaderSignature,
@@ -98,6 +104,13 @@ async function createStatementRows(
   }));
 }
 
+/** The running balance vouches for a row without an amount, except for the oldest, which no balance precedes. */
+function requireOldestAmount(rows: MovementRow[], [oldest]: Movement[]): void {
+  const row = rows.find(({ rowNumber }) => rowNumber === oldest?.rowNumber);
+  if (row && AMOUNT_FIELDS.every((field) => row[field] === ''))
+    rejectRow(row.rowNumber, { code: 'statementRowHasNoAmount' });
+}
+
 async function createPreview(
   context: CoreContext,
   { accountId, table, columns }: StatementFile,
@@ -118,6 +131,7 @@ async function createPreview(
   });
   if (lacksDirections(movementRows, account.kind)) rejectInput({ code: 'directionUnknown' });
   const statement = checkRunningBalance(fileMovements, account.kind);
+  requireOldestAmount(movementRows, statement.movements);
   const movements = statement.movements.filter(({ netAmount }) => netAmount !== 0);
   if (movements.length === 0) rejectInput({ code: 'statementHasNoMovements' });
   return {

@@ -53,9 +53,12 @@ test('joins a narration that continues on the next row', async () => {
   ]);
 });
 
-test('keeps a payment to a party named Total', async () => {
-  expect(await readMovements(HEADER, '14/04/2026,TOTAL,50,,950')).toHaveLength(1);
-});
+test.each(['TOTAL', 'CLOSING BALANCE TRANSFER'])(
+  'keeps a payment with the narration %s',
+  async (narration) => {
+    expect(await readMovements(HEADER, `14/04/2026,${narration},50,,950`)).toHaveLength(1);
+  },
+);
 
 test('reads a negative withdrawal among positive ones as a reversal', async () => {
   const movements = await readMovements(
@@ -103,6 +106,7 @@ test.each([
   ['a future date', ['14/05/2026,A,50,,950'], 'dateInFuture', 2],
   ['an unreadable amount on the last row', ['14/04/2026,A,50,,950', '15/04/2026,B,2O,,930'], 'numberUnreadable', 3],
   ['a last row that is cut off', ['14/04/2026,A,50,,950', '15/04/2026,B'], 'statementRowHasNoAmount', 3],
+  ['a missing amount on the oldest row', ['14/04/2026,A,,,950', '15/04/2026,B,20,,930'], 'statementRowHasNoAmount', 2],
   ['a withdrawal and a deposit on one row', ['14/04/2026,A,50,20,950'], 'statementRowHasTwoAmounts', 2],
   ['an unquoted comma', ['14/04/2026,A,50,,950', '15/04/2026,B,1,200,,930'], 'tooManyCells', 3],
   ['an amount above the limit', ['14/04/2026,A,10000000000.01,,'], 'amountTooLarge', 2],

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Circle from 'lucide-react-native/icons/circle';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { type ReactNode, useState } from 'react';
@@ -10,6 +11,7 @@ import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { ListCard } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
+import { Icon } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { SectionHeader } from '@/ui/section-header';
@@ -71,6 +73,7 @@ export function ChooseStatementScreen({
             leading={<AccountBadge kind={kind} />}
             title={name}
             isSelected={id === accountId}
+            trailing={id !== accountId && <Icon icon={Circle} color="textSecondary" />}
             onPress={isReading ? undefined : () => onChangeAccount(id)}
           />
         ))}

@@ -63,11 +63,10 @@ export function ClassifySheet({
   return (
     <Sheet
       title={formatMoney(row.netAmount, { hasPlusSign: true })}
-      subtitle={formatDate(row.date)}
       onClose={onClose}
       footer={<Button label={t('common.apply')} onPress={applyValues} />}
     >
-      {row.narration !== '' && <Text color="textSecondary">{row.narration}</Text>}
+      <Text variant="secondary">{[formatDate(row.date), row.narration].filter(Boolean).join(' · ')}</Text>
       <SegmentedControl<TransactionType>
         label={t('transactions.fields.type')}
         options={types.map((value) => ({ value, label: t(`transactions.types.${value}`) }))}

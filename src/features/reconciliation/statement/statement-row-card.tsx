@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { countDaysBetween } from '@/core/common/calendar-date';
+import type { Money } from '@/core/common/money';
 import type { StatementRow } from '@/core/import/statement/preview-statement';
 import type { TransactionView } from '@/core/ledger/transaction-views';
 import { RowCard, type RowMessage } from '@/features/import/preview/row-card';
@@ -12,6 +13,7 @@ import { Divider } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { useFormatter } from '@/ui/locale';
 
+import { getCounterpartyName } from '../reconciliation-text';
 import type { ClassificationLabel } from './use-classification-labels';
 
 /** A match whose dates are further apart is pointed out. */
@@ -35,15 +37,18 @@ function listMessages(t: TFunction, { status, date, match }: StatementRow): RowM
     : [];
 }
 
-function MatchRow({ match, onUndo }: { match: TransactionView; onUndo: () => void }): ReactNode {
+type MatchRowProps = { match: TransactionView; netAmount: Money; onUndo: () => void };
+
+function MatchRow({ match, netAmount, onUndo }: MatchRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatter();
-  const party = match.toAccountName ? `${match.accountName} → ${match.toAccountName}` : match.personName;
   return (
     <ListRow
       leading={<TransactionBadge transaction={match} />}
       title={getTransactionTitle(t, match)}
-      subtitle={[formatShortDate(match.date), party].filter(Boolean).join(' · ')}
+      subtitle={[formatShortDate(match.date), getCounterpartyName(match, netAmount)]
+        .filter(Boolean)
+        .join(' · ')}
       trailing={<Button variant="secondary" label={t('statement.preview.undoMatch')} onPress={onUndo} />}
     />
   );
@@ -69,7 +74,7 @@ export function StatementRowCard({
       {status === 'matched' && match && (
         <>
           <Divider />
-          <MatchRow match={match} onUndo={() => onChangeMatch(true)} />
+          <MatchRow match={match} netAmount={row.netAmount} onUndo={() => onChangeMatch(true)} />
         </>
       )}
       {status === 'new' && (
