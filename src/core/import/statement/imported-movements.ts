@@ -1,6 +1,7 @@
 import type { CoreContext } from '@/core/common/context';
 import type { DateRange } from '@/core/common/date-range';
 import { groupBy } from '@/core/common/group-by';
+import { yieldToEventLoop } from '@/core/common/progress';
 import type { StatementLine } from '@/db/tables/reconciliation';
 
 import { createNarrationKey } from './narration-key';
@@ -56,6 +57,7 @@ export async function findImportedMovements(
   const importedMovements = new Set<Movement>();
   for (const getKey of PAIRING_KEYS) {
     if (lines.length === 0) break;
+    await yieldToEventLoop();
     const linesByKey = groupBy(lines, getKey);
     for (const movement of movements) {
       if (importedMovements.has(movement)) continue;

@@ -37,6 +37,7 @@ type ComparedCandidate = Comparable & { candidate: MatchCandidate };
 const CHEQUE_PATTERN = /\b(chq|cheque|clg|clearing|cts|micr)|चेक/;
 const MIN_REFERENCE_NUMBER_LENGTH = 3;
 const CHUNK_SIZE = 100;
+const PREPARATION_CHUNK_SIZE = 1000;
 
 /** The days by which the bank's date may follow the transaction's, closest first: 0, 1, -1, 2, -2 and so on. */
 const DAY_GAPS = Array.from({ length: CHEQUE_CLEARING_DAYS + 1 }, (_, gap) =>
@@ -88,7 +89,12 @@ async function pairByDate(
   matches: Map<Movement, MatchCandidate>,
 ): Promise<void> {
   const entriesByDay = groupBy(candidates.map(prepareCandidate), ({ dayIndex }) => dayIndex);
-  let rows = movements.map(prepareMovement);
+  let rows: ComparedMovement[] = [];
+  await processInChunks(
+    movements,
+    PREPARATION_CHUNK_SIZE,
+    (chunk) => void rows.push(...chunk.map(prepareMovement)),
+  );
 
   function pairRow(row: ComparedMovement, dayGap: number, mustBeNamed: boolean): void {
     const entries = entriesByDay.get(row.dayIndex - dayGap) ?? [];

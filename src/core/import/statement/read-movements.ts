@@ -7,7 +7,7 @@ import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/core/common/validation';
 import type { AccountKind } from '@/db/tables/masters';
 
 import { parseDateCell } from '../table/date-cell';
-import type { FileFormat, FormatSamples } from '../table/file-format';
+import type { CellSample, FileFormat, FormatSamples } from '../table/file-format';
 import { parseAmountCell } from '../table/number-cell';
 import type { TableRow } from '../table/read-table';
 import { type Direction, parseDirection, splitDirectionMarker } from './direction';
@@ -46,14 +46,22 @@ export function rejectRow(rowNumber: number, error: AppError): never {
   rejectInput({ ...error, params: { ...error.params, rowNumber } });
 }
 
+/** Numbers that differ only in their non-zero digits say the same about the decimal mark, so one is sampled. */
 export function listFormatSamples(rows: MovementRow[]): FormatSamples {
+  const amountsByShape = new Map<string, CellSample>();
+  for (const row of rows) {
+    for (const field of [...AMOUNT_FIELDS, 'balance' as const]) {
+      const shape = row[field].replace(/[1-9]/g, '1');
+      if (shape === '' || amountsByShape.has(shape)) continue;
+      amountsByShape.set(shape, {
+        rowNumber: row.rowNumber,
+        text: splitDirectionMarker(row[field]).numberText,
+      });
+    }
+  }
   return {
     dates: rows.map(({ rowNumber, date }) => ({ rowNumber, text: date })),
-    amounts: rows.flatMap((row) =>
-      [...AMOUNT_FIELDS, 'balance' as const]
-        .filter((field) => row[field] !== '')
-        .map((field) => ({ rowNumber: row.rowNumber, text: splitDirectionMarker(row[field]).numberText })),
-    ),
+    amounts: [...amountsByShape.values()],
   };
 }
 
