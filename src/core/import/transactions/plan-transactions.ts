@@ -31,7 +31,12 @@ export async function planTransactions(context: CoreContext, request: PlanReques
     const fields = readTransactionRow(reader, rowContext);
     if (!fields) return null;
     reader.preview.notices.push(...missingParties.listNotices(fields.personId));
-    const transaction = buildTransaction(context, fields, { source: 'import', sourceRef: null });
+    // A real id takes a native call on a phone, so only a row that is written gets one.
+    const generateId = (): string => `provisional:${reader.preview.rowNumber}`;
+    const transaction = buildTransaction({ ...context, generateId }, fields, {
+      source: 'import',
+      sourceRef: null,
+    });
     return { transaction, exportedId: reader.readText('id')?.toLowerCase() ?? null };
   });
   await markDuplicates(context, plannedRows);
@@ -47,6 +52,7 @@ export async function planTransactions(context: CoreContext, request: PlanReques
     function insertChunk(chunk: NewTransaction[]): Promise<void> {
       const records = chunk.map((transaction) => ({
         ...transaction,
+        id: writeContext.generateId(),
         personId: storedPartyIds.get(transaction.personId) ?? transaction.personId,
         sourceRef: batchId,
       }));
