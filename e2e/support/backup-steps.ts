@@ -1,0 +1,28 @@
+import { readFile } from 'node:fs/promises';
+
+import type { AppDriver } from './app-fixture';
+
+/** Presses `control` and answers the document picker with a file. */
+export async function pickFile(app: AppDriver, control: string | RegExp, name: string, text: string) {
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.press(control);
+  await (await fileChooser).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(text) });
+}
+
+/** Presses `control` and returns the text of the file that it shares. */
+export async function readSharedFile(app: AppDriver, control: string | RegExp) {
+  const download = app.page.waitForEvent('download');
+  await app.press(control);
+  return readFile(await (await download).path(), 'utf8');
+}
+
+export async function confirmRestore(app: AppDriver, kind: 'backup' | 'undo' = 'backup') {
+  await app.fill(app.t('restore.wordLabel', { word: 'RESTORE' }), 'RESTORE');
+  await app.press(app.t(`restore.${kind}.submit`));
+}
+
+/** From the Dashboard. */
+export async function openBackupScreen(app: AppDriver) {
+  await app.press(app.t('manage.title'));
+  await app.press(new RegExp(`^${app.t('backup.title')}`));
+}
