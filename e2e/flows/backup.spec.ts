@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 
 import { type AppDriver, test } from '../support/app-fixture';
-import { confirmRestore, openBackupScreen, pickFile, readSharedFile } from '../support/backup-steps';
+import { confirmRestore, openBackupScreen, readSharedFile } from '../support/backup-steps';
+import { pickFile } from '../support/pick-file';
 
 const CASH_BOOK = 'date,type,amount,account,category,note\n2026-04-28,expense,4321,Cash,Fuel,जनरेटर का डीज़ल';
 const IMPORTED_ROW = /^Fuel.*−₹4,321/;
@@ -19,7 +20,7 @@ test('imports a file, backs up, voids the imported row and restores it', async (
   await app.press('Manage');
   await app.press(/^Import/);
   await app.press(app.t('import.targets.transactions.title'));
-  await pickFile(app, app.t('import.guide.chooseFile'), 'book.csv', CASH_BOOK);
+  await pickFile(app, app.t('import.guide.chooseFile'), 'book.csv', [CASH_BOOK]);
   await app.press('Import 1 transaction');
   await app.press('Done');
   await app.open('/');
@@ -42,7 +43,7 @@ test('imports a file, backs up, voids the imported row and restores it', async (
 
   await openBackupScreen(app);
   await app.press(/^Restore a backup/);
-  await pickFile(app, 'Choose a file', 'backup.json', backupText);
+  await pickFile(app, 'Choose a file', 'backup.json', [backupText]);
   await confirmRestore(app);
 
   await expect.poll(() => readTotalBalance(app)).toBe(balanceAtBackup);

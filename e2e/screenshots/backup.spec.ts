@@ -2,7 +2,8 @@ import { MAX_IMPORT_ROW_COUNT } from '@/core/import/limits';
 import { createBackupText, createConfigurationText, createFullFarm } from '@test/support/backup-fixtures';
 
 import { type AppDriver, test } from '../support/app-fixture';
-import { confirmRestore, openBackupScreen, pickFile, readSharedFile } from '../support/backup-steps';
+import { confirmRestore, openBackupScreen, readSharedFile } from '../support/backup-steps';
+import { pickFile } from '../support/pick-file';
 
 /** Returns an older backup with enough transactions to be exported in parts. */
 function enlargeBackup(text: string) {
@@ -43,10 +44,10 @@ for (const sample of ['farm', 'stress'] as const) {
 
     await app.press(new RegExp(`^${app.t('restore.backup.title')}`));
     await capture('restore-choose');
-    await pickFile(app, app.t('restore.backup.choose'), 'cut.json', backupText.slice(0, 9000));
+    await pickFile(app, app.t('restore.backup.choose'), 'cut.json', [backupText.slice(0, 9000)]);
     await capture('restore-refused');
     await captureDuringRead(app, `restore-checking-${sample}`, () =>
-      pickFile(app, app.t('restore.chooseAnother'), 'backup.json', enlargeBackup(backupText)),
+      pickFile(app, app.t('restore.chooseAnother'), 'backup.json', [enlargeBackup(backupText)]),
     );
     await app.getControl(app.t('restore.backup.submit')).waitFor();
     await capture('restore-comparison');
@@ -76,12 +77,14 @@ test('first run from a file', async ({ app }) => {
   await app.capture('restore-first-run-entries');
   await app.press(app.t('restore.configuration.title'));
   await app.capture('configuration-choose');
-  await pickFile(app, app.t('restore.configuration.choose'), 'masters.json', await createConfigurationText(farm));
+  await pickFile(app, app.t('restore.configuration.choose'), 'masters.json', [
+    await createConfigurationText(farm),
+  ]);
   await app.getControl(app.t('restore.configuration.submit')).waitFor();
   await app.capture('configuration-comparison');
   await app.press(app.t('common.back'));
   await app.press(app.t('restore.backup.title'));
-  await pickFile(app, app.t('restore.backup.choose'), 'backup.json', await createBackupText(farm));
+  await pickFile(app, app.t('restore.backup.choose'), 'backup.json', [await createBackupText(farm)]);
   await app.getControl(app.t('restore.backup.submit')).waitFor();
   await app.capture('restore-first-run-comparison');
 });

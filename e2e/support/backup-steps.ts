@@ -2,13 +2,6 @@ import { readFile } from 'node:fs/promises';
 
 import type { AppDriver } from './app-fixture';
 
-/** Presses `control` and answers the document picker with a file. */
-export async function pickFile(app: AppDriver, control: string | RegExp, name: string, text: string) {
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.press(control);
-  await (await fileChooser).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(text) });
-}
-
 /** Presses `control` and returns the text of the file that it shares. */
 export async function readSharedFile(app: AppDriver, control: string | RegExp) {
   const download = app.page.waitForEvent('download');

@@ -4,7 +4,7 @@ import type { CoreContext } from '@/core/common/context';
 import type { KeyValueStorage } from '@/core/common/devices/key-value-storage';
 import { requireOrganisation } from '@/core/settings/organisation';
 
-export const REMINDER_DAY_COUNT = 7;
+const REMINDER_DAY_COUNT = 7;
 
 const MILLISECONDS_PER_DAY = 86_400_000;
 const STORAGE_KEY = 'lastBackupAt';

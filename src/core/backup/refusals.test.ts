@@ -166,6 +166,7 @@ describe('rows', () => {
     ['note', 5],
     ['note', {}],
     ['createdAt', 'yesterday'],
+    ['createdAt', '2026-04-30T10:00:00.000+05:30'],
   ])('refuses the wrong type in %s: %j', (column, value) =>
     expectRefusal(editRow({ [column]: value }), 'backupFieldWrongType', { ...row, column }),
   );

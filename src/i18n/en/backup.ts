@@ -59,6 +59,7 @@ export const restore = {
     submit: 'Set up this phone',
     done: 'Configuration loaded',
   },
+  recordsColumn: 'Records',
   phoneColumn: 'This phone',
   tables: {
     transactions: 'Transactions',
@@ -78,6 +79,8 @@ export const restore = {
   wordLabel: 'Type {{word}} to confirm',
   wordError: 'Type the word {{word}} to continue.',
   checking: 'Checking the records',
+  checkingMessage: 'Nothing on this phone changes yet.',
+  progress: 'Progress',
   restoring: 'Restoring',
   keepOpen: 'Keep the app open. If it closes before the end, nothing is changed.',
   failed: 'Nothing was changed',

@@ -59,6 +59,7 @@ export const restore: Translation<typeof englishRestore> = {
     submit: 'यह फ़ोन सेट करें',
     done: 'सेटअप हो गया',
   },
+  recordsColumn: 'रिकॉर्ड',
   phoneColumn: 'यह फ़ोन',
   tables: {
     transactions: 'लेन-देन',
@@ -78,6 +79,8 @@ export const restore: Translation<typeof englishRestore> = {
   wordLabel: 'पक्का करने के लिए {{word}} लिखें',
   wordError: 'आगे बढ़ने के लिए अंग्रेज़ी में {{word}} लिखें।',
   checking: 'रिकॉर्ड जाँचे जा रहे हैं',
+  checkingMessage: 'अभी इस फ़ोन में कुछ नहीं बदल रहा।',
+  progress: 'कितना हुआ',
   restoring: 'हिसाब वापस आ रहा है',
   keepOpen: 'ऐप खुला रखें। पूरा होने से पहले ऐप बंद हो गया तो कुछ नहीं बदलेगा।',
   failed: 'कुछ नहीं बदला',

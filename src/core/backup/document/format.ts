@@ -21,6 +21,9 @@ export const FORMAT_VERSION = 1;
 /** The one table that is written as an object instead of an array. */
 export const ORGANISATION_TABLE = 'organisation';
 
+/** The form of `toISOString`. The app compares timestamps as text, which an offset would break. */
+const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
+
 export type JsonObject = Record<string, unknown>;
 
 export interface DocumentHeader {
@@ -41,7 +44,7 @@ export function isJsonObject(value: unknown): value is JsonObject {
 }
 
 export function isTimestamp(value: unknown): value is string {
-  return typeof value === 'string' && /^\d{4}-\d\d-\d\dT/.test(value) && !Number.isNaN(Date.parse(value));
+  return typeof value === 'string' && TIMESTAMP_PATTERN.test(value) && !Number.isNaN(Date.parse(value));
 }
 
 export function parseJson(text: string): unknown {

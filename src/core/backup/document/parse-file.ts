@@ -17,7 +17,7 @@ const CHUNK_ROW_COUNT = 500;
 const SAMPLE_BYTE_COUNT = 4096;
 const LINE_FEED = 0x0a;
 const IDENTITY_PATTERN = /"format"\s*:\s*"([^"]*)"\s*,\s*"version"\s*:\s*(\d+)/;
-const DOCUMENT_END_PATTERN = /\]\s*\}\s*$/;
+const DOCUMENT_END_PATTERN = /\][\s,]*\}\s*$/;
 
 function readBytes(file: ReadableFile, offset: number, length: number): Promise<Uint8Array> {
   return file.readBytes(offset, length).catch(() => rejectInput({ code: 'fileReadFailed' }));

@@ -60,6 +60,7 @@ export function ComparisonStep({ flow, comparison, Frame, frameProps }: Comparis
         <TextField
           label={t('restore.wordLabel', { word })}
           value={typedText}
+          returnKeyType="done"
           error={isWordWrong ? t('restore.wordError', { word }) : undefined}
           autoCapitalize="characters"
           autoComplete="off"

@@ -67,7 +67,9 @@ export function ComparisonTable({ kind, document, phone }: ComparisonTableProps)
   return (
     <Card>
       <Row aria-hidden>
-        <View style={styles.label} />
+        <Text variant="secondaryStrong" style={styles.label}>
+          {t('restore.recordsColumn')}
+        </Text>
         {columns.map(({ title }) => (
           <Text key={title} variant="secondaryStrong" align="right" style={styles.cell}>
             {title}

@@ -10,7 +10,6 @@ import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { ProgressBar } from '@/ui/progress-bar';
 import type { ScreenProps } from '@/ui/screen';
-import { Text } from '@/ui/text';
 
 import { ComparisonStep } from './comparison-step';
 import type { RestoreFlow } from './use-restore-flow';
@@ -45,10 +44,16 @@ function StatusContent({ flow: { kind, state, fraction, chooseSource } }: { flow
   }
   const isChecking = state.step === 'checking';
   return (
-    <Card>
-      <ProgressBar label={isChecking ? t('restore.checking') : t('restore.restoring')} fraction={fraction} />
-      {!isChecking && <Text variant="secondary">{t('restore.keepOpen')}</Text>}
-    </Card>
+    <>
+      <EmptyState
+        icon={ICONS[kind]}
+        title={isChecking ? t('restore.checking') : t('restore.restoring')}
+        message={isChecking ? t('restore.checkingMessage') : t('restore.keepOpen')}
+      />
+      <Card>
+        <ProgressBar label={t('restore.progress')} fraction={fraction} />
+      </Card>
+    </>
   );
 }
 
