@@ -7,7 +7,6 @@ import { rejectInput, type Result } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
 import { IS_ACTIVE } from '@/core/ledger/transaction-sql';
 import { markTransactionsVoid } from '@/core/ledger/write-transactions';
-import { selectValues } from '@/db/select-values';
 import type { ImportBatch } from '@/db/tables/import';
 import type { Transaction } from '@/db/tables/ledger';
 
