@@ -1,3 +1,6 @@
+const { availableParallelism } = require('node:os');
+
+const MAX_WORKER_COUNT = 4;
 const ESM_PACKAGES = ['kysely', 'uuid', 'fast-check', 'pure-rand'];
 const NATIVE_PACKAGES = [
   'react-native',
@@ -49,6 +52,8 @@ function createScreenProject(platform) {
 
 module.exports = {
   projects: [coreProject, createScreenProject('ios'), createScreenProject('android')],
+  // The default is one worker on two cores, although a screen test spends much of its time in timers.
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   // With an empty cache, the first test of a file includes the transformation of the modules that it loads.
   testTimeout: 180_000,
 };

@@ -36,13 +36,3 @@ export const PARTY_INPUTS = {
   driver: { name: 'Suresh Kadam', disambiguationLabel: 'Shirur', isSupplier: true },
   districtBank: { name: 'District Bank', isOther: true },
 } satisfies Record<string, PersonInput>;
-
-export const SYSTEM_CATEGORY_NAMES = {
-  wages: 'Wages',
-  labourAdvance: 'Labour advance',
-  advanceRepaid: 'Advance repaid',
-  uncategorisedIncome: 'Uncategorised',
-  uncategorisedExpense: 'Uncategorised',
-  adjustmentIncome: 'Reconciliation adjustment',
-  adjustmentExpense: 'Reconciliation adjustment',
-};

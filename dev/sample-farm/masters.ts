@@ -8,8 +8,9 @@ import { saveCostCentre } from '@/core/masters/cost-centres';
 import { archiveMaster } from '@/core/masters/master-lifecycle';
 import { savePerson } from '@/core/masters/people';
 import { saveZone } from '@/core/masters/zones';
+import { firstRun } from '@/i18n/en/first-run';
 
-import { CATEGORY_INPUTS, PARTY_INPUTS, SYSTEM_CATEGORY_NAMES } from './master-inputs';
+import { CATEGORY_INPUTS, PARTY_INPUTS } from './master-inputs';
 import { type SampleContext, saveNamedRecords } from './sample-context';
 
 /** The ids of the sample masters. */
@@ -31,7 +32,7 @@ async function createOrganisationAndAccounts(context: SampleContext): Promise<Sa
       address: 'Wadgaon, Pune district',
       accounts: [{ name: context.getName('Cash'), kind: 'cash', openingBalance: 60_000_00, openingDate }],
       starterCategories: [],
-      systemCategoryNames: SYSTEM_CATEGORY_NAMES,
+      systemCategoryNames: firstRun.systemCategories,
     }),
   );
   if (defaultAccountId === null) throw new Error('completeFirstRun returned no defaultAccountId');

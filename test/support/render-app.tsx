@@ -3,6 +3,7 @@ import { ExpoRoot, type Href, router } from 'expo-router';
 
 import type { Database } from '@/db/tables';
 import { AppProviders } from '@/features/shell/app-providers';
+import { goBack } from '@/ui/screen';
 
 import { installAppStateFake } from './app-state';
 import { createFakeServices, type FakeServices } from './fake-services';
@@ -25,7 +26,7 @@ export async function renderApp(context: TestContext, options: RenderAppOptions 
     openDatabase = async () => context.database,
   } = options;
   installAppStateFake();
-  const routes = createRouteContext({ allowsDeepLinks: url !== undefined });
+  const routes = createRouteContext(url);
   await render(
     <AppProviders services={services} openDatabase={openDatabase}>
       <ExpoRoot context={routes} location={url} />
@@ -38,7 +39,7 @@ export async function navigateTo(href: Href) {
   await act(async () => router.navigate(href));
 }
 
-/** What the system Back button or gesture does. */
+/** Leaves the current screen, as Back does. */
 export async function navigateBack() {
-  await act(async () => router.back());
+  await act(async () => goBack());
 }
