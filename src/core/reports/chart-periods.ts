@@ -1,4 +1,10 @@
-import { addDays, type CalendarDate, countDaysBetween, getMonthStart } from '@/core/common/calendar-date';
+import {
+  addDays,
+  type CalendarDate,
+  countDaysBetween,
+  getDateParts,
+  getMonthStart,
+} from '@/core/common/calendar-date';
 import type { DateRange } from '@/core/common/date-range';
 
 import type { ReportLocale } from './report-locale';
@@ -26,25 +32,37 @@ export function splitRange(
   return ranges;
 }
 
+/** `8` or `8–14`. */
+function formatDayNumbers({ start, end }: DateRange): string {
+  return [...new Set([start, end])].map((date) => getDateParts(date).day).join('–');
+}
+
 /** Splits `range` into days, weeks, months or years, whichever gives a readable number of bars. */
 export function listChartPeriods(locale: ReportLocale, range: DateRange): ChartPeriod[] {
-  const dayCount = countDaysBetween(range.start, range.end) + 1;
   function createPeriods(
     getNextStart: (start: CalendarDate) => CalendarDate,
-    formatLabel: (start: CalendarDate) => string,
+    formatLabel: (period: DateRange) => string,
   ): ChartPeriod[] {
-    return splitRange(range, getNextStart).map((period) => ({ ...period, label: formatLabel(period.start) }));
+    return splitRange(range, getNextStart).map((period) => ({ ...period, label: formatLabel(period) }));
   }
 
-  if (dayCount <= MAX_DAY_COUNT_BY_DAY)
-    return createPeriods((start) => addDays(start, 1), locale.formatShortDate);
-  if (dayCount <= MAX_DAY_COUNT_BY_WEEK)
-    return createPeriods((start) => addDays(start, 7), locale.formatShortDate);
+  const dayCount = countDaysBetween(range.start, range.end) + 1;
+  if (dayCount <= MAX_DAY_COUNT_BY_WEEK) {
+    const periodLength = dayCount <= MAX_DAY_COUNT_BY_DAY ? 1 : 7;
+    const isInOneMonth = getMonthStart(range.start) === getMonthStart(range.end);
+    return createPeriods(
+      (start) => addDays(start, periodLength),
+      (period) => (isInOneMonth ? formatDayNumbers(period) : locale.formatShortDate(period.start)),
+    );
+  }
   if (dayCount <= MAX_DAY_COUNT_BY_MONTH) {
-    return createPeriods((start) => getMonthStart(start, 1), locale.formatShortMonth);
+    return createPeriods(
+      (start) => getMonthStart(start, 1),
+      ({ start }) => locale.formatShortMonth(start),
+    );
   }
   return createPeriods(
     (start) => getMonthStart(start, 12),
-    (start) => start.slice(0, 4),
+    ({ start }) => String(getDateParts(start).year),
   );
 }

@@ -52,6 +52,7 @@ export type ReportLabel =
   | 'daysAtRate' // count, amount
   | 'hoursAtRate' // hours, amount
   | 'defaultUnit'
+  | 'draft'
   | 'expenseAndLabour'
   | 'noCostCentre'
   | 'noCrop'

@@ -14,6 +14,8 @@ export type RowDescription = {
   figures: ReportFigure[];
 };
 
+/** A phrase of up to this many characters, such as `6 on leave`, stays on one line. */
+const MAX_UNBROKEN_LENGTH = 18;
 const NO_BREAK_SPACE = '\u00A0';
 
 function formatCaptionValue(locale: ReportLocale, { key, type }: ReportColumn, { cells }: ReportRow): string {
@@ -30,8 +32,8 @@ function formatCaptionPart(locale: ReportLocale, column: ReportColumn, row: Repo
   const value = formatCaptionValue(locale, column, row);
   if (!column.phrase) return value;
   const params = { value, count: Number(value), unit: row.cells.unit ?? '' };
-  // Keeps a number on the same line as the word that follows it.
-  return locale.translate(`phrases.${column.phrase}`, params).trim().replace(/(\d) /g, `$1${NO_BREAK_SPACE}`);
+  const text = locale.translate(`phrases.${column.phrase}`, params).trim();
+  return text.length <= MAX_UNBROKEN_LENGTH ? text.replaceAll(' ', NO_BREAK_SPACE) : text;
 }
 
 export function describeRow(locale: ReportLocale, columns: ReportColumn[], row: ReportRow): RowDescription {

@@ -18,17 +18,18 @@ export type ReportDefaults = {
   runs: PayrollRun[];
 };
 
-/** Completes `link` with the report's default period, the default account and the latest payroll run. */
+/** Completes `link` with the report's default period, the default account and the latest finalised payroll run. */
 async function loadReportDefaults(context: CoreContext, link: ReportLink): Promise<ReportDefaults> {
   const { period, subject, defaultPreset = 'thisMonth' } = REPORT_OPTIONS[link.kind];
   const { fyStartMonth, defaultAccountId } = await requireOrganisation(context);
   const runs = period === 'payrollRun' ? await listPayrollRuns(context) : [];
+  const defaultRun = runs.find(({ status }) => status !== 'draft') ?? runs[0];
   const filters = { ...link.filters };
   if (subject === 'accountId') {
     filters.accountId ??= defaultAccountId ?? (await listMasters(context, 'accounts'))[0]?.id;
   }
   const range = getPresetRange(defaultPreset, getToday(context.clock), fyStartMonth);
-  return { request: { range, payrollRunId: runs[0]?.id, ...link, filters }, runs };
+  return { request: { range, payrollRunId: defaultRun?.id, ...link, filters }, runs };
 }
 
 export function useReportDefaults(link: ReportLink): UseQueryResult<ReportDefaults> {

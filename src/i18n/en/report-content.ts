@@ -137,6 +137,7 @@ export const reportContent = {
     dailyRate: '{{amount, shortMoney}} a day',
     daysAtRate: '{{count}} × {{amount, shortMoney}}',
     defaultUnit: 'unit',
+    draft: 'Draft, not final',
     expenseAndLabour: 'Expense and labour',
     hoursAtRate: '{{hours}} h × {{amount, shortMoney}}',
     noCostCentre: 'No cost centre',

@@ -139,6 +139,7 @@ export const reportContent: Translation<typeof english> = {
     dailyRate: '{{amount, shortMoney}} रोज़',
     daysAtRate: '{{count}} × {{amount, shortMoney}}',
     defaultUnit: 'नग',
+    draft: 'कच्चा हिसाब',
     expenseAndLabour: 'ख़र्च और मज़दूरी',
     hoursAtRate: '{{hours}} घंटे × {{amount, shortMoney}}',
     noCostCentre: 'बिना लागत केंद्र',

@@ -64,7 +64,8 @@ async function loadRunReport(
       advancesDeducted: line.advances || null,
       net: line.net,
       stillOwed: line.carriedAdvances || null,
-      payment: describePayment(locale, line),
+      // A slip is cut from the page that carries the draft warning, so it repeats it.
+      payment: run.status === 'draft' ? locale.translate('labels.draft') : describePayment(locale, line),
     },
     target: { type: 'payrollLine', payrollRunId: run.id, personId: line.personId },
   }));

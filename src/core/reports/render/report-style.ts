@@ -53,12 +53,14 @@ td.signature { width: 100pt; height: 32pt; border: 0.5pt solid #cfccc0; }
 .twoColumns main { display: flex; flex-wrap: wrap; justify-content: space-between; align-items: flex-start; }
 .twoColumns table { width: 48%; }
 .twoColumns table:first-child { width: 100%; }
-.twoColumns td { padding-top: 2pt; padding-bottom: 2pt; }
+.twoColumns td { padding-top: 2pt; padding-bottom: 2pt; font-size: 8pt; }
+.twoColumns h2 { padding-top: 8pt; font-size: 10pt; }
 
 .slips { margin-top: 10pt; }
-.slip { display: inline-block; width: 50%; padding: 9pt 12pt; border: 0.5pt dashed #7d877f; vertical-align: top; break-inside: avoid; overflow-wrap: anywhere; }
+.slip { display: inline-flex; flex-direction: column; width: 50%; min-height: 168pt; padding: 9pt 12pt; border: 0.5pt dashed #7d877f; vertical-align: top; break-inside: avoid; overflow-wrap: anywhere; }
+.slip p.muted { font-size: 8pt; }
 .slip p.line { display: flex; justify-content: space-between; gap: 10pt; }
 .slip p.line :last-child { text-align: right; }
 .slip p.value { margin: 2pt 0; padding: 2pt 0; border: solid #17211b; border-width: 0.5pt 0; font-weight: 700; }
-.slip p.signature { margin-top: 26pt; border-top: 0.5pt solid #7d877f; color: #535e56; }
+.slip p.signature { margin-top: auto; padding-top: 22pt; border-bottom: 0.5pt solid #7d877f; color: #535e56; }
 `;
