@@ -88,3 +88,15 @@ test('first run from a file', async ({ app }) => {
   await app.getControl(app.t('restore.backup.submit')).waitFor();
   await app.capture('restore-first-run-comparison');
 });
+
+test('a database that cannot be opened', async ({ app, page }) => {
+  // The browser lets only one tab open the database file.
+  const otherTab = await page.context().newPage();
+  await otherTab.goto('/');
+  await otherTab.getByRole('button').first().waitFor({ timeout: 120_000 });
+  await app.open('/');
+  await app.getText(app.t('shell.cannotOpen.title')).waitFor();
+  await app.capture('recovery-entry');
+  await app.press(app.t('restore.backup.title'));
+  await app.capture('recovery-replacement-failed');
+});
