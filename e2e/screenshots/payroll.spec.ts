@@ -46,6 +46,7 @@ test('payroll runs', async ({ app }) => {
   await app.press(/UPI wallet/, 'radio');
   await app.capture('payroll-payment');
   await app.press(/^(Pay ₹[\d,.]+|₹[\d,.]+ दें)$/);
+  await app.getText(t('payroll.run.paidOn', { date: '2026-04-28' })).waitFor();
   await app.capture('payroll-paid');
 
   await app.press(/Anita Gaikwad/);
@@ -53,6 +54,7 @@ test('payroll runs', async ({ app }) => {
   await app.press(matchText(t('payroll.line.viewPayment')));
   await app.capture('payroll-transaction');
   await app.press(t('common.edit'));
+  await app.getControl(/River field/).waitFor();
   await app.capture('payroll-transaction-editor');
   await app.press(t('common.close'));
   await app.press(t('transactions.void.action'));

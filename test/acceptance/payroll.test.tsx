@@ -27,7 +27,7 @@ test('check 7: pays a net of 3,580.00 from a gross of 4,580.00 as one Wages expe
   await pressControl(user, 'Work out pay');
 
   const line = await screen.findByRole('button', { name: /Ramesh/ });
-  expect(line).toHaveTextContent(/11 days · 3 h overtime\s₹4,580 − ₹1,000 advance₹3,580\.00/);
+  expect(line).toHaveTextContent(/11 days · 3 h overtime₹4,580 − ₹1,000 advance₹3,580\.00/);
   expect(screen.getByText('₹4,580.00')).toBeOnTheScreen();
 
   await pressControl(user, 'Finalise');

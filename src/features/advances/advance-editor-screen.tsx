@@ -9,7 +9,6 @@ import { type AdvanceView, requireAdvanceView } from '@/core/labour/advances/adv
 import { saveAdvance } from '@/core/labour/advances/save-advance';
 import { ADVANCE_KINDS } from '@/db/tables/labour';
 import { parseAmountParam } from '@/features/common/amount-param';
-import { FormChoiceField } from '@/features/common/form/form-choice-fields';
 import { formatMoneyInput, FormMoneyField } from '@/features/common/form/form-text-fields';
 import { QueryScreen } from '@/features/common/query-screen';
 import { useCoreQuery } from '@/features/common/use-core-query';
@@ -17,6 +16,9 @@ import { useCheckedForm } from '@/features/transactions/editor/use-checked-form'
 import { Banner } from '@/ui/banner';
 import { useCurrency } from '@/ui/locale';
 import { goBack } from '@/ui/screen';
+import { SegmentedControl } from '@/ui/segmented-control';
+import { Column } from '@/ui/stack';
+import { Text } from '@/ui/text';
 
 import {
   AllocationAndNoteFields,
@@ -91,13 +93,15 @@ function AdvanceForm({ advance, defaultValues, title }: AdvanceFormState & { tit
         <Banner tone="info" message={t('advances.editor.recoveredNotice', { amount: recoveredAmount })} />
       )}
       {!advance && (
-        <FormChoiceField
-          form={form}
-          name="kind"
-          label={t('advances.fields.kind')}
-          options={ADVANCE_KINDS.map((value) => ({ value, label: t(`advances.kinds.${value}`) }))}
-          hint={t(`advances.kindHints.${kind}`)}
-        />
+        <Column gap="sm">
+          <SegmentedControl
+            label={t('advances.fields.kind')}
+            options={ADVANCE_KINDS.map((value) => ({ value, label: t(`advances.kinds.${value}`) }))}
+            value={kind}
+            onChange={(value) => form.setValue('kind', value)}
+          />
+          <Text variant="secondary">{t(`advances.kindHints.${kind}`)}</Text>
+        </Column>
       )}
       <WorkerField
         form={form}

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,13 +15,12 @@ export function NewEntryButtons({ personId, hasDebt }: { personId?: string; hasD
       {hasDebt && (
         <Button
           variant="secondary"
-          icon={Undo}
           label={t('advances.repay')}
           onPress={() => router.push(getSettlementEditorHref('repayment', { personId }))}
         />
       )}
       <Button
-        icon={Plus}
+        icon={hasDebt ? undefined : Plus}
         label={t('advances.give')}
         onPress={() => router.push(getAdvanceEditorHref({ personId }))}
       />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { calculateAttendancePay } from '@/core/labour/calculate-pay';
 import type { Earnings } from '@/core/labour/earnings';
+import { countDaysWorked } from '@/core/labour/payroll/calculate-line';
 import type { LineDetails } from '@/core/labour/payroll/line-details';
 import { getAdvanceHref } from '@/features/advances/advance-hrefs';
 import { Amount } from '@/ui/amount';
@@ -17,11 +18,14 @@ import { describeDays, describeOvertime } from './describe-work';
 
 export function LineEarnings({ details: { work, extraPay } }: { details: LineDetails }): ReactNode {
   const { t } = useTranslation();
+  // "0 days" is shown only where it explains a line with no earnings at all.
+  const workedRates = work.filter((earnings) => countDaysWorked(earnings) > 0);
+  const shownWork = workedRates.length + extraPay.length > 0 ? workedRates : work.slice(0, 1);
   return (
     <>
       <SectionHeader title={t('payroll.line.earnings')} />
       <ListCard>
-        {work.map((earnings, index) => (
+        {shownWork.map((earnings, index) => (
           <RatedWorkRows key={index} earnings={earnings} showsRateDate={index > 0} />
         ))}
         {extraPay.map(({ id, date, reason, amount }) => (

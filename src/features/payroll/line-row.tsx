@@ -11,7 +11,8 @@ import { Badge } from '@/ui/badge';
 import type { RowPosition } from '@/ui/card';
 import { Avatar } from '@/ui/icon-badge';
 import { ListRow } from '@/ui/list-row';
-import { Row } from '@/ui/stack';
+import { Column, Row } from '@/ui/stack';
+import { Text } from '@/ui/text';
 import type { TintName } from '@/ui/theme/colors';
 
 import { describeLineWork } from './describe-work';
@@ -22,8 +23,6 @@ type LineRowProps = { run: PayrollRun; line: RunLine; position: RowPosition };
 export function LineRow({ run, line, position }: LineRowProps): ReactNode {
   const { t } = useTranslation();
   const { gross, advances, carriedAdvances } = line;
-  const subtitleLines = [describeLineWork(t, line)];
-  if (advances > 0) subtitleLines.push(t('payroll.line.deduction', { gross, advances }));
 
   const badges: { label: string; tint: TintName }[] = [];
   if (!line.hasWage) badges.push({ label: t('payroll.line.noWage'), tint: 'rose' });
@@ -41,16 +40,23 @@ export function LineRow({ run, line, position }: LineRowProps): ReactNode {
       position={position}
       leading={<Avatar name={line.personName} />}
       title={line.personName}
-      subtitle={subtitleLines.join('\n')}
+      subtitle={describeLineWork(t, line)}
       trailing={line.hasWage && <Amount amount={line.net} />}
       onPress={() => router.push(getLineHref(run.id, line.personId))}
     >
-      {badges.length > 0 && (
-        <Row gap="xs" isWrapping>
-          {badges.map((badge) => (
-            <Badge key={badge.label} {...badge} />
-          ))}
-        </Row>
+      {(advances > 0 || badges.length > 0) && (
+        <Column gap="xs">
+          {advances > 0 && (
+            <Text variant="secondary">{t('payroll.line.deduction', { gross, advances })}</Text>
+          )}
+          {badges.length > 0 && (
+            <Row gap="xs" isWrapping>
+              {badges.map((badge) => (
+                <Badge key={badge.label} {...badge} />
+              ))}
+            </Row>
+          )}
+        </Column>
       )}
     </ListRow>
   );

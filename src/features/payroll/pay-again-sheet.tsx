@@ -5,20 +5,18 @@ import { payLineAgain } from '@/core/labour/payroll/payments';
 import type { RunLine } from '@/core/labour/payroll/run-details';
 import type { PayrollRun } from '@/db/tables/labour';
 import { FormSheet } from '@/features/common/form/form-containers';
-import { useCommandForm } from '@/features/common/form/use-command-form';
-import { useToday } from '@/services/today';
 
 import { PaymentFields } from './payment-fields';
+import { usePaymentForm } from './use-payment-form';
 
 type PayAgainSheetProps = { run: PayrollRun; line: RunLine & { id: string }; onClose: () => void };
 
 export function PayAgainSheet({ run, line, onClose }: PayAgainSheetProps): ReactNode {
   const { t } = useTranslation();
-  const form = useCommandForm({
-    defaultValues: { date: useToday(), accountId: run.accountId },
+  const form = usePaymentForm({
+    defaultAccountId: run.accountId,
     command: (context, values) => payLineAgain(context, { payrollLineId: line.id, ...values }),
-    successMessage: t('payroll.payment.paid'),
-    onSuccess: onClose,
+    onPaid: onClose,
   });
   return (
     <FormSheet

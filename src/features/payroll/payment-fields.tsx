@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CalendarDate } from '@/core/common/calendar-date';
 import type { PayrollRun } from '@/db/tables/labour';
 import { FormDateField } from '@/features/common/form/form-choice-fields';
 import type { FormHandle } from '@/features/common/form/use-command-form';
 import { FormMasterField } from '@/features/masters/pickers/master-picker';
 
-export type PaymentValues = { date: CalendarDate; accountId: string | null };
+import type { PaymentValues } from './use-payment-form';
 
 export function PaymentFields({
   form,

@@ -10,11 +10,9 @@ import { getRunDetails, type RunDetails, type RunLine } from '@/core/labour/payr
 import { type AccountWithBalance, listAccountBalances } from '@/core/ledger/balances';
 import { findDefaultAccount } from '@/core/ledger/default-account';
 import { FormScreen } from '@/features/common/form/form-containers';
-import { useCommandForm } from '@/features/common/form/use-command-form';
 import { QueryScreen } from '@/features/common/query-screen';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { MasterPicker } from '@/features/masters/pickers/master-picker';
-import { useToday } from '@/services/today';
 import { Amount } from '@/ui/amount';
 import { Banner } from '@/ui/banner';
 import { getRowPosition } from '@/ui/card';
@@ -30,6 +28,7 @@ import { SPACING } from '@/ui/theme/metrics';
 import { AccountNeeds } from './account-needs';
 import { PaymentFields } from './payment-fields';
 import { useRunTitle } from './run-queries';
+import { usePaymentForm } from './use-payment-form';
 
 export function PaymentScreen(): ReactNode {
   const { t } = useTranslation();
@@ -61,12 +60,12 @@ function PaymentForm({
   const getRunTitle = useRunTitle();
   const [accountIdsByPersonId, setAccountIdsByPersonId] = useState<Record<string, string>>({});
   const [selectedLine, setSelectedLine] = useState<RunLine | null>(null);
-  const form = useCommandForm({
-    defaultValues: { date: useToday(), accountId: defaultAccountId },
+  const form = usePaymentForm({
+    defaultAccountId,
+    otherAccountIds: Object.values(accountIdsByPersonId),
     command: (context, values) =>
       payPayrollRun(context, { payrollRunId: run.id, accountIdsByPersonId, ...values }),
-    successMessage: t('payroll.payment.paid'),
-    onSuccess: goBack,
+    onPaid: goBack,
   });
   const runAccountId = useWatch({ control: form.control, name: 'accountId' });
   const payableLines = lines.filter(({ net }) => net > 0);

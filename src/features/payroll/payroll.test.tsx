@@ -71,7 +71,20 @@ test('shows the amount needed from each account', async () => {
   await pressControl(user, /Bank/, 'radio');
 
   expect(await screen.findByText('₹300 short')).toBeOnTheScreen();
-  expect(screen.getByText('1 worker · balance ₹50,000')).toBeOnTheScreen();
+  expect(screen.getByText('1 worker Balance ₹50,000')).toBeOnTheScreen();
+});
+
+test('pays nothing when the warning about an account that opens later is declined', async () => {
+  await insertAccount(farm, { name: 'Bank', openingDate: '2026-05-01' });
+  const { run } = await insertFinalisedRun(farm, FIRST_WEEK);
+  const { user, services } = await renderApp(farm, { url: `/payroll/payments/new?runId=${run.id}` });
+  services.confirm.mockResolvedValueOnce(false);
+
+  await pickMaster(user, 'Pay from', 'Bank');
+  await pressControl(user, 'Pay ₹2,400');
+
+  await waitFor(() => expect(services.confirm).toHaveBeenCalled());
+  expect(await farm.listTransactions()).toEqual([]);
 });
 
 describe('a wage payment', () => {

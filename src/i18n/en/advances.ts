@@ -5,8 +5,9 @@ export const advances = {
   writeOff: 'Write off',
   void: 'Void',
   restore: 'Restore',
-  voided: 'Voided',
-  restored: 'Restored',
+  voidBadge: 'Void',
+  voided: 'Entry voided',
+  restored: 'Entry restored',
   cancelled: 'Cancelled',
   recovered: 'Recovered',
   kinds: { cash: 'Cash advance', opening: 'Old balance', overpayment: 'Overpayment' },
@@ -67,7 +68,7 @@ export const advances = {
       'The worker will owe nothing on it, and any transaction is voided. The {{amount, shortMoney}} already deducted is returned as extra pay in the next payroll. This cannot be undone.',
     cancelled: 'Advance cancelled',
     cancelledNotice:
-      'This advance was a mistake. The {{amount, shortMoney}} deducted for it was returned as extra pay.',
+      'This advance was a mistake. The {{amount, shortMoney}} deducted for it goes back to the worker as extra pay.',
     refundReason: 'Refund of the advance of {{date, date}}, entered by mistake',
   },
   settlement: {

@@ -89,7 +89,7 @@ export const payroll = {
     date: 'Paid on',
     account: 'Pay from',
     needed: 'Money needed',
-    balance: '{{workers}} · balance {{amount, shortMoney}}',
+    balance: '{{workers}}\nBalance {{amount, shortMoney}}',
     shortfall: '{{amount, shortMoney}} short',
     workersHint: 'Tap a worker to pay them from another account.',
     nothingToPay: 'No one has net pay in this payroll, so no money leaves an account.',

@@ -92,7 +92,7 @@ export const payroll: Translation<typeof english> = {
     date: 'भुगतान की तारीख़',
     account: 'किस खाते से',
     needed: 'कितना पैसा चाहिए',
-    balance: '{{workers}} · बैलेंस {{amount, shortMoney}}',
+    balance: '{{workers}}\nबैलेंस {{amount, shortMoney}}',
     shortfall: '{{amount, shortMoney}} कम हैं',
     workersHint: 'किसी को दूसरे खाते से देना हो तो उसके नाम पर टैप करें।',
     nothingToPay: 'इस पगार में किसी को कुछ नहीं देना है, इसलिए किसी खाते से पैसा नहीं जाएगा।',

@@ -1,16 +1,15 @@
 import { useEffect, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { CoreContext } from '@/core/common/context';
 import { createSuccess, type Result } from '@/core/common/result';
-import { type DatedAccounts, findAccountOpenedAfter } from '@/core/ledger/balance-effect';
+import type { DatedAccounts } from '@/core/ledger/balance-effect';
 import type { SaveOutcome } from '@/core/ledger/transaction-commands';
 import type { TransactionView } from '@/core/ledger/transaction-views';
-import { listMasters } from '@/core/masters/master-records';
 import type { FieldParsers } from '@/features/common/form/field-parsers';
 import { type CommandForm, useCommandForm } from '@/features/common/form/use-command-form';
-import { useConfirm } from '@/features/common/use-confirm';
+
+import { useEarlyDateConfirmation } from './use-early-date-confirmation';
 
 export type SaveOptions = { addsAnother?: boolean; allowsDuplicate?: boolean };
 
@@ -48,30 +47,16 @@ export function useCheckedForm<Values extends FieldValues>({
   successMessage,
   onSaved,
 }: CheckedFormOptions<Values>): CheckedForm<Values> {
-  const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmEarlyDate = useEarlyDateConfirmation();
+  const savedMovement = isEdit ? getMovement(defaultValues) : undefined;
   const [pendingSave, setPendingSave] = useState<PendingSave | null>(null);
-
-  async function confirmEarlyDate(context: CoreContext, values: Values): Promise<boolean> {
-    const accounts = await listMasters(context, 'accounts');
-    const account = findAccountOpenedAfter(getMovement(values), accounts);
-    const wasWarned = isEdit && findAccountOpenedAfter(getMovement(defaultValues), accounts) === account;
-    if (!account || wasWarned) return true;
-    return confirm({
-      title: t('transactions.editor.beforeOpening.title'),
-      message: t('transactions.editor.beforeOpening.message', {
-        account: account.name,
-        date: account.openingDate,
-      }),
-      confirmLabel: t('transactions.editor.saveAnyway'),
-    });
-  }
 
   const form = useCommandForm<Values, Outcome, SaveOptions>({
     defaultValues,
     async command(context, values, parsers, options): Promise<Result<Outcome>> {
       // "Save anyway" repeats a save that has already passed the confirmations.
-      const isConfirmed = options.allowsDuplicate || (await confirmEarlyDate(context, values));
+      const isConfirmed =
+        options.allowsDuplicate || (await confirmEarlyDate([getMovement(values)], savedMovement));
       return isConfirmed
         ? command(context, values, parsers, options)
         : createSuccess({ status: 'cancelled' });
