@@ -15,7 +15,8 @@ async function addBankExpense(app: AppDriver, amount: string, date: string) {
   await app.press(/^Account:/);
   await app.press(/Bank/, 'radio');
   await app.press('All categories');
-  await app.press(/Repairs/, 'radio');
+  await app.page.getByRole('searchbox').last().fill('Repairs');
+  await app.page.getByRole('dialog').getByRole('radio', { name: 'Repairs' }).first().click();
   await app.press('Save expense');
   await app.getControl('Save expense').waitFor({ state: 'detached' });
 }

@@ -63,6 +63,9 @@ test('reconcile by hand', async ({ app, page }) => {
   await app.press(/Vegetable sales.*Pune Market/);
   await app.getText(app.t('reconciliation.status.reconciled')).scrollIntoViewIfNeeded();
   await app.capture('reconcile-transaction-status');
+  await app.press(app.t('common.edit'));
+  await app.capture('reconcile-edit-question');
+  await app.answerConfirmation(false);
   await app.press(app.t('transactions.void.action'));
   await app.capture('reconcile-void-question');
   await app.answerConfirmation(true);
@@ -73,6 +76,10 @@ test('reconcile by hand', async ({ app, page }) => {
   await app.capture('reconcile-changed-since');
   await startReconciling(app, 'passbook', balance);
   await app.capture('reconcile-nothing-to-tick');
+  await app.press(app.t('reconciliation.last.undo'));
+  await app.capture('reconcile-undo-question');
+  await app.answerConfirmation(true);
+  await app.capture('reconcile-reopened');
 });
 
 test('reconcile from a statement', async ({ app }) => {
@@ -127,7 +134,10 @@ test('reconcile from a statement', async ({ app }) => {
 });
 
 test('reconcile with long names and large amounts', async ({ app }) => {
-  await app.open('/reconcile', { sample: 'stress' });
+  await app.open('/masters?table=accounts', { sample: 'stress' });
+  await app.press(/^UPI/);
+  await app.capture('reconcile-account-detail-stress');
+  await app.open('/reconcile');
   await app.capture('reconcile-accounts-stress');
   await app.press(/^SBI/);
   await startReconciling(app, 'passbook', '-10000000000');

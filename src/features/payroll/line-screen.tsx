@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { requireAdvanceView } from '@/core/labour/advances/advance-details';
 import { isDeductionOverHalf, suggestInstalment } from '@/core/labour/payroll/calculate-line';
 import { getLineDetails, type LineDetails } from '@/core/labour/payroll/line-details';
 import { isLineUnpaid } from '@/core/labour/payroll/payments';
@@ -10,6 +11,8 @@ import { QueryScreen } from '@/features/common/query-screen';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { getWorkerHref } from '@/features/labour/labour-href';
 import { getMasterEditorHref } from '@/features/masters/master-routes';
+import { useReconciledGuard } from '@/features/reconciliation/use-reconciled-guard';
+import { useServices } from '@/services/services-context';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { ListCard } from '@/ui/card';
@@ -88,6 +91,8 @@ function LineContent({ details }: { details: LineDetails }): ReactNode {
 function DraftNotice({ details: { line } }: { details: LineDetails }): ReactNode {
   const { t } = useTranslation();
   const { decimals } = useCurrency();
+  const services = useServices();
+  const { confirmEdit } = useReconciledGuard();
   if (!line.hasWage) {
     const openWageEditor = (): void => router.push(getMasterEditorHref('people', { id: line.personId }));
     return (
@@ -99,10 +104,12 @@ function DraftNotice({ details: { line } }: { details: LineDetails }): ReactNode
   }
   if (!isDeductionOverHalf(line)) return null;
 
-  function openInstalmentEditor(): void {
+  async function openInstalmentEditor(): Promise<void> {
     const [largestRecovery] = [...line.recoveries].sort((first, second) => second.amount - first.amount);
     const instalment = suggestInstalment(line.gross, line.recoveries.length, decimals);
-    router.push(getAdvanceEditorHref({ id: largestRecovery?.advanceId, instalment }));
+    if (!largestRecovery) return;
+    const { id, transactionId } = await requireAdvanceView(services, largestRecovery.advanceId);
+    if (await confirmEdit(transactionId)) router.push(getAdvanceEditorHref({ id, instalment }));
   }
   return (
     <Banner

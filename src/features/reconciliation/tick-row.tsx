@@ -45,7 +45,9 @@ export function TickRow({ row, position, onToggle }: TickRowProps): ReactNode {
           </View>
           <View style={styles.body}>
             <SplitLine end={<Amount amount={row.netAmount} isSigned />}>
-              <Text variant="bodyStrong">{title}</Text>
+              <Text variant="bodyStrong" numberOfLines={2}>
+                {title}
+              </Text>
             </SplitLine>
             <Text variant="secondary" numberOfLines={2}>
               {details.filter(Boolean).join(' · ')}

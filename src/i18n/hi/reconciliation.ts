@@ -5,7 +5,7 @@ export const reconciliation: Translation<typeof english> = {
   title: 'खाता मिलान',
   manageHint: 'खाते को पासबुक या गिनी हुई नकदी से मिलाएँ',
   intro: 'जाँचें कि हर खाता अपनी पासबुक या हाथ की नकदी से मिलता है।',
-  lastReconciled: 'मिलान: {{date, date}} तक',
+  lastReconciled: 'मिलान: {{date, date}}',
   neverReconciled: 'अभी मिलान नहीं हुआ',
   inProgress: 'मिलान जारी',
   importStatement: 'बैंक स्टेटमेंट इंपोर्ट करें',

@@ -5,14 +5,14 @@ export const statement: Translation<typeof english> = {
   title: 'स्टेटमेंट इंपोर्ट करें',
   guide: {
     message:
-      'नेट बैंकिंग से स्टेटमेंट CSV या टेक्स्ट में डाउनलोड करें। जो पंक्तियाँ दर्ज हैं उन पर टिक लगेगा, बाकी जुड़ जाएँगी। पहले आप उन्हें जाँचेंगे।',
+      'नेट बैंकिंग से स्टेटमेंट CSV या टेक्स्ट में डाउनलोड करें। जो लाइनें दर्ज हैं उन पर टिक लगेगा, बाकी जुड़ जाएँगी। पहले आप उन्हें जाँचेंगे।',
     account: 'किस खाते का स्टेटमेंट',
     accountRequired: 'वह खाता चुनें जिसका यह स्टेटमेंट है।',
     noAccountTitle: 'अभी कोई बैंक खाता नहीं है',
     noAccountMessage: 'स्टेटमेंट बैंक, वॉलेट या कार्ड के खाते का होता है। पहले वह खाता जोड़ें।',
     addAccount: 'खाता जोड़ें',
   },
-  rowError: 'पंक्ति {{rowNumber}}: {{message}}',
+  rowError: 'लाइन {{rowNumber}}: {{message}}',
   columns: {
     title: 'कॉलम',
     check: 'कॉलम जाँचें',
@@ -37,11 +37,11 @@ export const statement: Translation<typeof english> = {
   preview: {
     closingBalance: 'आख़िरी बैलेंस',
     groups: { new: 'नई', matched: 'मिल गईं', skipped: 'छोड़ी गईं' },
-    headings: { new: 'ये पंक्तियाँ जुड़ेंगी', matched: 'इन लेन-देन पर टिक लगेगा', skipped: 'ये पंक्तियाँ छोड़ दी जाएँगी' },
+    headings: { new: 'ये लाइनें जुड़ेंगी', matched: 'इन लेन-देन पर टिक लगेगा', skipped: 'ये लाइनें छोड़ दी जाएँगी' },
     empty: {
       new: 'आपके हिसाब में कुछ नहीं छूटा है।',
-      matched: 'कोई पंक्ति किसी लेन-देन से नहीं मिलती।',
-      skipped: 'कोई पंक्ति नहीं छोड़ी गई।',
+      matched: 'कोई लाइन किसी लेन-देन से नहीं मिलती।',
+      skipped: 'कोई लाइन नहीं छोड़ी गई।',
     },
     imported: 'स्टेटमेंट से पहले ही इंपोर्ट हो चुकी है।',
     beforeOpening: 'खाते की शुरुआती तारीख से पहले की है, इसलिए शुरुआती बैलेंस में शामिल है।',
@@ -61,8 +61,8 @@ export const statement: Translation<typeof english> = {
   },
   classify: {
     otherAccount: { withdrawal: 'किस खाते में', deposit: 'किस खाते से' },
-    similar_one: 'ऐसी {{count, number}} और पंक्ति के लिए भी',
-    similar_other: 'ऐसी {{count, number}} और पंक्तियों के लिए भी',
+    similar_one: 'ऐसी {{count, number}} और लाइन के लिए भी',
+    similar_other: 'ऐसी {{count, number}} और लाइनों के लिए भी',
   },
   done: {
     title: 'स्टेटमेंट इंपोर्ट हो गया',
