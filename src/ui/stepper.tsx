@@ -12,6 +12,8 @@ const LABEL_STYLE = { flex: 1, alignSelf: 'stretch', justifyContent: 'center' } 
 
 type StepperProps = {
   label: string;
+  /** The accessible name of the label's button, where `label` is abbreviated. */
+  accessibilityLabel?: string;
   previousLabel: string;
   nextLabel: string;
   /** An omitted callback disables its button. */
@@ -38,7 +40,11 @@ export function Stepper(props: StepperProps): ReactNode {
         onPress={() => onPrevious?.()}
       />
       {onPressLabel ? (
-        <Touchable aria-label={label} onPress={() => onPressLabel()} style={LABEL_STYLE}>
+        <Touchable
+          aria-label={props.accessibilityLabel ?? label}
+          onPress={() => onPressLabel()}
+          style={LABEL_STYLE}
+        >
           {text}
         </Touchable>
       ) : (

@@ -38,8 +38,9 @@ export const AttendanceRow = memo(function AttendanceRow(props: AttendanceRowPro
   const { label: name, rate } = worker;
   const { zoneId, isReadOnly } = scope;
   const isElsewhere = isMarkedElsewhere(mark, zoneId);
-  const wageText = rate ? t('wages.perDay', { amount: rate.dailyWage }) : t('wages.none');
   const zoneName = zoneId === null && scope.getZoneName(mark.zoneId);
+  const wageKey = zoneName ? 'wages.amount' : 'wages.perDay';
+  const wageText = rate ? t(wageKey, { amount: rate.dailyWage }) : t('wages.none');
   const hoursText =
     mark.overtimeMinutes > 0 && t('attendance.hours', { hours: formatHours(mark.overtimeMinutes) });
   return (

@@ -8,19 +8,23 @@ import { useToday } from '@/services/today';
 import { useFormatter } from '@/ui/locale';
 import { Stepper } from '@/ui/stepper';
 
+import { useIsNarrow } from './use-is-narrow';
+
 type DayStepperProps = { date: CalendarDate; onChange: (date: CalendarDate) => void };
 
 export function DayStepper({ date, onChange }: DayStepperProps): ReactNode {
   const { t } = useTranslation();
   const { DatePicker } = useServices();
-  const { formatDayLabel } = useFormatter();
+  const { formatDayHeading, formatDayLabel } = useFormatter();
+  const formatDay = useIsNarrow() ? formatDayHeading : formatDayLabel;
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const latestDate = addDays(today, 1);
   return (
     <View style={{ flex: 3 }}>
       <Stepper
-        label={formatDayLabel(date, today)}
+        label={formatDay(date, today)}
+        accessibilityLabel={formatDayLabel(date, today)}
         previousLabel={t('attendance.previousDay')}
         nextLabel={t('attendance.nextDay')}
         onPrevious={() => onChange(addDays(date, -1))}

@@ -14,6 +14,7 @@ import { useToast } from '@/ui/toast';
 
 import { useDraftStore } from './draft-store';
 import type { SheetScope } from './sheet-scope';
+import { useIsNarrow } from './use-is-narrow';
 
 type FillActionsProps = { sheetWorkers: SheetWorker[]; scope: SheetScope };
 
@@ -22,6 +23,7 @@ export function FillActions({ sheetWorkers, scope: { date, zoneId } }: FillActio
   const { haptics } = useServices();
   const { showToast } = useToast();
   const store = useDraftStore();
+  const isNarrow = useIsNarrow();
   const isToday = useToday() === date;
 
   function fillSheet(
@@ -43,13 +45,13 @@ export function FillActions({ sheetWorkers, scope: { date, zoneId } }: FillActio
     <EqualColumns>
       <Button
         variant="secondary"
-        icon={CheckCheck}
+        icon={isNarrow ? undefined : CheckCheck}
         label={t('attendance.markAllPresent')}
         onPress={() => fillSheet(() => 'present', t('attendance.everyoneMarked'))}
       />
       <Button
         variant="secondary"
-        icon={Copy}
+        icon={isNarrow ? undefined : Copy}
         label={t(isToday ? 'attendance.copyYesterday' : 'attendance.copyPreviousDay')}
         onPress={() => fillSheet((worker) => worker.previousDayStatus, t('attendance.nothingToCopy'))}
       />

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import Gift from 'lucide-react-native/icons/gift';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -57,8 +57,9 @@ export function WorkerScreen(): ReactNode {
               />
               <Button
                 variant="secondary"
-                icon={Gift}
-                label={t('extraPay.add')}
+                icon={Plus}
+                label={t('extraPay.title')}
+                accessibilityLabel={t('extraPay.add')}
                 onPress={() => router.push(getExtraPayEditorHref({ personId }))}
               />
             </EqualColumns>

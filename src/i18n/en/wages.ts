@@ -6,6 +6,7 @@ export const wages = {
   effectiveFrom: 'From which date?',
   effectiveFromHint: 'Earlier days keep their wage.',
   firstRateHint: 'The first wage also covers all earlier days.',
+  amount: '{{amount, shortMoney}}',
   perDay: '{{amount, shortMoney}} a day',
   overtimePerHour: 'Overtime {{amount, shortMoney}} an hour',
   since: 'From {{date, date}}',

@@ -9,6 +9,7 @@ export const wages: Translation<typeof english> = {
   effectiveFrom: 'किस तारीख़ से?',
   effectiveFromHint: 'इससे पहले के दिनों की दिहाड़ी वही रहेगी।',
   firstRateHint: 'पहली दिहाड़ी इससे पहले के सभी दिनों पर भी लगती है।',
+  amount: '{{amount, shortMoney}}',
   perDay: '{{amount, shortMoney}} रोज़',
   overtimePerHour: 'ओवरटाइम {{amount, shortMoney}} प्रति घंटा',
   since: '{{date, date}} से',

@@ -7,5 +7,5 @@ export const attendanceErrors: Record<AttendanceErrorCode, string> = {
   overtimeWithoutWork: 'Overtime needs Present or Half day.',
   wageRateDateTaken: 'Another wage already starts on this date. Edit that one, or choose another date.',
   repricesFinalisedPay:
-    'This would change pay that is already finalised, up to {{date, date}}. Start the new wage after that date.',
+    'This would change pay that is already finalised, up to {{date, date}}. Add a new wage that starts after that date.',
 };
