@@ -13,6 +13,14 @@ const NATIVE_PACKAGES = [
 ];
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
 
+/** These packages need only their module syntax converted, which is much faster than Expo's preset. */
+const esmPackageTransform = {
+  [`/node_modules/(${ESM_PACKAGES.join('|')})/.*\\.m?js$`]: [
+    'babel-jest',
+    { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] },
+  ],
+};
+
 function createIgnorePattern(transformedPackages) {
   return `/node_modules/(?!(${transformedPackages.join('|')}))`;
 }
@@ -22,6 +30,7 @@ const coreProject = {
   testEnvironment: 'node',
   testMatch: ['<rootDir>/{src,test,dev}/**/*.test.ts'],
   moduleNameMapper,
+  transform: { ...esmPackageTransform, '\\.[jt]sx?$': 'babel-jest' },
   transformIgnorePatterns: [createIgnorePattern(ESM_PACKAGES)],
 };
 
@@ -30,7 +39,11 @@ function createScreenProject(platform) {
   // Every test file loads its modules again. Lazy imports limit that to the modules that it uses.
   const transformer = [
     babelJest,
-    { ...babelOptions, presets: [['babel-preset-expo', { lazyImports: true }]] },
+    {
+      ...babelOptions,
+      caller: { ...babelOptions.caller, engine: 'hermes' },
+      presets: [['babel-preset-expo', { lazyImports: true }]],
+    },
   ];
   return {
     displayName: platform,
@@ -41,9 +54,11 @@ function createScreenProject(platform) {
     setupFiles: ['<rootDir>/test/support/native-module-mocks.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/support/screen-setup.ts'],
     // Lucide ships .mjs files, which the pattern of the preset omits.
-    transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
+    transform: { ...esmPackageTransform, '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [
       createIgnorePattern([...ESM_PACKAGES, ...NATIVE_PACKAGES]),
+      // Published as CommonJS. It reads EXPO_OS, which native-module-mocks.ts sets.
+      '/node_modules/expo-router/build/',
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],

@@ -2,6 +2,9 @@
 import 'react-native-gesture-handler/jestSetup';
 import '@shopify/flash-list/jestSetup';
 
+// Babel inlines the right-hand side; packages that are not transformed read the variable.
+Object.assign(process.env, { EXPO_OS: process.env.EXPO_OS });
+
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock(
   'react-native-safe-area-context',

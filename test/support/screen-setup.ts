@@ -1,10 +1,13 @@
 import './network-guard';
 
-import { timeoutManager } from '@tanstack/react-query';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 // A `findBy` query may wait for a screen's modules to be transformed and loaded.
 configure({ asyncUtilTimeout: 15_000 });
+
+// The default, a zero timeout, delivers a query's result after the `act` scope that caused it has ended.
+notifyManager.setScheduler(queueMicrotask);
 
 // Garbage collection timers of the query cache would otherwise keep the process alive for minutes.
 timeoutManager.setTimeoutProvider({
