@@ -74,6 +74,7 @@ function AdvanceContent({ advance, recoveries }: AdvanceData): ReactNode {
           <EqualColumns>
             <Button
               variant="secondary"
+              style={{ flexGrow: 1 }}
               label={t('advances.writeOff')}
               onPress={() => openSettlementEditor('writeOff')}
             />

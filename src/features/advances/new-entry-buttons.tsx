@@ -15,6 +15,7 @@ export function NewEntryButtons({ personId, hasDebt }: { personId?: string; hasD
       {hasDebt && (
         <Button
           variant="secondary"
+          style={{ flexGrow: 1 }}
           label={t('advances.repay')}
           onPress={() => router.push(getSettlementEditorHref('repayment', { personId }))}
         />
