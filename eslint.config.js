@@ -92,6 +92,19 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/features/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'router',
+          property: 'push',
+          message: 'A double tap would open two screens. Use router.navigate or pushScreen.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/{core,db}/**/*.ts'],
     ignores: TEST_FILES,
     rules: {

@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { type Href, router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -26,6 +26,14 @@ export type ScreenProps = ScreenBodyProps & {
 export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
+}
+
+/**
+ * For an `href` that can have the route of the current screen, whose parameters `router.navigate` would replace.
+ * Like `router.navigate`, it opens one screen for a double tap.
+ */
+export function pushScreen(href: Href): void {
+  router.push(href, { dangerouslySingular: (_name, params) => JSON.stringify(params) });
 }
 
 export function Screen(props: ScreenProps): ReactNode {

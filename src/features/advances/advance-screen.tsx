@@ -57,11 +57,11 @@ function AdvanceContent({ advance, recoveries }: AdvanceData): ReactNode {
   const isEditable = !isVoid && !advance.refundId;
   const outstandingAmount = isVoid ? 0 : amount - recoveredAmount;
   const openSettlementEditor = (kind: SettlementKind): void =>
-    router.push(getSettlementEditorHref(kind, { personId, advanceId: id, amount: outstandingAmount }));
+    router.navigate(getSettlementEditorHref(kind, { personId, advanceId: id, amount: outstandingAmount }));
   const { confirmEdit } = useReconciledGuard();
 
   async function openEditor(): Promise<void> {
-    if (await confirmEdit(advance.transactionId)) router.push(getAdvanceEditorHref({ id }));
+    if (await confirmEdit(advance.transactionId)) router.navigate(getAdvanceEditorHref({ id }));
   }
 
   return (
@@ -126,7 +126,7 @@ function RecoveryRow({ recovery, personId }: { recovery: RecoveryView; personId:
       subtitle={periodStart ? getRunTitle({ periodStart, periodEnd: date }) : formatDate(date)}
       trailing={<Amount amount={amount} />}
       onPress={() =>
-        router.push(
+        router.navigate(
           payrollRunId ? getLineHref(payrollRunId, personId) : getSettlementHref(settlementId as string),
         )
       }

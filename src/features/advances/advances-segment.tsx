@@ -84,7 +84,7 @@ function DebtRow({ debt, position }: { debt: WorkerDebt; position: RowPosition }
       subtitle={oldestDate && t('advances.list.since', { count: outstandingCount, date: oldestDate })}
       trailing={outstandingAmount > 0 && <Amount amount={outstandingAmount} />}
       hasChevron={outstandingAmount === 0}
-      onPress={() => router.push(getWorkerAdvancesHref(personId))}
+      onPress={() => router.navigate(getWorkerAdvancesHref(personId))}
     />
   );
 }

@@ -35,7 +35,7 @@ export function EntryDetails({ entry, children }: EntryDetailsProps): ReactNode 
         <ListRow
           title={t('advances.detail.viewTransaction')}
           hasChevron
-          onPress={() => router.push(`/transactions/${transactionId}`)}
+          onPress={() => router.navigate(`/transactions/${transactionId}`)}
         />
       )}
     </ListCard>

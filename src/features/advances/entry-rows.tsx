@@ -54,7 +54,7 @@ export function AdvanceRow({
       title={t(`advances.kinds.${advance.kind}`)}
       subtitle={details.filter(Boolean).join(' · ')}
       trailing={<Amount amount={advance.amount} isStruckThrough={advance.status === 'void'} />}
-      onPress={() => router.push(getAdvanceHref(advance.id))}
+      onPress={() => router.navigate(getAdvanceHref(advance.id))}
     >
       <AdvanceStatusBadge advance={advance} />
     </ListRow>
@@ -78,7 +78,7 @@ export function SettlementRow({
       title={t(`advances.recoveryKinds.${settlement.kind}`)}
       subtitle={[formatDate(settlement.date), settlement.note].filter(Boolean).join(' · ')}
       trailing={<Amount amount={-settlement.amount} isStruckThrough={isVoid} />}
-      onPress={() => router.push(getSettlementHref(settlement.id))}
+      onPress={() => router.navigate(getSettlementHref(settlement.id))}
     >
       {isVoid && <Badge label={t('advances.voidBadge')} tint="rose" />}
     </ListRow>

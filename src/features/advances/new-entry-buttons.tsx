@@ -17,13 +17,13 @@ export function NewEntryButtons({ personId, hasDebt }: { personId?: string; hasD
           variant="secondary"
           style={{ flexGrow: 1 }}
           label={t('advances.repay')}
-          onPress={() => router.push(getSettlementEditorHref('repayment', { personId }))}
+          onPress={() => router.navigate(getSettlementEditorHref('repayment', { personId }))}
         />
       )}
       <Button
         icon={hasDebt ? undefined : Plus}
         label={t('advances.give')}
-        onPress={() => router.push(getAdvanceEditorHref({ personId }))}
+        onPress={() => router.navigate(getAdvanceEditorHref({ personId }))}
       />
     </EqualColumns>
   );

@@ -38,7 +38,7 @@ function SettlementContent({ settlement }: { settlement: Settlement }): ReactNod
   const { confirmEdit } = useReconciledGuard();
 
   async function openEditor(): Promise<void> {
-    if (await confirmEdit(settlement.transactionId)) router.push(getSettlementEditorHref(kind, { id }));
+    if (await confirmEdit(settlement.transactionId)) router.navigate(getSettlementEditorHref(kind, { id }));
   }
 
   return (

@@ -49,7 +49,7 @@ function WorkerAdvancesContent(props: WorkerAdvances & { personId: string }): Re
           <Button
             variant="secondary"
             label={t('advances.writeOff')}
-            onPress={() => router.push(getSettlementEditorHref('writeOff', { personId }))}
+            onPress={() => router.navigate(getSettlementEditorHref('writeOff', { personId }))}
           />
         )}
       </EqualColumns>

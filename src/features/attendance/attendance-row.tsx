@@ -48,7 +48,7 @@ export const AttendanceRow = memo(function AttendanceRow(props: AttendanceRowPro
       <Row>
         <Touchable
           aria-label={name}
-          onPress={() => router.push(getWorkerHref(worker.personId))}
+          onPress={() => router.navigate(getWorkerHref(worker.personId))}
           style={styles.identity}
         >
           <Avatar name={name} />

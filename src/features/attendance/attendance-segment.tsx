@@ -43,7 +43,9 @@ export function AttendanceSegment(): ReactNode {
   return (
     <LabourFrame
       isScrollable={false}
-      headerRight={<Chip icon={Gift} label={t('extraPay.title')} onPress={() => router.push('/extra-pay')} />}
+      headerRight={
+        <Chip icon={Gift} label={t('extraPay.title')} onPress={() => router.navigate('/extra-pay')} />
+      }
       toolbar={
         <Row>
           <DayStepper date={date} onChange={changeDate} />

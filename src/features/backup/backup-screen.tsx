@@ -78,7 +78,7 @@ function RestoreSection(): ReactNode {
           subtitle={t('backup.restoreSubtitle')}
           leading={<IconBadge icon={ArchiveRestore} tint="clay" />}
           hasChevron
-          onPress={() => router.push('/backup/restore')}
+          onPress={() => router.navigate('/backup/restore')}
         />
         {lastRestoreAt && (
           <ListRow
@@ -86,7 +86,7 @@ function RestoreSection(): ReactNode {
             subtitle={t('backup.undoSubtitle', { time: formatTimestamp(lastRestoreAt) })}
             leading={<IconBadge icon={Undo2} tint="slate" />}
             hasChevron
-            onPress={() => router.push('/backup/undo')}
+            onPress={() => router.navigate('/backup/undo')}
           />
         )}
       </ListCard>

@@ -12,12 +12,12 @@ export function FirstRunRestoreButtons(): ReactNode {
       <Button
         variant="text"
         label={t('restore.backup.title')}
-        onPress={() => router.push('/first-run/restore')}
+        onPress={() => router.navigate('/first-run/restore')}
       />
       <Button
         variant="text"
         label={t('restore.configuration.title')}
-        onPress={() => router.push('/first-run/configuration')}
+        onPress={() => router.navigate('/first-run/configuration')}
       />
     </EqualColumns>
   );

@@ -23,7 +23,7 @@ export function ManageButton({ variant }: { variant?: 'header' }): ReactNode {
       variant={variant}
       icon={Settings2}
       label={t('dashboard.manage')}
-      onPress={() => router.push('/manage')}
+      onPress={() => router.navigate('/manage')}
     />
   );
 }

@@ -57,7 +57,7 @@ export function DuplicatesSection({ dashboard: { duplicateCount } }: SectionProp
         leading={<IconBadge icon={Copy} tint="amber" />}
         title={t('dashboard.duplicates', { count: duplicateCount })}
         actionLabel={t('dashboard.review')}
-        onPress={() => router.push('/duplicates')}
+        onPress={() => router.navigate('/duplicates')}
       />
     </ListCard>
   );

@@ -16,7 +16,7 @@ export const CASH_FLOW_FILTERS: Record<keyof CashFlow, TransactionFilter> = {
 };
 
 export function openBalanceHistory(accounts: { id: string }[], title: string): void {
-  router.push(getHistoryHref({ accountIds: accounts.map(({ id }) => id), isBalance: true }, title));
+  router.navigate(getHistoryHref({ accountIds: accounts.map(({ id }) => id), isBalance: true }, title));
 }
 
 export function openPeriodHistory(
@@ -24,5 +24,5 @@ export function openPeriodHistory(
   filter: TransactionFilter,
   title?: string,
 ): void {
-  router.push(getHistoryHref({ ...filter, startDate: start, endDate: end }, title));
+  router.navigate(getHistoryHref({ ...filter, startDate: start, endDate: end }, title));
 }

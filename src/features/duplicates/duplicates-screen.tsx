@@ -79,7 +79,7 @@ export function DuplicatesScreen(): ReactNode {
   });
   const step = query.data;
   const openHistory = (): void =>
-    router.push(getHistoryHref({ duplicateFlag: 'suspected' }, t('duplicates.title')));
+    router.navigate(getHistoryHref({ duplicateFlag: 'suspected' }, t('duplicates.title')));
   return (
     <Screen
       title={t('duplicates.title')}

@@ -32,7 +32,7 @@ export function ExtraPayRow({ record, showsWorker = false, position }: ExtraPayR
       title={showsWorker ? personName : reason}
       subtitle={showsWorker ? `${details}\n${reason}` : details}
       trailing={<Amount amount={record.amount} isStruckThrough={isVoid} />}
-      onPress={() => router.push(getExtraPayEditorHref({ id: record.id }))}
+      onPress={() => router.navigate(getExtraPayEditorHref({ id: record.id }))}
     >
       {isVoid && <Badge label={t('extraPay.voidBadge')} tint="rose" />}
     </ListRow>

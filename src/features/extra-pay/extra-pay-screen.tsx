@@ -36,7 +36,11 @@ export function ExtraPayScreen(): ReactNode {
       isScrollable={false}
       toolbar={<MonthStepper month={month} onChange={setMonth} />}
       footer={
-        <Button icon={Plus} label={t('extraPay.add')} onPress={() => router.push(getExtraPayEditorHref())} />
+        <Button
+          icon={Plus}
+          label={t('extraPay.add')}
+          onPress={() => router.navigate(getExtraPayEditorHref())}
+        />
       }
     >
       <QueryView query={query}>

@@ -28,7 +28,7 @@ export function BatchCard({ batch, onUndo }: { batch: ImportBatch; onUndo: () =>
         title={fileName}
         subtitle={`${t(`import.targets.${target}.name`)} · ${t('import.batches.rows', { rowsImported, rowsTotal })}`}
         hasChevron
-        onPress={() => router.push(getBatchHref(batch))}
+        onPress={() => router.navigate(getBatchHref(batch))}
       >
         <Text variant="secondary">{formatter.formatTimestamp(batch.at)}</Text>
         {batch.undoneAt && <Badge label={t('import.batches.undone')} />}

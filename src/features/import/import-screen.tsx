@@ -40,7 +40,7 @@ function ListHeader(): ReactNode {
             subtitle={t(`import.targets.${target}.hint`)}
             accessibilityLabel={t(`import.targets.${target}.title`)}
             hasChevron
-            onPress={() => router.push({ pathname: '/import/file', params: { target } })}
+            onPress={() => router.navigate({ pathname: '/import/file', params: { target } })}
           />
         ))}
       </ListCard>

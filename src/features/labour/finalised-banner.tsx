@@ -20,7 +20,7 @@ export function FinalisedBanner({ run }: { run: PayrollRun }): ReactNode {
       message={t(run.status === 'paid' ? 'labour.lockedByPaidRun' : 'labour.lockedByFinalisedRun', {
         period,
       })}
-      action={{ label: t('labour.openRun'), onPress: () => router.push(getRunHref(run.id)) }}
+      action={{ label: t('labour.openRun'), onPress: () => router.navigate(getRunHref(run.id)) }}
     />
   );
 }

@@ -63,7 +63,7 @@ export function ManageScreen(): ReactNode {
             subtitle={subtitle}
             leading={<IconBadge icon={icon} tint={tint} />}
             hasChevron
-            onPress={() => router.push(href)}
+            onPress={() => router.navigate(href)}
           />
         ))}
       </ListCard>

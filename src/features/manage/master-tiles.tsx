@@ -17,7 +17,7 @@ export function MasterTiles(): ReactNode {
   return (
     <EqualColumns minColumnWidth={96}>
       {LISTED_TABLES.map((table) => (
-        <Touchable key={table} onPress={() => router.push(getMastersHref(table))} style={styles.button}>
+        <Touchable key={table} onPress={() => router.navigate(getMastersHref(table))} style={styles.button}>
           <Card style={styles.tile}>
             <IconBadge {...MASTER_TABLE_STYLES[table]} />
             <Text variant="secondaryStrong" align="center">

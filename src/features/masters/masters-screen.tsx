@@ -87,7 +87,7 @@ export function MastersScreen(): ReactNode {
         ),
       hasChevron: amount === undefined,
       onPress: () =>
-        router.push(getMasterDetailHref(isSubcategory(record) ? 'subcategories' : table, record.id)),
+        router.navigate(getMasterDetailHref(isSubcategory(record) ? 'subcategories' : table, record.id)),
     };
   }
 
@@ -120,7 +120,7 @@ export function MastersScreen(): ReactNode {
         <Button
           icon={Plus}
           label={t(`masters.tables.${table}.add`)}
-          onPress={() => router.push(getMasterEditorHref(table))}
+          onPress={() => router.navigate(getMasterEditorHref(table))}
         />
       }
     >

@@ -65,7 +65,7 @@ export function DraftActions({ details }: { details: RunDetails }): ReactNode {
           variant="secondary"
           icon={Calendar}
           label={t('payroll.period.editTitle')}
-          onPress={() => router.push(getPeriodEditorHref({ id: run.id }))}
+          onPress={() => router.navigate(getPeriodEditorHref({ id: run.id }))}
         />
         <Button variant="secondary" icon={Trash} label={t('payroll.run.delete')} onPress={deleteRun} />
       </EqualColumns>

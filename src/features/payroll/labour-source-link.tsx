@@ -30,7 +30,7 @@ export function LabourSourceLink({ transaction }: { transaction: TransactionDeta
         leading={<IconBadge icon={HandCoins} tint="violet" />}
         title={t(`payroll.source.${source}`, { name: personName ?? '' })}
         hasChevron
-        onPress={() => router.push(getHref(sourceRef))}
+        onPress={() => router.navigate(getHref(sourceRef))}
       />
     </ListCard>
   );
@@ -53,7 +53,7 @@ function PayrollLink({ payrollLineId }: { payrollLineId: string }): ReactNode {
         title={t('payroll.source.payroll', { period: getRunTitle(run) })}
         actionLabel={isUnpaid ? t('payroll.line.payAgain') : undefined}
         hasChevron
-        onPress={() => router.push(isUnpaid ? getLineHref(run.id, line.personId) : getRunHref(run.id))}
+        onPress={() => router.navigate(isUnpaid ? getLineHref(run.id, line.personId) : getRunHref(run.id))}
       />
     </ListCard>
   );

@@ -89,7 +89,7 @@ export function LineDeductions({ details: { line, deductions } }: { details: Lin
             title={t('payroll.line.advanceOf', { amount: advance.amount })}
             subtitle={`${t(`advances.kinds.${advance.kind}`)} · ${formatDate(advance.date)}`}
             trailing={<Amount amount={-amount} />}
-            onPress={() => router.push(getAdvanceHref(advance.id))}
+            onPress={() => router.navigate(getAdvanceHref(advance.id))}
           />
         ))}
       </ListCard>

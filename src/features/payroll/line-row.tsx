@@ -42,7 +42,7 @@ export function LineRow({ run, line, position }: LineRowProps): ReactNode {
       title={line.personName}
       subtitle={describeLineWork(t, line)}
       trailing={line.hasWage && <Amount amount={line.net} />}
-      onPress={() => router.push(getLineHref(run.id, line.personId))}
+      onPress={() => router.navigate(getLineHref(run.id, line.personId))}
     >
       {(advances > 0 || badges.length > 0) && (
         <Column gap="xs">

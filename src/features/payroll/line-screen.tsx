@@ -72,13 +72,13 @@ function LineContent({ details }: { details: LineDetails }): ReactNode {
           <ListRow
             title={t('payroll.line.paidFrom', { account: line.accountName ?? '' })}
             actionLabel={t('payroll.line.viewPayment')}
-            onPress={() => router.push(`/transactions/${line.transactionId}`)}
+            onPress={() => router.navigate(`/transactions/${line.transactionId}`)}
           />
         )}
         <ListRow
           title={t('payroll.line.viewWorker')}
           hasChevron
-          onPress={() => router.push(getWorkerHref(line.personId))}
+          onPress={() => router.navigate(getWorkerHref(line.personId))}
         />
       </ListCard>
       {isPaying && line.id && (
@@ -94,7 +94,7 @@ function DraftNotice({ details: { line } }: { details: LineDetails }): ReactNode
   const services = useServices();
   const { confirmEdit } = useReconciledGuard();
   if (!line.hasWage) {
-    const openWageEditor = (): void => router.push(getMasterEditorHref('people', { id: line.personId }));
+    const openWageEditor = (): void => router.navigate(getMasterEditorHref('people', { id: line.personId }));
     return (
       <Banner
         message={t('payroll.line.noWageNotice')}
@@ -109,7 +109,7 @@ function DraftNotice({ details: { line } }: { details: LineDetails }): ReactNode
     const instalment = suggestInstalment(line.gross, line.recoveries.length, decimals);
     if (!largestRecovery) return;
     const { id, transactionId } = await requireAdvanceView(services, largestRecovery.advanceId);
-    if (await confirmEdit(transactionId)) router.push(getAdvanceEditorHref({ id, instalment }));
+    if (await confirmEdit(transactionId)) router.navigate(getAdvanceEditorHref({ id, instalment }));
   }
   return (
     <Banner

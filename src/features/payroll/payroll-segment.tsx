@@ -22,7 +22,11 @@ export function PayrollSegment(): ReactNode {
     <LabourFrame
       isScrollable={false}
       footer={
-        <Button icon={Plus} label={t('payroll.newRun')} onPress={() => router.push(getPeriodEditorHref())} />
+        <Button
+          icon={Plus}
+          label={t('payroll.newRun')}
+          onPress={() => router.navigate(getPeriodEditorHref())}
+        />
       }
     >
       <QueryView query={query}>{(data) => <RunList {...data} />}</QueryView>

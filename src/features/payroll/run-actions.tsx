@@ -53,7 +53,7 @@ export function RunActions({ details }: { details: RunDetails }): ReactNode {
         )}
       </EqualColumns>
       {run.status === 'finalised' && (
-        <Button label={getPayLabel()} onPress={() => router.push(getPaymentHref(run.id))} />
+        <Button label={getPayLabel()} onPress={() => router.navigate(getPaymentHref(run.id))} />
       )}
     </>
   );

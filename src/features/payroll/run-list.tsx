@@ -63,7 +63,10 @@ function UncoveredNotice({ period, isSkipped }: { period: DateRange; isSkipped: 
   const { formatDateRange } = useFormatter();
   const message = t('payroll.list.uncovered', { period: formatDateRange(period, useToday()) });
   if (!isSkipped) return <Banner tone="info" message={message} />;
-  const action = { label: t('payroll.list.cover'), onPress: () => router.push(getPeriodEditorHref(period)) };
+  const action = {
+    label: t('payroll.list.cover'),
+    onPress: () => router.navigate(getPeriodEditorHref(period)),
+  };
   return <Banner message={message} action={action} />;
 }
 
@@ -82,7 +85,7 @@ function RunRow({ run, position }: { run: RunSummary; position: RowPosition }): 
       }
       trailing={!isDraft && <Amount amount={run.net} />}
       hasChevron={isDraft}
-      onPress={() => router.push(getRunHref(run.id))}
+      onPress={() => router.navigate(getRunHref(run.id))}
     >
       <Row gap="xs" isWrapping>
         <RunStatusBadge status={status} />

@@ -39,7 +39,7 @@ function UnpaidNotice({ runId, lines }: { runId: string; lines: RunLine[] }): Re
       })}
       action={{
         label: t('payroll.line.payAgain'),
-        onPress: () => router.push(getLineHref(runId, firstLine.personId)),
+        onPress: () => router.navigate(getLineHref(runId, firstLine.personId)),
       }}
     />
   );
@@ -58,7 +58,7 @@ function MissingWages({ lines }: { lines: RunLine[] }): ReactNode {
             leading={<Avatar name={personName} />}
             title={personName}
             actionLabel={t('payroll.run.setWage')}
-            onPress={() => router.push(getMasterEditorHref('people', { id: personId }))}
+            onPress={() => router.navigate(getMasterEditorHref('people', { id: personId }))}
           />
         ))}
       </ListCard>

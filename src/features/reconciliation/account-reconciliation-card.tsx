@@ -24,7 +24,7 @@ export function AccountReconciliationCard({ account: { id, isArchived } }: { acc
         title={t('reconciliation.title')}
         subtitle={query.isSuccess ? describeLastReconciliation(t, query.data?.date) : t('common.loading')}
         hasChevron={!isArchived}
-        onPress={isArchived ? undefined : () => router.push(getReconcileHref(id))}
+        onPress={isArchived ? undefined : () => router.navigate(getReconcileHref(id))}
       />
     </ListCard>
   );

@@ -74,7 +74,7 @@ export function DraftScreen({ summary, draft, onFinished }: DraftScreenProps): R
   const addLabel = t('reconciliation.draft.addEntry');
 
   function openHistory(): void {
-    router.push(
+    router.navigate(
       getHistoryHref({ accountIds: [account.id], isBalance: true, endDate: draft.date }, account.name),
     );
   }

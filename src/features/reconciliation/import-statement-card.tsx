@@ -19,7 +19,7 @@ export function ImportStatementCard({ accountId }: { accountId?: string }): Reac
         subtitle={t('reconciliation.importStatementHint')}
         accessibilityLabel={t('reconciliation.importStatement')}
         hasChevron
-        onPress={() => router.push(getStatementHref(accountId))}
+        onPress={() => router.navigate(getStatementHref(accountId))}
       />
     </ListCard>
   );

@@ -34,7 +34,7 @@ export function ReconcileAccountsScreen(): ReactNode {
                   title={name}
                   subtitle={describeLastReconciliation(t, lastReconciledDate)}
                   trailing={<Amount amount={balance} />}
-                  onPress={() => router.push(getReconcileHref(id))}
+                  onPress={() => router.navigate(getReconcileHref(id))}
                 >
                   {hasDraft && <Badge label={t('reconciliation.inProgress')} tint="amber" />}
                 </ListRow>

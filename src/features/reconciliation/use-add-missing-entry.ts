@@ -35,6 +35,6 @@ export function useAddMissingEntry(draft: DraftSummary): () => void {
       type: difference > 0 ? 'income' : 'expense',
       amount: String(Math.abs(difference)),
     };
-    router.push({ pathname: '/transactions/edit', params: { accountId, date, ...prefill } });
+    router.navigate({ pathname: '/transactions/edit', params: { accountId, date, ...prefill } });
   };
 }

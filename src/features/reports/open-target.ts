@@ -1,10 +1,11 @@
-import { type Href, router } from 'expo-router';
+import type { Href } from 'expo-router';
 
 import type { ReportTarget } from '@/core/reports/report';
 import { getHistoryHref } from '@/features/history/history-href';
 import { getWorkerHref } from '@/features/labour/labour-href';
 import { getMasterDetailHref } from '@/features/masters/master-routes';
 import { getLineHref, getRunHref } from '@/features/payroll/payroll-hrefs';
+import { pushScreen } from '@/ui/screen';
 
 import { getReportHref } from './report-href';
 
@@ -32,5 +33,5 @@ export function createTargetHandler(
   target: ReportTarget | undefined,
   title: string,
 ): (() => void) | undefined {
-  return target && (() => router.push(getTargetHref(target, title)));
+  return target && (() => pushScreen(getTargetHref(target, title)));
 }

@@ -1,11 +1,12 @@
 import { backgroundApp } from '@test/support/app-state';
-import { renderApp } from '@test/support/render-app';
+import { navigateBack, renderApp } from '@test/support/render-app';
 import { takeNetworkCalls } from '@test/support/network-guard';
 import { createFakeServices } from '@test/support/fake-services';
 import { createTestContext } from '@test/support/test-context';
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { DatabaseTooNewError, StorageError } from '@/db/errors';
+import { pushScreen } from '@/ui/screen';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -13,6 +14,28 @@ test('opens the Home tab', async () => {
   await renderApp(await createTestContext());
 
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+test('opens one screen for a double tap', async () => {
+  await renderApp(await createTestContext());
+  const manageButton = await screen.findByRole('button', { name: 'Manage' });
+
+  await fireEvent.press(manageButton);
+  await fireEvent.press(manageButton);
+  await navigateBack();
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+test('pushes one screen of the current route for a double tap', async () => {
+  await renderApp(await createTestContext(), { url: '/transactions?title=First' });
+  await screen.findByRole('heading', { name: 'First' });
+
+  await act(async () => pushScreen('/transactions?title=Second'));
+  await act(async () => pushScreen('/transactions?title=Second'));
+  await navigateBack();
+
+  expect(await screen.findByRole('heading', { name: 'First' })).toBeOnTheScreen();
 });
 
 test('uses Hindi on a phone whose language is Hindi', async () => {

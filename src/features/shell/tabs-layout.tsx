@@ -42,7 +42,6 @@ function AppTabBar({ state, navigateToTab }: BottomTabBarProps): ReactNode {
     label: t('shell.tabs.add'),
     icon: Plus,
     isAction: true,
-    // Unlike `push`, `navigate` does not open a second editor on a double tap.
     onPress: () => router.navigate('/transactions/edit'),
   });
   return <TabBar items={items} />;

@@ -14,9 +14,9 @@ export function NoTransactions(): ReactNode {
       action={{
         label: t('dashboard.empty.action'),
         icon: Plus,
-        onPress: () => router.push('/transactions/edit'),
+        onPress: () => router.navigate('/transactions/edit'),
       }}
-      secondaryAction={{ label: t('import.fromFile'), onPress: () => router.push('/import') }}
+      secondaryAction={{ label: t('import.fromFile'), onPress: () => router.navigate('/import') }}
     />
   );
 }

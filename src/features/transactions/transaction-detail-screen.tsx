@@ -31,7 +31,7 @@ type DetailProps = { transaction: TransactionDetail };
 
 function Notices({ transaction }: DetailProps): ReactNode {
   const { t } = useTranslation();
-  const openReview = (): void => router.push({ pathname: '/duplicates', params: { id: transaction.id } });
+  const openReview = (): void => router.navigate({ pathname: '/duplicates', params: { id: transaction.id } });
   return (
     <>
       {transaction.status === 'void' && (
@@ -89,7 +89,7 @@ function DetailFooter({ transaction }: DetailProps): ReactNode {
   const { t } = useTranslation();
   const { openEditor, restore, isPending } = useTransactionActions();
   const repeatTransaction = (): void =>
-    router.push({ pathname: '/transactions/edit', params: { repeatId: transaction.id } });
+    router.navigate({ pathname: '/transactions/edit', params: { repeatId: transaction.id } });
   if (transaction.status === 'void') {
     return (
       <Button

@@ -19,7 +19,7 @@ type TransactionActions = {
 };
 
 export function openTransaction(id: string): void {
-  router.push({ pathname: '/transactions/[id]', params: { id } });
+  router.navigate({ pathname: '/transactions/[id]', params: { id } });
 }
 
 function voidBySource(context: CoreContext, transaction: TransactionView): Promise<Result<void>> {
@@ -44,7 +44,7 @@ export function useTransactionActions(): TransactionActions {
   });
 
   async function openEditor({ id }: TransactionView): Promise<void> {
-    if (await confirmEdit(id)) router.push({ pathname: '/transactions/edit', params: { id } });
+    if (await confirmEdit(id)) router.navigate({ pathname: '/transactions/edit', params: { id } });
   }
 
   async function confirmAndVoid(transaction: TransactionView): Promise<void> {

@@ -48,7 +48,7 @@ export function StatementRow({ entry, personId }: { entry: StatementEntry; perso
         title={t('workers.entries.payroll', { period: formatDateRange(getRunPeriod(line), today) })}
         subtitle={line.advances > 0 ? t('workers.netCalculation', line) : null}
         trailing={amount}
-        onPress={() => router.push(getLineHref(line.payrollRunId, personId))}
+        onPress={() => router.navigate(getLineHref(line.payrollRunId, personId))}
       >
         {isLineUnpaid(line) && <Badge tint="amber" label={t('workers.unpaid')} />}
       </ListRow>
@@ -61,7 +61,7 @@ export function StatementRow({ entry, personId }: { entry: StatementEntry; perso
       title={t(`workers.entries.${entry.kind}`)}
       subtitle={formatShortDate(entry.date)}
       trailing={amount}
-      onPress={() => router.push(getHref(entry.id))}
+      onPress={() => router.navigate(getHref(entry.id))}
     />
   );
 }

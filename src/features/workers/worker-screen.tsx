@@ -34,7 +34,7 @@ export function WorkerScreen(): ReactNode {
   }));
   const person = query.data?.person;
   const zoneName = useMasterLabel('zones', person?.zoneId);
-  const openEditor = (): void => router.push(getMasterEditorHref('people', { id: personId }));
+  const openEditor = (): void => router.navigate(getMasterEditorHref('people', { id: personId }));
   return (
     <Screen
       title={person ? getPersonLabel(person) : t('labour.worker')}
@@ -53,14 +53,14 @@ export function WorkerScreen(): ReactNode {
                 variant="secondary"
                 icon={HandCoins}
                 label={t('workers.advances')}
-                onPress={() => router.push(getWorkerAdvancesHref(personId))}
+                onPress={() => router.navigate(getWorkerAdvancesHref(personId))}
               />
               <Button
                 variant="secondary"
                 icon={Plus}
                 label={t('extraPay.title')}
                 accessibilityLabel={t('extraPay.add')}
-                onPress={() => router.push(getExtraPayEditorHref({ personId }))}
+                onPress={() => router.navigate(getExtraPayEditorHref({ personId }))}
               />
             </EqualColumns>
             <WorkerMonth personId={personId} />

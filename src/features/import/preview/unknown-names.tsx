@@ -37,7 +37,7 @@ function UnknownNameRow({
       subtitle={`${t(`import.columns.${column}.label`)} · ${t('import.preview.rowCount', { count: rowCount })}`}
       actionLabel={table && t('common.add')}
       accessibilityLabel={table && t('import.preview.addName', { name })}
-      onPress={table && (() => router.push(getMasterEditorHref(table, { name })))}
+      onPress={table && (() => router.navigate(getMasterEditorHref(table, { name })))}
     />
   );
 }

@@ -19,7 +19,7 @@ export function AssetDetails({ record }: DetailsProps<'assets'>): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const zoneName = useMasterLabel('zones', record.zoneId);
-  const openSaleEditor = useOpenSaleEditor(router.push);
+  const openSaleEditor = useOpenSaleEditor(router.navigate);
   const { data: linked } = useCoreQuery(['assetTransactions', record.id], async (context) => ({
     purchases: await getHistorySummary(context, { assetId: record.id, type: 'investment' }),
     sales: await getHistorySummary(context, { assetId: record.id, type: 'income', isOperating: false }),
@@ -44,7 +44,7 @@ export function AssetDetails({ record }: DetailsProps<'assets'>): ReactNode {
             title={t('masters.asset.recordPurchase')}
             leading={addBadge}
             hasChevron
-            onPress={() => router.push(getPurchaseHref(record))}
+            onPress={() => router.navigate(getPurchaseHref(record))}
           />
         )}
         {!record.isArchived && record.status === 'disposed' && linked?.sales.transactionCount === 0 && (

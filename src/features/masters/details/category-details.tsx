@@ -7,6 +7,7 @@ import { Badge } from '@/ui/badge';
 import { ListCard } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
+import { pushScreen } from '@/ui/screen';
 import { SectionHeader } from '@/ui/section-header';
 
 import { useMasterLabel, useMasters } from '../master-queries';
@@ -39,14 +40,14 @@ export function CategoryDetails({ record }: DetailsProps<'categories'>): ReactNo
             title={name}
             trailing={isArchived && <Badge label={t('common.archived')} />}
             hasChevron
-            onPress={() => router.push(getMasterDetailHref('subcategories', id))}
+            onPress={() => pushScreen(getMasterDetailHref('subcategories', id))}
           />
         ))}
         <ListRow
           title={t('masters.tables.subcategories.add')}
           titleColor="link"
           leading={<Icon icon={Plus} color="link" />}
-          onPress={() => router.push(getMasterEditorHref('subcategories', { categoryId: record.id }))}
+          onPress={() => router.navigate(getMasterEditorHref('subcategories', { categoryId: record.id }))}
         />
       </ListCard>
     </>

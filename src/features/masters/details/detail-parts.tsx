@@ -33,7 +33,7 @@ export function HistoryRow({ filter, name }: { filter: TransactionFilter; name: 
       title={t('masters.detail.transactions')}
       leading={<IconBadge icon={List} tint="green" />}
       hasChevron
-      onPress={() => router.push(getHistoryHref(filter, name))}
+      onPress={() => router.navigate(getHistoryHref(filter, name))}
     />
   );
 }

@@ -51,7 +51,7 @@ export function MasterDetailScreen(): ReactNode {
     <Chip
       icon={Pencil}
       label={t('common.edit')}
-      onPress={() => router.push(getMasterEditorHref(table, { id }))}
+      onPress={() => router.navigate(getMasterEditorHref(table, { id }))}
     />
   );
   return (

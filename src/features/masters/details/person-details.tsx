@@ -33,7 +33,7 @@ export function PersonDetails({ record }: DetailsProps<'people'>): ReactNode {
             title={t('workers.pageLink')}
             leading={<IconBadge icon={CalendarCheck} tint="green" />}
             hasChevron
-            onPress={() => router.push(getWorkerHref(record.id))}
+            onPress={() => router.navigate(getWorkerHref(record.id))}
           />
         )}
         <HistoryRow name={getPersonLabel(record)} filter={{ personId: record.id }} />

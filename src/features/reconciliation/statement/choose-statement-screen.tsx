@@ -44,7 +44,7 @@ export function ChooseStatementScreen({
           message={t('statement.guide.noAccountMessage')}
           action={{
             label: t('statement.guide.addAccount'),
-            onPress: () => router.push({ pathname: '/masters/edit', params: { table: 'accounts' } }),
+            onPress: () => router.navigate({ pathname: '/masters/edit', params: { table: 'accounts' } }),
           }}
         />
       </Screen>
