@@ -25,6 +25,7 @@ const useStyles = createStyles(({ spacing }) => ({
     justifyContent: 'flex-end',
     columnGap: spacing.md,
   },
-  start: { flexGrow: 1, flexShrink: 1 },
+  // With `flexShrink`, Yoga would ignore the `flexBasis` of the only flexible child and never wrap.
+  start: { flexGrow: 1, maxWidth: '100%' },
   end: { alignItems: 'flex-end' },
 }));
