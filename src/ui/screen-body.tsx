@@ -1,10 +1,6 @@
 import { createContext, use, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import {
-  KeyboardAvoidingView,
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { createStyles } from './theme/create-styles';
 import { SPACING } from './theme/metrics';
@@ -45,6 +41,7 @@ type LayoutProps = {
   isContentSized?: boolean;
 };
 
+/** Must be inside a KeyboardAvoider. */
 export function ScreenBody({
   toolbar,
   footer,
@@ -59,13 +56,7 @@ export function ScreenBody({
   const [footerHeight, setFooterHeight] = useState(0);
   const sizeStyle = isContentSized ? styles.contentSized : styles.fill;
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      automaticOffset
-      enabled={isActive}
-      keyboardVerticalOffset={-bottomInset}
-      style={sizeStyle}
-    >
+    <>
       {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
       <View style={[sizeStyle, !footer && { marginBottom: bottomInset }]}>
         {isScrollable ? (
@@ -89,7 +80,7 @@ export function ScreenBody({
           {footer}
         </View>
       )}
-    </KeyboardAvoidingView>
+    </>
   );
 }
 

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { KeyboardAvoider } from './keyboard-avoider';
 import { ScreenBody, type ScreenBodyProps } from './screen-body';
 import { ScreenHeader } from './screen-header';
 import { createStyles } from './theme/create-styles';
@@ -57,6 +58,7 @@ function ScreenFrame({
 }: ScreenProps & { isFocused: boolean }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomInset = variant === 'tab' ? 0 : insets.bottom;
   return (
     <SafeAreaView edges={isEdgeToEdge ? ['left', 'right'] : ['top', 'left', 'right']} style={styles.screen}>
       {!isEdgeToEdge && (
@@ -69,7 +71,9 @@ function ScreenFrame({
           right={headerRight}
         />
       )}
-      <ScreenBody {...bodyProps} bottomInset={variant === 'tab' ? 0 : insets.bottom} isActive={isFocused} />
+      <KeyboardAvoider bottomInset={bottomInset} enabled={isFocused}>
+        <ScreenBody {...bodyProps} bottomInset={bottomInset} isActive={isFocused} />
+      </KeyboardAvoider>
       {isEdgeToEdge && <View style={[styles.statusBarBackground, { height: insets.top }]} />}
       {isEdgeToEdge && isFocused && <StatusBar style="light" />}
     </SafeAreaView>

@@ -4,10 +4,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Concealable } from './concealable';
+import { KeyboardAvoider } from './keyboard-avoider';
 import { ScreenBody, type ScreenBodyProps } from './screen-body';
 import { ScreenHeader } from './screen-header';
 import { createStyles } from './theme/create-styles';
 import { SPACING } from './theme/metrics';
+import { useTheme } from './theme/theme';
 
 export type SheetProps = ScreenBodyProps & {
   isVisible?: boolean;
@@ -27,6 +29,7 @@ export function Sheet({
   ...bodyProps
 }: SheetProps): ReactNode {
   const styles = useStyles();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const isPageSheet = Platform.OS === 'ios';
@@ -55,11 +58,14 @@ export function Sheet({
       <Modal
         visible={isVisible}
         presentationStyle="pageSheet"
+        backdropColor={colors.background}
         animationType={isMotionReduced ? 'fade' : 'slide'}
         onRequestClose={onClose}
       >
         <Concealable>
-          <View style={styles.pageSheet}>{content}</View>
+          <KeyboardAvoider automaticOffset bottomInset={insets.bottom} style={styles.pageSheet}>
+            {content}
+          </KeyboardAvoider>
         </Concealable>
       </Modal>
     );
@@ -74,18 +80,21 @@ export function Sheet({
       onRequestClose={onClose}
     >
       <Concealable>
-        <View style={[styles.scrim, { paddingTop: insets.top + SPACING.xl }]}>
+        <KeyboardAvoider
+          bottomInset={insets.bottom}
+          style={[styles.scrim, { paddingTop: insets.top + SPACING.xl }]}
+        >
           <Pressable aria-hidden focusable={false} onPress={onClose} style={styles.backdrop} />
           <View style={[styles.bottomSheet, !isContentSized && styles.fullHeight]}>{content}</View>
-        </View>
+        </KeyboardAvoider>
       </Concealable>
     </Modal>
   );
 }
 
 const useStyles = createStyles(({ colors, spacing, radius }) => ({
-  pageSheet: { flex: 1, paddingTop: spacing.sm, backgroundColor: colors.background },
-  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  pageSheet: { paddingTop: spacing.sm },
+  scrim: { justifyContent: 'flex-end', backgroundColor: colors.scrim },
   backdrop: { position: 'absolute', inset: 0 },
   bottomSheet: {
     flexShrink: 1,
