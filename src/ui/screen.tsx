@@ -8,6 +8,7 @@ import { KeyboardAvoider } from './keyboard-avoider';
 import { ScreenBody, type ScreenBodyProps } from './screen-body';
 import { ScreenHeader } from './screen-header';
 import { createStyles } from './theme/create-styles';
+import { useBackPress } from './use-back-press';
 
 const NAVIGATION_BUTTONS = { stack: 'back', modal: 'close', tab: undefined, root: undefined } as const;
 
@@ -17,7 +18,7 @@ export type ScreenProps = ScreenBodyProps & {
   title?: string;
   subtitle?: string;
   headerRight?: ReactNode;
-  /** Replaces the navigation of the Back or Close button. */
+  /** Replaces the navigation of the Back or Close button, and of Android's Back. */
   onBack?: () => void;
   /** Omits the header and the top inset, for content that starts with the `header` colour. */
   isEdgeToEdge?: boolean;
@@ -52,13 +53,14 @@ function ScreenFrame({
   title,
   subtitle,
   headerRight,
-  onBack = goBack,
+  onBack,
   isEdgeToEdge = false,
   ...bodyProps
 }: ScreenProps & { isFocused: boolean }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = variant === 'tab' ? 0 : insets.bottom;
+  useBackPress(isFocused ? onBack : undefined);
   return (
     <SafeAreaView edges={isEdgeToEdge ? ['left', 'right'] : ['top', 'left', 'right']} style={styles.screen}>
       {!isEdgeToEdge && (
@@ -67,7 +69,7 @@ function ScreenFrame({
           subtitle={subtitle}
           isLarge={variant === 'tab' || variant === 'root'}
           navigationButton={NAVIGATION_BUTTONS[variant]}
-          onNavigate={onBack}
+          onNavigate={onBack ?? goBack}
           right={headerRight}
         />
       )}

@@ -1,8 +1,6 @@
-import { useFocusEffect } from 'expo-router';
-import { type ComponentType, type ReactNode, useCallback, useEffect, useState } from 'react';
+import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
 
 import { type Currency, DEFAULT_CURRENCY, getCurrency } from '@/core/common/currency';
 import { FormScreen } from '@/features/common/form/form-containers';
@@ -42,24 +40,14 @@ function FirstRunSteps({ onCurrencyChange }: { onCurrencyChange: (currency: Curr
   const step = STEPS[stepIndex];
   const isLastStep = stepIndex === STEPS.length - 1;
   const form = useFirstRunForm(isLastStep, () => setStepIndex(stepIndex + 1));
-  const { clearFormError } = form;
 
   const currencyCode = useWatch({ control: form.control, name: 'currencyCode' });
   useEffect(() => onCurrencyChange(getCurrency(currencyCode)), [currencyCode, onCurrencyChange]);
 
-  /** Returns false on the welcome view, where Android's Back leaves the app. */
-  const showPreviousStep = useCallback(() => {
-    if (stepIndex === WELCOME_INDEX) return false;
-    clearFormError();
+  function showPreviousStep(): void {
+    form.clearFormError();
     setStepIndex(stepIndex - 1);
-    return true;
-  }, [stepIndex, clearFormError]);
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', showPreviousStep);
-      return () => subscription.remove();
-    }, [showPreviousStep]),
-  );
+  }
 
   if (!step) return <WelcomeView onStart={() => setStepIndex(0)} />;
   return (

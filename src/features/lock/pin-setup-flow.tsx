@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { setPin } from '@/core/lock/set-pin';
 import { useServices } from '@/services/services-context';
 import type { Action } from '@/ui/button';
+import { useBackPress } from '@/ui/use-back-press';
 
 import { RecoveryCodeText } from './digit-displays';
 import { DigitEntry } from './digit-entry';
@@ -29,6 +30,8 @@ export function PinSetupFlow({ reason, cancelAction, onDone }: PinSetupFlowProps
   const services = useServices();
   const { t } = useTranslation();
   const [step, setStep] = useState<Step>(reason ? { name: 'explain', reason } : { name: 'choose' });
+  // The PIN is already saved, and its recovery code is shown only once.
+  useBackPress(step.name === 'showRecoveryCode' ? () => {} : undefined);
 
   function restartWithError(error: string): void {
     services.haptics.notifyError();
