@@ -43,7 +43,7 @@ export function ErrorText({ message }: { message: string }): ReactNode {
   return (
     <View style={styles.error}>
       <Icon icon={CircleAlert} size={18} color="danger" />
-      <Text variant="secondary" color="danger" role="alert" aria-live="polite" style={styles.errorMessage}>
+      <Text variant="secondary" color="danger" role="alert" style={styles.errorMessage}>
         {message}
       </Text>
     </View>

@@ -13,12 +13,22 @@ export type TextProps = NativeTextProps & {
   align?: 'left' | 'center' | 'right';
 };
 
-export function Text({ variant = 'body', color, weight, align, style, ...props }: TextProps): ReactNode {
+/** React Native's Text, unlike its View, ignores `aria-live`. */
+export function Text({
+  variant = 'body',
+  color,
+  weight,
+  align,
+  style,
+  'aria-live': liveness,
+  ...props
+}: TextProps): ReactNode {
   const { colors } = useTheme();
   const { language } = useLocale();
   const defaultColor = variant === 'secondary' || variant === 'caption' ? 'textSecondary' : 'text';
   return (
     <NativeText
+      accessibilityLiveRegion={liveness === 'off' ? 'none' : liveness}
       {...props}
       style={[
         getTextStyle(variant, language, weight),

@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { PIN_LENGTH, RECOVERY_CODE_LENGTH } from '@/core/lock/set-pin';
 import type { SecretKind } from '@/core/lock/verify-secret';
@@ -33,6 +34,11 @@ export function DigitEntry({
 }: DigitEntryProps): ReactNode {
   const { haptics } = useServices();
   const [digits, setDigits] = useState('');
+
+  // The error of a disabled keypad is a countdown, which would be announced every second.
+  useEffect(() => {
+    if (error && !isDisabled) AccessibilityInfo.announceForAccessibility(error);
+  }, [error, isDisabled]);
 
   async function handleKeyPress(key: KeypadKey): Promise<void> {
     if (digits.length === DIGIT_COUNTS[kind]) return;

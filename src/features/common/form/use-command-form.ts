@@ -7,6 +7,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import type { AppError, Result } from '@/core/common/result';
 import { translateError } from '@/i18n/translate-error';
@@ -93,6 +94,8 @@ export function useCommandForm<Values extends FieldValues, Value, Argument = voi
       else formMessages.push(message);
     }
     if (formMessages.length > 0) setFormError({ message: [...new Set(formMessages)].join(' ') });
+    // The role `alert` is not announced on either platform.
+    AccessibilityInfo.announceForAccessibility(errors.map((error) => translateError(t, error)).join(' '));
     const [, revealFirstError] = [...revealFunctions].find(([name]) => invalidFieldNames.has(name)) ?? [];
     revealFirstError?.();
   }
