@@ -1,4 +1,5 @@
 import { type AppDriver, test } from '../support/app-fixture';
+import { createEmptyFarm } from '../support/first-run-steps';
 import { pickFile } from '../support/pick-file';
 
 const HEADER = 'Txn Date,Description,Debit,Credit,Balance';
@@ -152,4 +153,11 @@ test('reconcile with long names and large amounts', async ({ app }) => {
   await selectGroup(app, 'new');
   await app.getControl(app.t('statement.preview.redoMatch')).scrollIntoViewIfNeeded();
   await app.capture('statement-match-undone-stress');
+});
+
+test('a statement without a bank account', async ({ app }) => {
+  await app.open();
+  await createEmptyFarm(app);
+  await app.open('/reconcile/statement');
+  await app.capture('statement-no-account');
 });
