@@ -5,6 +5,7 @@ import {
   insertIncome,
   insertPerson,
 } from '@test/support/factories';
+import { importCsv, listStoredTransactions } from '@test/support/import-factories';
 import { createTestContext } from '@test/support/test-context';
 
 import { clearDuplicateFlag, countSuspectedDuplicates, findDuplicatePair } from './duplicate-review';
@@ -156,4 +157,27 @@ test('flags a restored record that has gained a match', async () => {
   await restoreTransaction(context, original.id);
 
   expect(await getFlag(original)).toBe('suspected');
+});
+
+test.each([
+  ['original', 0],
+  ['copy', 1],
+])('unflags an imported exact copy after a note edit of the %s', async (_name, index) => {
+  const emptyContext = await createTestContext();
+  const lines = ['date,type,amount,account,note', '2026-04-10,expense,50,Cash,Tea'];
+  await importCsv(emptyContext, lines);
+  await importCsv(emptyContext, lines, { keptRowNumbers: [2] });
+  const { id } = (await listStoredTransactions(emptyContext))[index];
+
+  await updateTransaction(emptyContext, { id, note: 'Evening tea' });
+
+  expect(await countSuspectedDuplicates(emptyContext)).toBe(0);
+});
+
+test('keeps a suspected flag after a note edit', async () => {
+  const copy = await insertExpense(context, input);
+
+  await updateTransaction(context, { id: copy.id, note: 'Diesel' });
+
+  expect(await getFlag(copy)).toBe('suspected');
 });

@@ -109,13 +109,18 @@ export async function updateTransactions(
   );
 }
 
-/** Unflags the suspected records whose only matches were `formerRecords`, which have been edited or voided. */
-async function unflagUnmatched(context: WriteContext, formerRecords: Transaction[]): Promise<void> {
-  const formerMatches = new Set((await findDuplicates(context, formerRecords, isFlaggablePair)).flat());
-  const suspects = [...formerMatches].filter(({ duplicateFlag }) => duplicateFlag === 'suspected');
+/** Unflags each of `records` that is suspected and has no active match. */
+async function unflagUnmatched(context: WriteContext, records: Transaction[]): Promise<void> {
+  const suspects = records.filter(({ duplicateFlag }) => duplicateFlag === 'suspected');
   const matches = await findDuplicates(context, suspects, isFlaggablePair);
   const unmatched = suspects.filter((_, index) => matches[index]?.length === 0);
   await updateTransactions(context, unmatched, { duplicateFlag: 'none' });
+}
+
+/** Unflags the suspected records whose only matches were `formerRecords`, which have been edited or voided. */
+async function unflagFormerMatches(context: WriteContext, formerRecords: Transaction[]): Promise<void> {
+  const formerMatches = new Set((await findDuplicates(context, formerRecords, isFlaggablePair)).flat());
+  await unflagUnmatched(context, [...formerMatches]);
 }
 
 /** Returns the duplicates of `before` with its new `fields`, or null if no compared column changes. */
@@ -136,12 +141,15 @@ export async function editTransaction(
 ): Promise<void> {
   const changes = { ...fields, ...createSearchKeys(fields) };
   const matches = await findDuplicatesOfEdit(context, before, fields);
-  if (matches === null) return updateTransactions(context, [before], changes);
-  await updateTransactions(context, [before], {
-    ...changes,
-    duplicateFlag: matches.length > 0 ? 'suspected' : 'none',
-  });
-  await unflagUnmatched(context, [before]);
+  if (matches === null) {
+    await updateTransactions(context, [before], changes);
+    // An exact copy also stops matching when a column changes that the duplicate rule does not compare.
+    await unflagUnmatched(context, [{ ...before, ...changes }]);
+  } else {
+    const duplicateFlag = matches.length > 0 ? 'suspected' : 'none';
+    await updateTransactions(context, [before], { ...changes, duplicateFlag });
+  }
+  await unflagFormerMatches(context, [before]);
 }
 
 /** Voids the active ones of `records`. A void record is never flagged. */
@@ -159,7 +167,7 @@ export async function markTransactionsVoid(
     onProgress,
   );
   // All are voided first, so that `records` are never compared with each other, which would be quadratic.
-  await processInChunks(activeRecords, UPDATE_CHUNK_SIZE, (chunk) => unflagUnmatched(context, chunk));
+  await processInChunks(activeRecords, UPDATE_CHUNK_SIZE, (chunk) => unflagFormerMatches(context, chunk));
 }
 
 /** Restores `record` if it is void, and runs the duplicate check again. */
