@@ -3,6 +3,7 @@ import {
   insertAccount,
   insertAsset,
   insertCategory,
+  insertCostCentre,
   insertExpense,
   insertPerson,
   insertSubcategory,
@@ -89,4 +90,14 @@ describe.each([archiveMaster, deleteMaster])('%p', (removeMaster) => {
 
     expect(result).toMatchObject({ errors: [{ code: 'lastAccount' }] });
   });
+});
+
+test('removes an archived cost centre from the zones that name it as current', async () => {
+  const context = await createTestContext();
+  const { id } = await insertCostCentre(context);
+  const zone = await insertZone(context, { currentCostCentreId: id });
+
+  await archiveMaster(context, { table: 'costCentres', id });
+
+  expect(await findMaster(context, 'zones', zone.id)).toMatchObject({ currentCostCentreId: null });
 });

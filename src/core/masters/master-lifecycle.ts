@@ -47,10 +47,19 @@ async function requireRemovable(context: WriteContext, { table, id }: MasterRefe
   }
 }
 
+/** A zone's current cost centre is stored on new labour records, which must not use an archived one. */
+async function clearCurrentCostCentre(context: WriteContext, costCentreId: string): Promise<void> {
+  const query = context.database.selectFrom('zones').select('id');
+  for (const zone of await query.where('currentCostCentreId', '=', costCentreId).execute()) {
+    await updateMaster(context, 'zones', zone.id, { currentCostCentreId: null });
+  }
+}
+
 export function archiveMaster(context: CoreContext, master: MasterReference): Promise<Result<void>> {
   return runWrite(context, async (writeContext) => {
     await requireRemovable(writeContext, master);
     await updateMaster(writeContext, master.table, master.id, { isArchived: true });
+    if (master.table === 'costCentres') await clearCurrentCostCentre(writeContext, master.id);
   });
 }
 
