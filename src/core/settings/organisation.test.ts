@@ -1,4 +1,5 @@
 import { insertExpense } from '@test/support/factories';
+import { startDraft } from '@test/support/reconciliation-factories';
 import { createTestContext } from '@test/support/test-context';
 
 import { updateOrganisation } from './organisation';
@@ -26,6 +27,13 @@ test('refuses other decimals once a transaction is stored', async () => {
   await insertExpense(context);
 
   expect(await updateOrganisation(context, { currencyCode: 'KWD' })).toMatchObject(DECIMALS_DIFFER);
+});
+
+test('refuses other decimals once a reconciliation has a balance', async () => {
+  const context = await createTestContext();
+  await startDraft({ ...context, accountId: context.cash.id }, 5_000_00);
+
+  expect(await updateOrganisation(context, { currencyCode: 'JPY' })).toMatchObject(DECIMALS_DIFFER);
 });
 
 test('changes to a currency with the same decimals after an amount is stored', async () => {

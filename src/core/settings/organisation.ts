@@ -31,7 +31,15 @@ export const organisationSchema = object({
 
 export type OrganisationInput = InputOf<InferType<typeof organisationSchema>>;
 
-const AMOUNT_TABLES = ['transactions', 'assets', 'wageRates', 'extraPay', 'advances'] as const;
+const AMOUNT_TABLES = [
+  'transactions',
+  'assets',
+  'wageRates',
+  'extraPay',
+  'advances',
+  'reconciliationDrafts',
+  'reconciliations',
+] as const;
 
 /** Returns null before first run. */
 export async function getOrganisation(context: CoreContext): Promise<Organisation | null> {
@@ -49,7 +57,7 @@ export async function hasStoredAmounts(context: CoreContext): Promise<boolean> {
     .selectNoFrom(({ or, exists, selectFrom }) =>
       or([
         exists(selectFrom('accounts').select('id').where('openingBalance', '!=', 0)),
-        ...AMOUNT_TABLES.map((table) => exists(selectFrom(table).select('id'))),
+        ...AMOUNT_TABLES.map((table) => exists(selectFrom(table).selectAll())),
       ]).as('hasAmounts'),
     )
     .executeTakeFirstOrThrow();
