@@ -10,7 +10,7 @@ import { markTransactionsVoid } from '@/core/ledger/write-transactions';
 import type { ImportBatch } from '@/db/tables/import';
 import type { Transaction } from '@/db/tables/ledger';
 
-import { deleteStatementImport } from './statement/delete-statement-import';
+import { deleteMatchedLines, deleteStatementImport } from './statement/delete-statement-import';
 
 /** Records an import. Its transactions have the source `import` and the batch's id as `sourceRef`. */
 export async function insertImportBatch(
@@ -80,6 +80,7 @@ export function undoImport(
       { entityType: 'importBatches', entityId: batchId, action: 'void', before, after },
     ]);
     if (before.target === 'statement') await deleteStatementImport(writeContext, batchId);
+    await deleteMatchedLines(writeContext, batchId);
     const records = await listBatchTransactions(writeContext, batchId, IS_ACTIVE);
     await markTransactionsVoid(writeContext, records, onProgress);
     return records.length;

@@ -2,10 +2,12 @@ import { getAccountBalance } from '@/core/ledger/balances';
 import { getHistoryPage } from '@/core/ledger/history';
 import { updateTransaction, voidTransaction } from '@/core/ledger/transaction-commands';
 import { archiveMaster } from '@/core/masters/master-lifecycle';
+import { requireMaster } from '@/core/masters/master-records';
 import { getSystemCategory } from '@/core/masters/system-categories';
 import { setCleared } from '@/core/reconciliation/clearances';
 import { finishReconciliation } from '@/core/reconciliation/finish-reconciliation';
 import { insertCategory, insertExpense, insertPerson } from '@test/support/factories';
+import { importCsv } from '@test/support/import-factories';
 import {
   type BankContext,
   createBankContext,
@@ -278,6 +280,16 @@ describe('Undo import', () => {
     await undoLastImport();
 
     expect(await listTransactions()).toEqual([]);
+    expect(await importStatementText(context, PAYMENT)).toMatchObject({ newCount: 1 });
+  });
+
+  test('frees a statement row whose match came from the undone import', async () => {
+    const { name } = await requireMaster(context, 'accounts', context.accountId);
+    const batch = await importCsv(context, ['date,type,amount,account', `2026-04-15,expense,500,${name}`]);
+    await importStatementText(context, PAYMENT);
+
+    await undoImport(context, batch.id);
+
     expect(await importStatementText(context, PAYMENT)).toMatchObject({ newCount: 1 });
   });
 

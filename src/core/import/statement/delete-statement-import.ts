@@ -6,3 +6,13 @@ export async function deleteStatementImport(context: WriteContext, importBatchId
     await context.database.deleteFrom(table).where('importBatchId', '=', importBatchId).execute();
   }
 }
+
+/** Deletes the lines that other statements matched to the batch's transactions, so that those rows import again. */
+export async function deleteMatchedLines(context: WriteContext, importBatchId: string): Promise<void> {
+  const { database } = context;
+  const sequences = database
+    .selectFrom('transactions')
+    .select('sequence')
+    .where('sourceRef', '=', importBatchId);
+  await database.deleteFrom('statementLines').where('transactionSequence', 'in', sequences).execute();
+}
