@@ -90,6 +90,7 @@ export type PayrollErrorCode =
   | 'amountBelowRecovered' // amount
   | 'advanceRecovered' // amount
   | 'advanceCancelled'
+  | 'refundFixed'
   | 'noPaidRecovery'
   | 'advanceSettled'
   | 'exceedsOutstanding' // amount, date

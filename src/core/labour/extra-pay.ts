@@ -2,7 +2,7 @@ import { object } from 'yup';
 
 import { getLatestEntryDate } from '@/core/common/calendar-date';
 import type { CoreContext, WriteContext } from '@/core/common/context';
-import { type Result, unwrapResult } from '@/core/common/result';
+import { rejectInput, type Result, unwrapResult } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
 import {
   defineAmount,
@@ -61,10 +61,17 @@ function validateExtraPay(
   return { ...values, ...unwrapResult(validateInput(amountSchema, { amount })) };
 }
 
-/** Rejects the input unless the record exists and no finalised run includes it. */
+/** True when the extra pay `id` offsets the overpayment that a cancelled advance became. */
+export async function isAdvanceRefund(context: CoreContext, id: string): Promise<boolean> {
+  const query = context.database.selectFrom('advances').select('id').where('refundId', '=', id);
+  return (await query.executeTakeFirst()) !== undefined;
+}
+
+/** Rejects the input unless the record exists, is no refund and lies outside every finalised run. */
 async function requireOpenExtraPay(context: CoreContext, id: string): Promise<ExtraPay> {
   const extraPay = await requireRecord(context, 'extraPay', id);
   await requireOpenDate(context, extraPay.date);
+  if (await isAdvanceRefund(context, id)) rejectInput({ code: 'refundFixed' });
   return extraPay;
 }
 

@@ -20,8 +20,13 @@ export interface AdvanceBalance {
   amount: Money;
 }
 
+/** A cancelled advance is dated after its recoveries. It counts from the first, so that no balance is negative. */
+const ADVANCE_DATE = sql`iif(refundId is null, date, min(date, (
+  select min(date) from advanceRecoveries where advanceId = advances.id and status = 'active'
+)))`;
+
 const MOVEMENTS = sql`(
-  select personId, date, kind, amount, note from advances where status = 'active'
+  select personId, ${ADVANCE_DATE} as date, kind, amount, note from advances where status = 'active'
   union all
   select personId, date, kind, -amount, note from advanceRecoveries where status = 'active'
 )`;

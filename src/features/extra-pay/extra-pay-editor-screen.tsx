@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { CoreContext } from '@/core/common/context';
 import { requireRecord } from '@/core/labour/audited-records';
 import { resolveCostAllocation } from '@/core/labour/cost-allocation';
+import { isAdvanceRefund } from '@/core/labour/extra-pay';
 import { findFinalisedRun } from '@/core/labour/finalised-runs';
 import type { ExtraPay, PayrollRun } from '@/db/tables/labour';
 import { useCoreQuery } from '@/features/common/use-core-query';
@@ -15,13 +16,23 @@ import { ExtraPayForm } from './extra-pay-form';
 import { ReadOnlyExtraPay } from './read-only-extra-pay';
 
 type EditorParams = { id?: string; personId?: string };
-type EditorData = { defaults: Partial<ExtraPay>; record?: ExtraPay; finalisedRun?: PayrollRun | null };
+type EditorData = {
+  defaults: Partial<ExtraPay>;
+  record?: ExtraPay;
+  finalisedRun?: PayrollRun | null;
+  isRefund?: boolean;
+};
 
 async function loadEditorData(context: CoreContext, { id, personId }: EditorParams): Promise<EditorData> {
   if (!id)
     return { defaults: personId ? { personId, ...(await resolveCostAllocation(context, personId)) } : {} };
   const record = await requireRecord(context, 'extraPay', id);
-  return { defaults: record, record, finalisedRun: await findFinalisedRun(context, record.date) };
+  return {
+    defaults: record,
+    record,
+    finalisedRun: await findFinalisedRun(context, record.date),
+    isRefund: await isAdvanceRefund(context, id),
+  };
 }
 
 export function ExtraPayEditorScreen(): ReactNode {
@@ -35,9 +46,9 @@ export function ExtraPayEditorScreen(): ReactNode {
       </Screen>
     );
   }
-  const { defaults, record, finalisedRun } = query.data;
-  if (record && (finalisedRun || record.status === 'void')) {
-    return <ReadOnlyExtraPay record={record} finalisedRun={finalisedRun} />;
+  const { defaults, record, finalisedRun, isRefund } = query.data;
+  if (record && (finalisedRun || isRefund || record.status === 'void')) {
+    return <ReadOnlyExtraPay record={record} finalisedRun={finalisedRun} isRefund={isRefund} />;
   }
   return <ExtraPayForm defaults={defaults} record={record} />;
 }

@@ -16,15 +16,15 @@ import { HeroCard } from '@/ui/hero-card';
 import { useFormatter } from '@/ui/locale';
 import { goBack, Screen } from '@/ui/screen';
 
-type ReadOnlyExtraPayProps = { record: ExtraPay; finalisedRun?: PayrollRun | null };
+type ReadOnlyExtraPayProps = { record: ExtraPay; finalisedRun?: PayrollRun | null; isRefund?: boolean };
 
-/** Extra pay that is void or lies in a finalised period. */
-export function ReadOnlyExtraPay({ record, finalisedRun }: ReadOnlyExtraPayProps): ReactNode {
+/** Extra pay that is void, refunds a cancelled advance or lies in a finalised period. */
+export function ReadOnlyExtraPay({ record, finalisedRun, isRefund }: ReadOnlyExtraPayProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatter();
   const restore = useCommand(restoreExtraPay, { successMessage: t('extraPay.restored'), onSuccess: goBack });
   const { quantityThousandths, unit, unitRate } = record;
-  const restoreButton = !finalisedRun && (
+  const restoreButton = record.status === 'void' && !finalisedRun && (
     <Button
       icon={RotateCcw}
       label={t('extraPay.restore')}
@@ -35,6 +35,7 @@ export function ReadOnlyExtraPay({ record, finalisedRun }: ReadOnlyExtraPayProps
   return (
     <Screen variant="modal" title={t('extraPay.title')} footer={restoreButton}>
       {record.status === 'void' && <Banner message={t('extraPay.voidNotice')} />}
+      {isRefund && <Banner tone="info" message={t('errors.refundFixed')} />}
       {finalisedRun && <FinalisedBanner run={finalisedRun} />}
       <HeroCard label={t(`extraPay.kinds.${record.kind}`)} amount={record.amount} />
       <FieldsCard

@@ -8,6 +8,7 @@ export const payrollErrors: Record<PayrollErrorCode, string> = {
   advanceRecovered:
     '{{amount, shortMoney}} of this advance has been recovered, so it cannot be voided. Open the advance to correct it.',
   advanceCancelled: 'This advance was cancelled and cannot be changed.',
+  refundFixed: 'This gives back what was deducted for a cancelled advance, so it cannot be changed.',
   noPaidRecovery:
     'No paid payroll has deducted this advance. Reopen any payroll that deducts it, then void it.',
   advanceSettled: 'Void the repayments and write-offs of this advance first.',

@@ -8,6 +8,7 @@ export const payrollErrors: Record<PayrollErrorCode, string> = {
   advanceRecovered:
     'इस पेशगी के {{amount, shortMoney}} वसूल हो चुके हैं, इसलिए यह रद्द नहीं हो सकती। सुधारने के लिए पेशगी खोलें।',
   advanceCancelled: 'यह पेशगी निरस्त हो चुकी है और बदली नहीं जा सकती।',
+  refundFixed: 'यह निरस्त पेशगी की काटी गई रकम की वापसी है, इसलिए बदली नहीं जा सकती।',
   noPaidRecovery: 'चुकाई गई किसी पगार में यह पेशगी नहीं कटी है। जिस पगार में कटी हो उसे फिर खोलें, फिर पेशगी रद्द करें।',
   advanceSettled: 'पहले इस पेशगी की वापसी और माफ़ी रद्द करें।',
   exceedsOutstanding:
