@@ -4,7 +4,7 @@ import type { CoreContext, WriteContext } from '@/core/common/context';
 import { CURRENCIES } from '@/core/common/currency';
 import { createNameKey } from '@/core/common/name-key';
 import type { ProgressListener } from '@/core/common/progress';
-import { rejectInput, type Result } from '@/core/common/result';
+import { createFailure, rejectInput, type Result } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
 import { listMasters } from '@/core/masters/master-records';
 import { requireOrganisation } from '@/core/settings/organisation';
@@ -97,6 +97,10 @@ export async function loadDocument(
   await checkRequiredRecords(context);
 }
 
+async function enableForeignKeys(database: Database): Promise<void> {
+  await sql`pragma foreign_keys = on`.execute(database);
+}
+
 /**
  * `runWrite` with foreign keys off, so that tables can be emptied at once and filled in any order. The pragma
  * has no effect inside a transaction. Holding the connection keeps other statements out while it is off.
@@ -106,11 +110,16 @@ export function runLoad<Value>(
   operation: (writeContext: WriteContext) => Promise<Value>,
 ): Promise<Result<Value>> {
   return context.database.connection().execute(async (database) => {
-    await sql`pragma foreign_keys = off`.execute(database);
+    try {
+      await sql`pragma foreign_keys = off`.execute(database);
+    } catch {
+      return createFailure({ code: 'saveFailed' });
+    }
     try {
       return await runWrite({ ...context, database }, operation);
     } finally {
-      await sql`pragma foreign_keys = on`.execute(database);
+      // The write may have committed, so a failure here cannot be reported as `saveFailed`. It is retried.
+      await enableForeignKeys(database).catch(() => enableForeignKeys(database));
     }
   });
 }
