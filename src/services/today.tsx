@@ -7,7 +7,7 @@ import { type CalendarDate, getToday } from '@/core/common/calendar-date';
 import { useServices } from './services-context';
 
 /** Polling also notices a change of the clock or the time zone, which a timer set for midnight would miss. */
-const POLL_INTERVAL_MILLISECONDS = 30_000;
+export const POLL_INTERVAL_MILLISECONDS = 30_000;
 
 const TodayContext = createContext<CalendarDate | null>(null);
 

@@ -6,6 +6,7 @@ import { createTestContext } from '@test/support/test-context';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { DatabaseTooNewError, StorageError } from '@/db/errors';
+import { POLL_INTERVAL_MILLISECONDS } from '@/services/today';
 import { pushScreen } from '@/ui/screen';
 
 afterEach(() => jest.restoreAllMocks());
@@ -53,6 +54,20 @@ test('shows the new month on the Dashboard after a return to the app past midnig
   await screen.findByText('April income');
 
   await backgroundApp(context.clock, 2);
+
+  expect(await screen.findByText('May income')).toBeOnTheScreen();
+});
+
+test('shows the new month on a Dashboard that stays open past midnight', async () => {
+  const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
+  const context = await createTestContext();
+  context.clock.setTime('2026-04-30T23:59');
+  await renderApp(context);
+  await screen.findByText('April income');
+  const [pollDate] = setIntervalSpy.mock.calls.findLast(([, delay]) => delay === POLL_INTERVAL_MILLISECONDS);
+
+  context.clock.setTime('2026-05-01T00:00');
+  await act(async () => pollDate());
 
   expect(await screen.findByText('May income')).toBeOnTheScreen();
 });
