@@ -2,7 +2,7 @@ import { insertExpense } from '@test/support/factories';
 import { createMemoryStorage } from '@test/support/fake-lock-context';
 import { createTestContext } from '@test/support/test-context';
 
-import { getBackupStatus, setLastBackupTime } from './backup-status';
+import { getBackupStatus, hasChangedSinceBackup, setLastBackupTime } from './backup-status';
 
 const SEVEN_DAYS = 7 * 86_400_000;
 
@@ -52,3 +52,18 @@ test('is overdue when the last backup is dated in the future', async () => {
 
   expect((await getBackupStatus(context)).isOverdue).toBe(true);
 });
+
+test.each([
+  [-1, true],
+  [1, false],
+])(
+  'with a backup %i ms after a record was saved, hasChangedSinceBackup is %s',
+  async (milliseconds, expected) => {
+    const context = await createBackupContext();
+    const { id } = await insertExpense(context);
+
+    await setLastBackupTime(context, new Date(context.clock.now().getTime() + milliseconds).toISOString());
+
+    expect(await hasChangedSinceBackup(context, id)).toBe(expected);
+  },
+);

@@ -1,7 +1,7 @@
 import { restoreTransaction, updateTransaction, voidTransaction } from '@/core/ledger/transaction-commands';
 import { saveAccount } from '@/core/masters/accounts';
 import { requireMaster } from '@/core/masters/master-records';
-import { insertAccount, insertCategory, insertExpense } from '@test/support/factories';
+import { insertAccount, insertCategory, insertExpense, insertTransfer } from '@test/support/factories';
 import {
   createBankContext,
   getSummary,
@@ -85,6 +85,15 @@ test('reports a voided transaction as a change since the reconciliation', async 
     changeSinceReconciliation: 200_00,
     draft: { difference: -200_00 },
   });
+});
+
+test('does not list a void transfer into the account', async () => {
+  const { context } = await createReconciledExpense();
+  const transfer = await insertTransfer(context, { toAccountId: context.accountId, date: '2026-04-18' });
+
+  await voidTransaction(context, transfer.id);
+
+  expect(await listDraftRows(context)).toEqual([]);
 });
 
 test('counts a restored transaction as reconciled again', async () => {

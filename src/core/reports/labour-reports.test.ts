@@ -1,3 +1,6 @@
+import { voidAdvance } from '@/core/labour/advances/advance-lifecycle';
+import { voidSettlement } from '@/core/labour/advances/settlement-commands';
+import { voidExtraPay } from '@/core/labour/extra-pay';
 import { getSystemCategory } from '@/core/masters/system-categories';
 import { insertExpense, insertIncome, insertZone } from '@test/support/factories';
 import { insertAttendance, insertExtraPay, insertWorker } from '@test/support/labour-factories';
@@ -96,6 +99,34 @@ test('the monthly summary gives the advances that were outstanding at the end of
   });
 
   expect(listCells(report, 'Outstanding advances', 'worker', 'amount')).toEqual([['Sita', 1_000_00]]);
+});
+
+test('the monthly summary counts an advance on the last day of its month', async () => {
+  const { context, personId } = await createWorkerContext();
+  await insertAdvance(context, { personId, date: '2026-04-30', amount: 1_000_00 });
+
+  const report = await buildTestReport(context, 'monthlySummary');
+
+  expect(listCells(report, 'Outstanding advances', 'amount')).toEqual([[1_000_00]]);
+});
+
+test('the monthly summary ignores a void advance and a void repayment', async () => {
+  const { context, personId } = await createWorkerContext();
+  await insertAdvance(context, { personId, amount: 1_000_00 });
+  await voidAdvance(context, (await insertAdvance(context, { personId, amount: 200_00 })).id);
+  await voidSettlement(context, (await insertSettlement(context, { personId, amount: 300_00 })).id);
+
+  const report = await buildTestReport(context, 'monthlySummary');
+
+  expect(listCells(report, 'Outstanding advances', 'amount')).toEqual([[1_000_00]]);
+});
+
+test('labour cost ignores void extra pay', async () => {
+  const { context, personId } = await createWorkerContext();
+  await insertAttendance(context, personId, '2026-04-01');
+  await voidExtraPay(context, (await insertExtraPay(context, { personId })).id);
+
+  expect(getFigures(await buildTestReport(context, 'profit'))).toMatchObject({ 'Labour cost': 400_00 });
 });
 
 describe('attendance', () => {
