@@ -7,7 +7,7 @@ import type { DeviceServices } from './services';
 
 export const THEME_PREFERENCES: ThemePreference[] = ['system', 'light', 'dark'];
 
-export interface Preferences {
+interface Preferences {
   theme: ThemePreference;
   language: Language;
 }

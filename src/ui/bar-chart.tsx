@@ -20,9 +20,9 @@ const MAX_GROUP_LABEL_COUNT = 7;
 const MAX_WIDE_GROUP_COUNT = 4;
 const GROUP_LABEL_WIDTH = 56;
 
-export type BarSeries = { label: string; color: ColorRole; total?: Money };
+type BarSeries = { label: string; color: ColorRole; total?: Money };
 /** `amounts` has one entry for each series. */
-export type BarChartGroup = { label: string; amounts: Money[] };
+type BarChartGroup = { label: string; amounts: Money[] };
 
 type BarChartProps = {
   series: BarSeries[];

@@ -38,7 +38,7 @@ export function FieldFrame({ label, error, hint, ref, children }: FieldFrameProp
   );
 }
 
-export function ErrorText({ message }: { message: string }): ReactNode {
+function ErrorText({ message }: { message: string }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.error}>

@@ -13,7 +13,6 @@ type SegmentedControlProps<Value> = {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
-  isDisabled?: boolean;
 };
 
 export function SegmentedControl<Value extends string | number>({
@@ -21,7 +20,6 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
-  isDisabled = false,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   return (
@@ -34,7 +32,6 @@ export function SegmentedControl<Value extends string | number>({
             role="tab"
             aria-label={option.label}
             aria-selected={isSelected}
-            isDisabled={isDisabled && !isSelected}
             hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
             onPress={() => !isSelected && onChange(option.value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}

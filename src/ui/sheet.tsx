@@ -12,22 +12,14 @@ import { SPACING } from './theme/metrics';
 import { useTheme } from './theme/theme';
 
 export type SheetProps = ScreenBodyProps & {
-  isVisible?: boolean;
   title: string;
   subtitle?: string;
   headerRight?: ReactNode;
   onClose: () => void;
 };
 
-/** A page sheet on iOS and a bottom sheet elsewhere. */
-export function Sheet({
-  isVisible = true,
-  title,
-  subtitle,
-  headerRight,
-  onClose,
-  ...bodyProps
-}: SheetProps): ReactNode {
+/** A page sheet on iOS and a bottom sheet elsewhere, open while it is mounted. */
+export function Sheet({ title, subtitle, headerRight, onClose, ...bodyProps }: SheetProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -44,19 +36,13 @@ export function Sheet({
         onNavigate={onClose}
         right={headerRight}
       />
-      <ScreenBody
-        {...bodyProps}
-        bottomInset={insets.bottom}
-        isActive={isVisible}
-        isContentSized={isContentSized}
-      />
+      <ScreenBody {...bodyProps} bottomInset={insets.bottom} isActive isContentSized={isContentSized} />
     </>
   );
 
   if (isPageSheet) {
     return (
       <Modal
-        visible={isVisible}
         presentationStyle="pageSheet"
         backdropColor={colors.background}
         animationType={isMotionReduced ? 'fade' : 'slide'}
@@ -72,7 +58,6 @@ export function Sheet({
   }
   return (
     <Modal
-      visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,7 +1,7 @@
-import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { Pressable, View, type TextInputProps } from 'react-native';
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { Pressable, type TextInputProps, View } from 'react-native';
 
-import { FieldFrame, useControlStyles, type FieldMessages } from './field-frame';
+import { FieldFrame, type FieldMessages, useControlStyles } from './field-frame';
 import { Input, type InputInstance } from './input';
 import { Row } from './stack';
 import { Text } from './text';
@@ -13,7 +13,6 @@ export type TextFieldProps = Omit<TextInputProps, 'style' | 'editable'> &
   FieldMessages & {
     label: string;
     prefix?: string;
-    suffix?: string;
     /** A control at the end of the box. */
     accessory?: ReactNode;
     isReadOnly?: boolean;
@@ -25,7 +24,6 @@ export function TextField({
   error,
   hint,
   prefix,
-  suffix,
   accessory,
   isReadOnly = false,
   ref,
@@ -74,7 +72,6 @@ export function TextField({
                 onBlur?.(event);
               }}
             />
-            {suffix !== undefined && <Text color="textSecondary">{suffix}</Text>}
           </Row>
         </View>
         {accessory}

@@ -9,7 +9,7 @@ import { insertAttendance, insertWorker } from './labour-factories';
 import { insertAdvance, insertPaidRun, insertSettlement } from './payroll-factories';
 
 /** Records April's labour on `farm`: three workers, their advances, and three paid weekly runs. */
-export async function recordAprilLabour(farm: AprilFarm) {
+async function recordAprilLabour(farm: AprilFarm) {
   const zoneId = farm.getId('North field');
   const ramesh = await insertWorker(farm, { name: 'Ramesh', zoneId });
   const sita = await insertWorker(farm, { name: 'Sita', zoneId });

@@ -7,7 +7,7 @@ import type { CoreContext, WriteContext } from './context';
 export type AuditValue = string | number | boolean | null;
 
 /** Maps each changed column to its old and new value. */
-export type AuditChanges = Record<string, [AuditValue, AuditValue]>;
+type AuditChanges = Record<string, [AuditValue, AuditValue]>;
 
 export interface AuditEvent {
   entityType: keyof Tables;

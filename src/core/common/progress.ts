@@ -1,4 +1,4 @@
-export interface Progress {
+interface Progress {
   completedCount: number;
   totalCount: number;
 }

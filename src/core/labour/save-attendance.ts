@@ -15,7 +15,7 @@ import { type RecordChange, writeAuditChanges } from './audit-changes';
 import { MINUTES_PER_HOUR } from './calculate-pay';
 import { requireOpenDate } from './finalised-runs';
 
-export const MAX_OVERTIME_HOURS = 12;
+const MAX_OVERTIME_HOURS = 12;
 export const MAX_OVERTIME_MINUTES = MAX_OVERTIME_HOURS * MINUTES_PER_HOUR;
 
 export interface AttendanceEntry {

@@ -15,7 +15,7 @@ import { countSuspectedDuplicates } from './duplicate-review';
 
 const TOP_CATEGORY_COUNT = 5;
 
-export interface AccountGroup {
+interface AccountGroup {
   accounts: AccountWithBalance[];
   total: Money;
 }
@@ -35,7 +35,7 @@ function createAccountGroup(accounts: AccountWithBalance[]): AccountGroup {
   return { accounts, total: sumMoney(accounts.map(({ balance }) => balance)) };
 }
 
-export async function hasTransactions(context: CoreContext): Promise<boolean> {
+async function hasTransactions(context: CoreContext): Promise<boolean> {
   return (await context.database.selectFrom('transactions').select('sequence').limit(1).execute()).length > 0;
 }
 

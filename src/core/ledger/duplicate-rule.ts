@@ -3,7 +3,7 @@ import type { Transaction } from '@/db/tables/ledger';
 
 export const DUPLICATE_WINDOW_DAYS = 1;
 
-export const COMPARED_COLUMNS = ['type', 'accountId', 'amount', 'date', 'personId', 'referenceKey'] as const;
+const COMPARED_COLUMNS = ['type', 'accountId', 'amount', 'date', 'personId', 'referenceKey'] as const;
 
 export type DuplicateSubject = Pick<Transaction, (typeof COMPARED_COLUMNS)[number] | 'id' | 'source'>;
 

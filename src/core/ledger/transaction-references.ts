@@ -22,7 +22,7 @@ export type ReferenceField = keyof typeof REFERENCE_TABLES;
 export const REFERENCE_FIELDS = Object.keys(REFERENCE_TABLES) as ReferenceField[];
 
 /** What `checkReferences` reads of a master. Every full master record satisfies it. */
-export interface ReferencedMaster {
+interface ReferencedMaster {
   id: string;
   name: string;
   isArchived: boolean;

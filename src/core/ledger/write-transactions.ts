@@ -23,7 +23,7 @@ export interface TransactionOrigin {
 
 export const UPDATE_CHUNK_SIZE = 250;
 
-export const MANUAL_ORIGIN: TransactionOrigin = { source: 'manual', sourceRef: null };
+const MANUAL_ORIGIN: TransactionOrigin = { source: 'manual', sourceRef: null };
 
 function createSearchKeys({
   reference,

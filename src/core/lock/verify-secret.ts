@@ -1,7 +1,7 @@
 import type { LockContext } from './lock-context';
 import { hashSecret, type PinRecord, readPinRecord, writePinRecord } from './pin-record';
 
-export const MAX_ATTEMPT_COUNT = 5;
+const MAX_ATTEMPT_COUNT = 5;
 const WAIT_MILLISECONDS = 60_000;
 
 export type SecretKind = 'pin' | 'recoveryCode';

@@ -20,7 +20,7 @@ import { type Asset, ASSET_STATUSES } from '@/db/tables/masters';
 
 import { requireMaster, requireUniqueKey, writeMaster } from './master-records';
 
-export const assetSchema = object({
+const assetSchema = object({
   name: defineRequiredText(),
   tag: defineRequiredText(),
   categoryText: defineOptionalText(),

@@ -60,7 +60,7 @@ export function saveCategory(context: CoreContext, input: CategoryInput): Promis
   return runWrite(context, (writeContext) => writeCategory(writeContext, input));
 }
 
-export async function writeSubcategory(context: WriteContext, input: SubcategoryInput): Promise<Subcategory> {
+async function writeSubcategory(context: WriteContext, input: SubcategoryInput): Promise<Subcategory> {
   const values = unwrapResult(validateInput(subcategorySchema, input));
   await requireMaster(context, 'categories', values.categoryId, 'categoryId');
   if (

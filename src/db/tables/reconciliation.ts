@@ -26,7 +26,7 @@ export type Reconciliation = Selectable<ReconciliationTable>;
  * A tick on one side of a transaction. It applies only while the transaction is active and changes the balance
  * of `accountId` by `netAmount`, so the ledger can edit, void and restore without updating this table.
  */
-export interface Clearance {
+interface Clearance {
   accountId: string;
   /** `transactions.sequence`, which the ledger's balance indexes cover and `id` is not. */
   transactionSequence: number;
@@ -49,7 +49,7 @@ export interface StatementLine {
   narrationKey: string;
 }
 
-export interface StatementMapping {
+interface StatementMapping {
   accountId: string;
   /** Identifies the header row to which `columnIndexes` applies. */
   headerSignature: string;

@@ -9,7 +9,7 @@ import type { importMessages } from '@/i18n/en/import';
 import type { Formatter } from '@/i18n/formatter';
 import { translateError } from '@/i18n/translate-error';
 
-export type NameColumn = keyof typeof importMessages.nouns;
+type NameColumn = keyof typeof importMessages.nouns;
 
 const MAX_QUOTED_LENGTH = 80;
 const NAME_CODES: ErrorCode[] = ['nameUnknown', 'nameIndistinct'];

@@ -5,7 +5,7 @@ import { createFailure, type Result } from '@/core/common/result';
 import { checkFileSize } from '@/core/import/table/decode-file';
 import { useServices } from '@/services/services-context';
 
-export type PickedFile<Content> = {
+type PickedFile<Content> = {
   /** Differs for each pick, also of the same file. Use it as the key of state that belongs to the file. */
   id: string;
   name: string;

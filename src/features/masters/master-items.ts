@@ -11,7 +11,7 @@ export type AnyMaster = MasterTables[MasterTable];
 /** The tables that have a list of their own. Subcategories are listed under their category. */
 export type ListedTable = Exclude<MasterTable, 'subcategories'>;
 
-export type MasterRowItem = { type: 'row'; key: string; record: AnyMaster; position: RowPosition };
+type MasterRowItem = { type: 'row'; key: string; record: AnyMaster; position: RowPosition };
 export type MasterListItem = MasterRowItem | { type: 'header'; key: string; title: string };
 export type MasterSection = { title?: string; records: AnyMaster[] };
 
@@ -19,7 +19,7 @@ export function isSubcategory(record: AnyMaster): record is Subcategory {
   return 'categoryId' in record;
 }
 
-export function describeRoles(t: TFunction, person: Person): string {
+function describeRoles(t: TFunction, person: Person): string {
   const roles = ROLE_COLUMNS.filter((role) => person[role]);
   return roles.map((role) => t(`masters.roles.${role}`)).join(', ');
 }

@@ -1,11 +1,9 @@
-import { type NativeStackNavigationOptions, Stack } from 'expo-router';
+import { type NativeStackNavigationOptions, Stack, useSitemap } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
 import { useOptionalOrganisation } from '@/features/settings/use-organisation';
 import { Concealable } from '@/ui/concealable';
 import { useTheme } from '@/ui/theme/theme';
-
-import { useRouteNames } from './use-route-names';
 
 const TABS_ROUTE_NAME = '(tabs)';
 const FIRST_RUN_ROUTE_PATTERN = /^first-run(\/|$)/;
@@ -24,6 +22,12 @@ function renderScreen(name: string): ReactNode {
   return (
     <Stack.Screen key={name} name={name} options={EDITOR_ROUTE_PATTERN.test(name) ? EDITOR_OPTIONS : {}} />
   );
+}
+
+/** `Stack.Protected` guards only the screens that it lists, so they come from the sitemap and none is missed. */
+function useRouteNames(): string[] {
+  const routes = useSitemap()?.children ?? [];
+  return routes.map(({ contextKey }) => contextKey.replace(/^\.\/|(\/_layout)?\.tsx$/g, ''));
 }
 
 /** Routes under `first-run` exist only before the organisation does, and all others only after. */

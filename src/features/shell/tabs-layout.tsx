@@ -11,31 +11,22 @@ import { useTranslation } from 'react-i18next';
 import { TabBar, type TabBarItem } from '@/ui/tab-bar';
 import { useTheme } from '@/ui/theme/theme';
 
-import { useRouteNames } from './use-route-names';
+const TAB_ICONS = { index: House, history: List, labour: Users, reports: ChartColumn };
+type TabName = keyof typeof TAB_ICONS;
 
-const TABS = [
-  { name: 'index', icon: House },
-  { name: 'history', icon: List },
-  { name: 'labour', icon: Users },
-  { name: 'reports', icon: ChartColumn },
-] as const;
 const ADD_BUTTON_INDEX = 2;
 
 function AppTabBar({ state, navigateToTab }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
-  const items = TABS.flatMap(({ name, icon }): TabBarItem[] => {
-    const route = state.routes.find((candidate) => [name, `${name}/index`].includes(candidate.name));
-    if (!route) return [];
-    const isSelected = route === state.routes[state.index];
-    return [
-      {
-        key: name,
-        label: t(`shell.tabs.${name}`),
-        icon,
-        isSelected,
-        onPress: () => navigateToTab(route.key),
-      },
-    ];
+  const items = state.routes.map((route, index): TabBarItem => {
+    const name = route.name as TabName;
+    return {
+      key: name,
+      label: t(`shell.tabs.${name}`),
+      icon: TAB_ICONS[name],
+      isSelected: index === state.index,
+      onPress: () => navigateToTab(route.key),
+    };
   });
   items.splice(ADD_BUTTON_INDEX, 0, {
     key: 'add',
@@ -49,13 +40,12 @@ function AppTabBar({ state, navigateToTab }: BottomTabBarProps): ReactNode {
 
 export function TabsLayout(): ReactNode {
   const { colors } = useTheme();
-  const routeNames = useRouteNames('(tabs)');
   return (
     <Tabs
       tabBar={(props) => <AppTabBar {...props} />}
       screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.background } }}
     >
-      {routeNames.map((name) => (
+      {Object.keys(TAB_ICONS).map((name) => (
         <Tabs.Screen key={name} name={name} />
       ))}
     </Tabs>

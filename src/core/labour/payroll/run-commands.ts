@@ -13,7 +13,7 @@ import type { AdvanceRecovery, PayrollLine, PayrollRun } from '@/db/tables/labou
 import { deleteRecords, insertRecords, requireRecord, updateRecords } from '../audited-records';
 import { calculateDraftLines, type DraftLine } from './draft-lines';
 
-export const MAX_PERIOD_DAY_COUNT = 366;
+const MAX_PERIOD_DAY_COUNT = 366;
 
 type Period = Pick<PayrollRun, 'periodStart' | 'periodEnd'>;
 export type PayrollRunInput = InputOf<Period> & { id?: string };

@@ -8,7 +8,7 @@ import { createStyles } from '@/ui/theme/create-styles';
 import { useTheme } from '@/ui/theme/theme';
 import { Touchable } from '@/ui/touchable';
 
-export type StatusTile<Status> = { status: Status; label: string; count: number; tint: TintName };
+type StatusTile<Status> = { status: Status; label: string; count: number; tint: TintName };
 
 type StatusTilesProps<Status> = {
   tiles: StatusTile<Status>[];

@@ -1,8 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import type { FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { type BoundProps, useFieldBinding } from '@/features/common/form/use-form-field';
 import { FieldButton } from '@/ui/field-button';
 
 import { type AnyMaster, isSubcategory } from '../master-items';
@@ -40,10 +38,7 @@ export function CategoryPicker({
 }
 
 /** `Category › Subcategory`, or the category alone. */
-export function useCategoryLabel({
-  categoryId,
-  subcategoryId,
-}: Partial<CategorySelection>): string | undefined {
+function useCategoryLabel({ categoryId, subcategoryId }: Partial<CategorySelection>): string | undefined {
   const categoryName = useMasterLabel('categories', categoryId);
   const subcategoryName = useMasterLabel('subcategories', subcategoryId);
   return categoryName && subcategoryName ? `${categoryName} › ${subcategoryName}` : categoryName;
@@ -66,28 +61,5 @@ export function CategoryField(props: CategoryFieldProps): ReactNode {
       />
       {isOpen && <CategoryPicker {...props} onClose={() => setIsOpen(false)} />}
     </>
-  );
-}
-
-export function FormCategoryField<Values extends FieldValues>(
-  props: BoundProps<Values, CategoryFieldProps> & { subcategoryName: FieldPath<Values> },
-): ReactNode {
-  const { ref, ...category } = useFieldBinding<string | null, Values>(props);
-  const subcategory = useFieldBinding<string | null, Values>({
-    form: props.form,
-    name: props.subcategoryName,
-  });
-  return (
-    <CategoryField
-      {...props}
-      ref={ref}
-      error={category.error ?? subcategory.error}
-      value={{ categoryId: category.value, subcategoryId: subcategory.value }}
-      onChange={(selection) => {
-        category.onChange(selection.categoryId);
-        subcategory.onChange(selection.subcategoryId);
-        props.onChange?.(selection);
-      }}
-    />
   );
 }

@@ -29,8 +29,6 @@ export type PickerOptions = PickerFilter & {
   noneLabel?: string;
   /** Defaults to true unless `showsArchived` is set. */
   allowsAdding?: boolean;
-  /** Replaces the form of "Add new". It is called after `onClose`. */
-  onAddNew?: (name: string) => void;
 };
 
 type PickerSheetProps = PickerOptions & {
@@ -43,16 +41,7 @@ type PickerSheetProps = PickerOptions & {
 
 /** The list and the "Add new" form share one Sheet, because iOS cannot replace one modal with another at once. */
 export function PickerSheet(props: PickerSheetProps): ReactNode {
-  const {
-    table,
-    selectedId,
-    hasSubcategories = false,
-    isOptional,
-    noneLabel,
-    onAddNew,
-    onSelect,
-    onClose,
-  } = props;
+  const { table, selectedId, hasSubcategories = false, isOptional, noneLabel, onSelect, onClose } = props;
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [isAdding, setIsAdding] = useState(false);
@@ -68,13 +57,8 @@ export function PickerSheet(props: PickerSheetProps): ReactNode {
   }
 
   function startAdding(): void {
-    if (onAddNew) {
-      onClose();
-      onAddNew(newName);
-    } else {
-      form.reset({ ...form.getValues(), name: newName });
-      setIsAdding(true);
-    }
+    form.reset({ ...form.getValues(), name: newName });
+    setIsAdding(true);
   }
 
   if (isAdding) {
