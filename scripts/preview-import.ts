@@ -17,7 +17,7 @@ import { describeFormatOption, describeRowError, describeRowNotice } from '@/fea
 import { describeStatementError } from '@/features/reconciliation/statement/describe-statement-error';
 import { createI18n } from '@/i18n/create-i18n';
 import { createFormatter } from '@/i18n/formatter';
-import { translateError } from '@/i18n/translate-error';
+import { translateErrors } from '@/i18n/translate-error';
 import { createAprilMasters } from '@test/support/april-farm';
 
 const { t } = createI18n('en');
@@ -28,7 +28,7 @@ function exitWithMessage(message: string): never {
 }
 
 function exitWithErrors(errors: AppError[]): never {
-  exitWithMessage(errors.map((error) => translateError(t, error)).join(' '));
+  exitWithMessage(translateErrors(t, errors));
 }
 
 function exitWithQuestion({ kind, options }: FormatQuestion): never {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { UnsafeTotalError } from '@/core/common/money';
 import { InvalidInputError } from '@/core/common/result';
-import { translateError } from '@/i18n/translate-error';
+import { translateErrors } from '@/i18n/translate-error';
 
 import { ErrorState } from './empty-state';
 import { LIST_CONTENT_STYLE, useIsInScrollingContent } from './screen-body';
@@ -12,23 +12,31 @@ import { ListSkeleton } from './skeleton';
 
 export type QueryState<Data> = { data: Data | undefined; error: Error | null; refetch: () => unknown };
 
-type QueryViewProps<Data> = {
-  query: QueryState<Data>;
+type QueryFallbackProps = {
+  query: QueryState<unknown>;
   skeleton?: ReactNode;
   /** Set inside a list that has its own padding. A scrolling Screen implies it. */
   isPadded?: boolean;
+};
+
+type QueryViewProps<Data> = QueryFallbackProps & {
+  query: QueryState<Data>;
   children: (data: Data) => ReactNode;
 };
 
 /** A failed refetch shows the error instead of the previous data, which may be out of date. */
-export function QueryView<Data>({
+export function QueryView<Data>({ children, ...props }: QueryViewProps<Data>): ReactNode {
+  const { data, error } = props.query;
+  return data !== undefined && !error ? children(data) : <QueryFallback {...props} />;
+}
+
+/** The error of `query`, or else its loading state. */
+export function QueryFallback({
   query,
   skeleton = <ListSkeleton />,
   isPadded = false,
-  children,
-}: QueryViewProps<Data>): ReactNode {
+}: QueryFallbackProps): ReactNode {
   const hasPadding = useIsInScrollingContent() || isPadded;
-  if (query.data !== undefined && !query.error) return children(query.data);
   return (
     <View style={!hasPadding && LIST_CONTENT_STYLE}>
       {query.error ? <QueryError error={query.error} onRetry={query.refetch} /> : skeleton}
@@ -40,7 +48,6 @@ function QueryError({ error, onRetry }: { error: Error; onRetry: () => void }): 
   const { t } = useTranslation();
   let message: string | undefined;
   if (error instanceof UnsafeTotalError) message = t('errors.totalTooLarge');
-  if (error instanceof InvalidInputError)
-    message = error.errors.map((cause) => translateError(t, cause)).join(' ');
+  if (error instanceof InvalidInputError) message = translateErrors(t, error.errors);
   return <ErrorState message={message} onRetry={onRetry} />;
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import type { ReactElement, ReactNode } from 'react';
@@ -15,8 +14,8 @@ import { HeroCard } from '@/ui/hero-card';
 import { Avatar } from '@/ui/icon-badge';
 import { ListRow } from '@/ui/list-row';
 import { QueryView } from '@/ui/query-view';
-import { LIST_CONTENT_STYLE } from '@/ui/screen-body';
 import { GroupHeader } from '@/ui/section-header';
+import { VirtualisedList } from '@/ui/virtualised-list';
 
 import { getWorkerAdvancesHref } from './advance-hrefs';
 import { NewEntryButtons } from './new-entry-buttons';
@@ -53,11 +52,9 @@ function DebtList({ debts }: { debts: WorkerDebt[] }): ReactNode {
   }
 
   return (
-    <FlashList
+    <VirtualisedList
       data={debts}
       keyExtractor={({ personId }) => personId}
-      contentContainerStyle={LIST_CONTENT_STYLE}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         debts.length > 0 ? <HeroCard label={label} amount={sumOutstanding(debts)} /> : null
       }

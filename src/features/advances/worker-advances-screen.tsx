@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import type { ReactNode } from 'react';
@@ -13,9 +12,9 @@ import { getRowPosition } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { HeroCard } from '@/ui/hero-card';
 import { Screen } from '@/ui/screen';
-import { LIST_CONTENT_STYLE } from '@/ui/screen-body';
 import { Column, EqualColumns } from '@/ui/stack';
 import { SPACING } from '@/ui/theme/metrics';
+import { VirtualisedList } from '@/ui/virtualised-list';
 
 import { getSettlementEditorHref } from './advance-hrefs';
 import { AdvanceRow, SettlementRow } from './entry-rows';
@@ -62,11 +61,9 @@ function WorkerAdvancesContent(props: WorkerAdvances & { personId: string }): Re
       isScrollable={false}
       footer={<NewEntryButtons personId={personId} hasDebt={outstandingAmount > 0} />}
     >
-      <FlashList
+      <VirtualisedList
         data={entries}
         keyExtractor={({ id }) => id}
-        contentContainerStyle={LIST_CONTENT_STYLE}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={entries.length > 0 ? header : null}
         ListEmptyComponent={
           <EmptyState

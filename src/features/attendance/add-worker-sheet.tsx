@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,9 +16,9 @@ import { getRowPosition, type RowPosition } from '@/ui/card';
 import { NoMatchState } from '@/ui/empty-state';
 import { Avatar } from '@/ui/icon-badge';
 import { ListRow } from '@/ui/list-row';
-import { LIST_CONTENT_STYLE } from '@/ui/screen-body';
 import { SearchField } from '@/ui/search-field';
 import { Sheet } from '@/ui/sheet';
+import { VirtualisedList } from '@/ui/virtualised-list';
 
 import { describeMark } from './describe-mark';
 import type { SheetScope } from './sheet-scope';
@@ -85,12 +84,10 @@ export function AddWorkerSheet({ otherWorkers, scope, onClose }: AddWorkerSheetP
         <Button variant="secondary" icon={Plus} label={t('attendance.newWorker')} onPress={startCreating} />
       }
     >
-      <FlashList
+      <VirtualisedList
         data={matches}
         keyExtractor={({ personId }) => personId}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={LIST_CONTENT_STYLE}
         ListEmptyComponent={<NoMatchState onClear={() => setSearchText('')} />}
         renderItem={({ item, index }) => (
           <OtherWorkerRow

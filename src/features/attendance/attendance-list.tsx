@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -9,9 +8,9 @@ import { listSheetWorkers } from '@/core/labour/attendance-sheet';
 import { FinalisedBanner } from '@/features/labour/finalised-banner';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { LIST_CONTENT_STYLE } from '@/ui/screen-body';
 import { Column } from '@/ui/stack';
 import { SPACING } from '@/ui/theme/metrics';
+import { VirtualisedList } from '@/ui/virtualised-list';
 
 import { AddWorkerSheet } from './add-worker-sheet';
 import { AttendanceRow } from './attendance-row';
@@ -47,12 +46,10 @@ export function AttendanceList({ day, scope }: { day: AttendanceDay; scope: Shee
   const emptyCause = day.workers.length === 0 ? 'farm' : 'zone';
   return (
     <>
-      <FlashList
+      <VirtualisedList
         data={sheetWorkers}
         keyExtractor={({ personId }) => personId}
         renderItem={({ item }) => <AttendanceRow worker={item} scope={scope} onOpenMark={setOpenWorker} />}
-        contentContainerStyle={LIST_CONTENT_STYLE}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <Column style={{ marginBottom: SPACING.sm }}>
             {day.finalisedRun && <FinalisedBanner run={day.finalisedRun} />}

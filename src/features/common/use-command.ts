@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type AppError, createFailure, InvalidInputError, type Result } from '@/core/common/result';
-import { translateError } from '@/i18n/translate-error';
+import { translateErrors } from '@/i18n/translate-error';
 import type { Services } from '@/services/services';
 import { useServices } from '@/services/services-context';
 import { type Toast, useToast } from '@/ui/toast';
@@ -44,7 +44,7 @@ export function useCommand<Value, Input = void>(
   function reportFailure(errors: AppError[], input: Input): void {
     services.haptics.notifyError();
     if (onFailure) onFailure(errors, input);
-    else showToast({ tone: 'error', message: errors.map((error) => translateError(t, error)).join(' ') });
+    else showToast({ tone: 'error', message: translateErrors(t, errors) });
   }
 
   async function reportSuccess(value: Value, input: Input): Promise<void> {

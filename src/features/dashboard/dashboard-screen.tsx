@@ -5,10 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getToday } from '@/core/common/calendar-date';
 import { type Dashboard, getDashboard } from '@/core/ledger/dashboard';
 import { BackupReminder } from '@/features/backup/backup-banners';
+import { FallbackScreen } from '@/features/common/query-screen';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { useOrganisation } from '@/features/settings/use-organisation';
 import { NoTransactions } from '@/features/transactions/no-transactions';
-import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { ListSkeleton } from '@/ui/skeleton';
 import { createStyles } from '@/ui/theme/create-styles';
@@ -53,11 +53,7 @@ export function DashboardScreen(): ReactNode {
 
   // Manage stays reachable after a failed query, since it leads to backup and restore.
   if (query.error) {
-    return (
-      <Screen variant="tab" title={name} headerRight={<ManageButton />}>
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
+    return <FallbackScreen query={query} variant="tab" title={name} headerRight={<ManageButton />} />;
   }
   return (
     <Screen variant="tab" isEdgeToEdge>

@@ -8,9 +8,8 @@ import { resolveCostAllocation } from '@/core/labour/cost-allocation';
 import { isAdvanceRefund } from '@/core/labour/extra-pay';
 import { findFinalisedRun } from '@/core/labour/finalised-runs';
 import type { ExtraPay, PayrollRun } from '@/db/tables/labour';
+import { FallbackScreen } from '@/features/common/query-screen';
 import { useCoreQuery } from '@/features/common/use-core-query';
-import { QueryView } from '@/ui/query-view';
-import { Screen } from '@/ui/screen';
 
 import { ExtraPayForm } from './extra-pay-form';
 import { ReadOnlyExtraPay } from './read-only-extra-pay';
@@ -40,11 +39,7 @@ export function ExtraPayEditorScreen(): ReactNode {
   const params = useLocalSearchParams<EditorParams>();
   const query = useCoreQuery(['extraPayEditor', params], (context) => loadEditorData(context, params));
   if (!query.data) {
-    return (
-      <Screen variant="modal" title={t('extraPay.title')}>
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
+    return <FallbackScreen query={query} variant="modal" title={t('extraPay.title')} />;
   }
   const { defaults, record, finalisedRun, isRefund } = query.data;
   if (record && (finalisedRun || isRefund || record.status === 'void')) {

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Gift from 'lucide-react-native/icons/gift';
 import Plus from 'lucide-react-native/icons/plus';
@@ -18,8 +17,8 @@ import { EmptyState } from '@/ui/empty-state';
 import { HeroCard } from '@/ui/hero-card';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
-import { LIST_CONTENT_STYLE } from '@/ui/screen-body';
 import { SPACING } from '@/ui/theme/metrics';
+import { VirtualisedList } from '@/ui/virtualised-list';
 
 import { ExtraPayRow } from './extra-pay-row';
 
@@ -45,11 +44,9 @@ export function ExtraPayScreen(): ReactNode {
     >
       <QueryView query={query}>
         {({ records, total }) => (
-          <FlashList
+          <VirtualisedList
             data={records}
             keyExtractor={({ id }) => id}
-            contentContainerStyle={LIST_CONTENT_STYLE}
-            maintainVisibleContentPosition={{ disabled: true }}
             renderItem={({ item, index }) => (
               <ExtraPayRow record={item} showsWorker position={getRowPosition(index, records.length)} />
             )}

@@ -1,3 +1,5 @@
+import type { InfiniteData } from '@tanstack/react-query';
+
 import type { CalendarDate } from '@/core/common/calendar-date';
 import { groupBy } from '@/core/common/group-by';
 import type { Money } from '@/core/common/money';
@@ -9,7 +11,7 @@ export type HistoryItem =
   | { type: 'row'; key: string; row: HistoryRow; position: RowPosition };
 
 /** Flattens `pages` into day headers, each followed by its rows. */
-export function createHistoryItems(pages: HistoryPage[]): HistoryItem[] {
+export function createHistoryItems({ pages }: InfiniteData<HistoryPage>): HistoryItem[] {
   const dayTotals = new Map(pages.flatMap((page) => Object.entries(page.dayTotals)));
   const rowsByDate = groupBy(
     pages.flatMap((page) => page.rows),

@@ -1,22 +1,19 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 
-import type { HistoryRow } from '@/core/ledger/history';
+import { getHistoryPage, type HistoryRow } from '@/core/ledger/history';
 import type { TransactionFilter } from '@/core/ledger/transaction-filter';
+import { usePagedQuery } from '@/features/common/use-paged-query';
 import { useTransactionActions } from '@/features/transactions/use-transaction-actions';
 import { useToday } from '@/services/today';
 import { useFormatter } from '@/ui/locale';
 import { QueryView } from '@/ui/query-view';
-import { LIST_CONTENT_STYLE } from '@/ui/screen-body';
 import { GroupHeader } from '@/ui/section-header';
+import { VirtualisedList } from '@/ui/virtualised-list';
 
-import type { HistoryItem } from './history-items';
+import { createHistoryItems, type HistoryItem } from './history-items';
 import { HistorySummaryCard } from './history-summary-card';
 import { SwipeableTransactionRow } from './swipeable-transaction-row';
-import { useHistoryPages } from './use-history-pages';
-
-// New rows belong at the top, where the default anchoring would scroll them out of view.
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 export function HistoryList({
   filter,
@@ -27,7 +24,12 @@ export function HistoryList({
 }): ReactNode {
   const { formatDayHeading, formatMoney } = useFormatter();
   const today = useToday();
-  const query = useHistoryPages(filter);
+  const { query, loadNextPage } = usePagedQuery({
+    queryKey: ['historyPages', filter],
+    getPage: (context, cursor) => getHistoryPage(context, filter, cursor),
+    selectItems: createHistoryItems,
+    keepsPreviousData: true,
+  });
   const { confirmAndVoid, restore } = useTransactionActions();
   const listRef = useRef<FlashListRef<HistoryItem>>(null);
 
@@ -48,14 +50,10 @@ export function HistoryList({
     );
   }
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
-
   return (
     <QueryView query={query}>
       {(items) => (
-        <FlashList
+        <VirtualisedList
           ref={listRef}
           data={items}
           keyExtractor={({ key }) => key}
@@ -66,11 +64,8 @@ export function HistoryList({
           }
           ListEmptyComponent={emptyState}
           onEndReached={loadNextPage}
-          onEndReachedThreshold={1.5}
-          maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={LIST_CONTENT_STYLE}
         />
       )}
     </QueryView>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,11 +15,11 @@ import { ListRow } from '@/ui/list-row';
 import { ProgressBar } from '@/ui/progress-bar';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
-import { LIST_CONTENT_STYLE } from '@/ui/screen-body';
 import { SectionHeader } from '@/ui/section-header';
 import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/theme/metrics';
+import { VirtualisedList } from '@/ui/virtualised-list';
 
 import { BatchCard } from './batch-card';
 import { TARGET_STYLES } from './target-styles';
@@ -78,11 +77,9 @@ export function ImportScreen(): ReactNode {
     >
       <QueryView query={query}>
         {(batches) => (
-          <FlashList
+          <VirtualisedList
             data={batches}
             keyExtractor={({ id }) => id}
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={LIST_CONTENT_STYLE}
             ListHeaderComponent={ListHeader}
             ListEmptyComponent={<Text color="textSecondary">{t('import.batches.empty')}</Text>}
             renderItem={({ item }) => <BatchCard batch={item} onUndo={() => confirmUndo(item)} />}

@@ -10,7 +10,7 @@ import type { ImportBatch } from '@/db/tables/import';
 import { useCommand } from '@/features/common/use-command';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { useProgress } from '@/features/common/use-progress';
-import { translateError } from '@/i18n/translate-error';
+import { translateErrors } from '@/i18n/translate-error';
 import { Button } from '@/ui/button';
 import { ProgressBar } from '@/ui/progress-bar';
 import { QueryView } from '@/ui/query-view';
@@ -46,7 +46,7 @@ export function PreviewScreen({ fileId, file, onPickFile, onImported }: PreviewS
     {
       onSuccess: onImported,
       onFailure(errors) {
-        showToast({ tone: 'error', message: errors.map((error) => translateError(t, error)).join(' ') });
+        showToast({ tone: 'error', message: translateErrors(t, errors) });
         if (errors.some(({ code }) => code === 'previewOutdated')) void query.refetch();
       },
     },

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +6,8 @@ import { View } from 'react-native';
 
 import { Icon } from '@/ui/icon';
 import { ListRow, type ListRowProps } from '@/ui/list-row';
-import { LIST_CONTENT_STYLE } from '@/ui/screen-body';
 import { GroupHeader } from '@/ui/section-header';
+import { VirtualisedList } from '@/ui/virtualised-list';
 
 import { MasterBadge } from './master-badge';
 import {
@@ -42,15 +42,13 @@ export function MasterList({ table, sections, getRowProps, ...listProps }: Maste
   }
 
   return (
-    <FlashList
+    <VirtualisedList
       {...listProps}
       data={createListItems(sections)}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={LIST_CONTENT_STYLE}
       renderItem={({ item, index }) =>
         item.type === 'header' ? (
           <GroupHeader title={item.title} isFirst={index === 0} />

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -19,11 +18,11 @@ import { getRowPosition } from '@/ui/card';
 import { Avatar } from '@/ui/icon-badge';
 import { ListRow } from '@/ui/list-row';
 import { goBack } from '@/ui/screen';
-import { LIST_CONTENT_STYLE } from '@/ui/screen-body';
 import { SectionHeader } from '@/ui/section-header';
 import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/theme/metrics';
+import { VirtualisedList } from '@/ui/virtualised-list';
 
 import { AccountNeeds } from './account-needs';
 import { PaymentFields } from './payment-fields';
@@ -91,10 +90,9 @@ function PaymentForm({
       isScrollable={false}
       submitLabel={totals.net > 0 ? t('payroll.run.pay', { amount: totals.net }) : t('payroll.run.markPaid')}
     >
-      <FlashList
+      <VirtualisedList
         data={payableLines}
         keyExtractor={({ personId }) => personId}
-        contentContainerStyle={LIST_CONTENT_STYLE}
         ListHeaderComponent={header}
         ListEmptyComponent={<Banner tone="info" message={t('payroll.payment.nothingToPay')} />}
         renderItem={({ item: line, index }) => (

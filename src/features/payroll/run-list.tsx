@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -18,9 +17,9 @@ import { EmptyState } from '@/ui/empty-state';
 import { IconBadge } from '@/ui/icon-badge';
 import { ListRow } from '@/ui/list-row';
 import { useFormatter } from '@/ui/locale';
-import { LIST_CONTENT_STYLE } from '@/ui/screen-body';
 import { Column, Row } from '@/ui/stack';
 import { SPACING } from '@/ui/theme/metrics';
+import { VirtualisedList } from '@/ui/virtualised-list';
 
 import { getPeriodEditorHref, getRunHref } from './payroll-hrefs';
 import { useRunTitle } from './run-queries';
@@ -37,11 +36,9 @@ export function RunList({ runs, uncoveredPeriods }: RunListProps): ReactNode {
     <UncoveredNotice key={period.start} period={period} isSkipped={period.end < lastPeriodEnd} />
   ));
   return (
-    <FlashList
+    <VirtualisedList
       data={runs}
       keyExtractor={({ id }) => id}
-      contentContainerStyle={LIST_CONTENT_STYLE}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         notices.length > 0 ? <Column style={{ paddingBottom: SPACING.md }}>{notices}</Column> : null
       }

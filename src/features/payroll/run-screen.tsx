@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
@@ -12,11 +11,11 @@ import { getRowPosition } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { HeroCard } from '@/ui/hero-card';
 import { Screen } from '@/ui/screen';
-import { LIST_CONTENT_STYLE } from '@/ui/screen-body';
 import { SectionHeader } from '@/ui/section-header';
 import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/theme/metrics';
+import { VirtualisedList } from '@/ui/virtualised-list';
 
 import { DraftActions } from './draft-actions';
 import { LineRow } from './line-row';
@@ -46,11 +45,9 @@ function RunContent({ details }: { details: RunDetails }): ReactNode {
       isScrollable={false}
       footer={run.status === 'draft' ? <DraftActions details={details} /> : <RunActions details={details} />}
     >
-      <FlashList
+      <VirtualisedList
         data={lines}
         keyExtractor={({ personId }) => personId}
-        contentContainerStyle={LIST_CONTENT_STYLE}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={lines.length > 0 ? <RunHeader details={details} /> : null}
         ListFooterComponent={lines.length > 0 ? <RunReportLinks run={run} /> : null}
         ListEmptyComponent={

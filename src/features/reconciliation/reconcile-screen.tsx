@@ -5,14 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { type DraftSummary, getReconciliationSummary } from '@/core/reconciliation/reconciliation-summary';
 import type { Account } from '@/db/tables/masters';
+import { FallbackScreen } from '@/features/common/query-screen';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { EmptyState } from '@/ui/empty-state';
-import { QueryView } from '@/ui/query-view';
 import { goBack, Screen } from '@/ui/screen';
 
 import { DraftScreen } from './draft-screen';
 import { StartScreen } from './start-screen';
-import { getSummaryKey } from './use-reconciliation-rows';
 
 function FinishedScreen({ account, draft }: { account: Account; draft: DraftSummary }): ReactNode {
   const { t } = useTranslation();
@@ -38,17 +37,13 @@ export function ReconcileScreen(): ReactNode {
   const { t } = useTranslation();
   const { accountId } = useLocalSearchParams<{ accountId: string }>();
   const [finishedDraft, setFinishedDraft] = useState<DraftSummary | null>(null);
-  const query = useCoreQuery(getSummaryKey(accountId), (context) =>
+  const query = useCoreQuery(['reconciliationSummary', accountId], (context) =>
     getReconciliationSummary(context, accountId),
   );
 
   const summary = query.error ? undefined : query.data;
   if (!summary) {
-    return (
-      <Screen title={t('reconciliation.title')}>
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
+    return <FallbackScreen query={query} title={t('reconciliation.title')} />;
   }
   if (finishedDraft) return <FinishedScreen account={summary.account} draft={finishedDraft} />;
   if (!summary.draft) return <StartScreen summary={summary} />;

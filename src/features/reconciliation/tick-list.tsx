@@ -1,15 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DraftSummary } from '@/core/reconciliation/reconciliation-summary';
 import { getRowPosition } from '@/ui/card';
 import { QueryView } from '@/ui/query-view';
-import { LIST_CONTENT_STYLE } from '@/ui/screen-body';
 import { SectionHeader } from '@/ui/section-header';
 import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/theme/metrics';
+import { VirtualisedList } from '@/ui/virtualised-list';
 
 import { TickRow } from './tick-row';
 import { useReconciliationRows } from './use-reconciliation-rows';
@@ -18,21 +17,17 @@ type TickListProps = { draft: DraftSummary; header: ReactNode; footer: ReactNode
 
 export function TickList({ draft, header, footer }: TickListProps): ReactNode {
   const { t } = useTranslation();
-  const { query, setRowsCleared } = useReconciliationRows(draft.accountId);
+  const { query, loadNextPage, setRowsCleared } = useReconciliationRows(draft.accountId);
   const hasUncleared = draft.unclearedCount > 0;
   const tickAllAction = {
     label: t(hasUncleared ? 'reconciliation.draft.tickAll' : 'reconciliation.draft.untickAll'),
     onPress: () => setRowsCleared(hasUncleared),
   };
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
-
   return (
     <QueryView query={query}>
       {(rows) => (
-        <FlashList
+        <VirtualisedList
           data={rows}
           keyExtractor={({ id }) => id}
           renderItem={({ item, index }) => (
@@ -56,9 +51,6 @@ export function TickList({ draft, header, footer }: TickListProps): ReactNode {
             query.hasNextPage ? null : <Column style={{ marginTop: SPACING.md }}>{footer}</Column>
           }
           onEndReached={loadNextPage}
-          onEndReachedThreshold={1.5}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={LIST_CONTENT_STYLE}
         />
       )}
     </QueryView>

@@ -1,35 +1,23 @@
-import {
-  type InfiniteData,
-  type QueryKey,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-  useQueryClient,
-} from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { type InfiniteData, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import type { HistoryCursor } from '@/core/ledger/history';
 import { setCleared } from '@/core/reconciliation/clearances';
 import {
   getReconciliationPage,
   type ReconciliationPage,
   type ReconciliationRow,
 } from '@/core/reconciliation/reconciliation-rows';
-import { translateError } from '@/i18n/translate-error';
+import { type PagedQuery, usePagedQuery } from '@/features/common/use-paged-query';
+import { translateErrors } from '@/i18n/translate-error';
 import { useServices } from '@/services/services-context';
 import { useToast } from '@/ui/toast';
 
 type Pages = InfiniteData<ReconciliationPage>;
 
-type ReconciliationRows = {
-  query: UseInfiniteQueryResult<ReconciliationRow[]>;
+type ReconciliationRows = PagedQuery<ReconciliationRow> & {
   /** Ticks or unticks the transaction `transactionSequence`, or without it all of them. */
   setRowsCleared: (isCleared: boolean, transactionSequence?: number) => Promise<void>;
 };
-
-export function getSummaryKey(accountId: string): QueryKey {
-  return ['reconciliationSummary', accountId];
-}
 
 function selectRows({ pages }: Pages): ReconciliationRow[] {
   return pages.flatMap(({ rows }) => rows);
@@ -47,14 +35,10 @@ export function useReconciliationRows(accountId: string): ReconciliationRows {
   const queryClient = useQueryClient();
   const { showToast } = useToast();
   const queryKey = ['reconciliationRows', accountId];
-  const query = useInfiniteQuery({
+  const { query, loadNextPage } = usePagedQuery({
     queryKey,
-    queryFn: ({ pageParam }) => getReconciliationPage(services, accountId, pageParam),
-    initialPageParam: null as HistoryCursor | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: selectRows,
-    enabled: useIsFocused(),
-    gcTime: 0,
+    getPage: (context, cursor) => getReconciliationPage(context, accountId, cursor),
+    selectItems: selectRows,
   });
 
   // Not `useCommand`, which would drop a quick tap on the next row and reload every page after each tick.
@@ -63,7 +47,7 @@ export function useReconciliationRows(accountId: string): ReconciliationRows {
     const result = await setCleared(services, { accountId, transactionSequence, isCleared });
     if (!result.ok) {
       services.haptics.notifyError();
-      showToast({ tone: 'error', message: result.errors.map((error) => translateError(t, error)).join(' ') });
+      showToast({ tone: 'error', message: translateErrors(t, result.errors) });
       return;
     }
     // A fetch that began before the write would overwrite the tick when it ends, so it is awaited first.
@@ -75,5 +59,5 @@ export function useReconciliationRows(accountId: string): ReconciliationRows {
     await queryClient.invalidateQueries({ predicate: (other) => other.queryKey[0] !== queryKey[0] });
   }
 
-  return { query, setRowsCleared };
+  return { query, loadNextPage, setRowsCleared };
 }

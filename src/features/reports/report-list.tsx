@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +6,6 @@ import type { Report, ReportSection } from '@/core/reports/report';
 import { getGrouping, REPORT_OPTIONS } from '@/core/reports/report-request';
 import { Amount } from '@/ui/amount';
 import { Banner } from '@/ui/banner';
-import { LIST_CONTENT_STYLE } from '@/ui/screen-body';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { SplitLine } from '@/ui/split-line';
 import { Column } from '@/ui/stack';
@@ -15,6 +13,7 @@ import { Text } from '@/ui/text';
 import { createStyles } from '@/ui/theme/create-styles';
 import { MIN_TOUCH_SIZE } from '@/ui/theme/metrics';
 import { Touchable } from '@/ui/touchable';
+import { VirtualisedList } from '@/ui/virtualised-list';
 
 import { describeRow } from './describe-row';
 import { createTargetHandler } from './open-target';
@@ -78,12 +77,10 @@ export function ReportList({ report, isStale, ...requestProps }: ReportListProps
   const hasRows = items.length > 0;
   return (
     <View aria-busy={isStale} style={[styles.list, isStale && styles.stale]}>
-      <FlashList
+      <VirtualisedList
         data={items}
         getItemType={({ type }) => type}
         renderItem={renderItem}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={LIST_CONTENT_STYLE}
         ListHeaderComponent={
           <Column style={styles.header}>
             <ReportFilterBar {...requestProps} />

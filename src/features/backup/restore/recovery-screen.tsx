@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { DeviceServices } from '@/services/services';
 import { ServicesContext, useServices } from '@/services/services-context';
 import { Banner } from '@/ui/banner';
-import { QueryView } from '@/ui/query-view';
+import { QueryFallback } from '@/ui/query-view';
 import { StandaloneScreen } from '@/ui/screen';
 
 import { applyDocument } from './restore-commands';
@@ -54,7 +54,7 @@ function ReplacementProvider({ services, onClose }: RecoveryScreenProps): ReactN
   if (!query.data) {
     return (
       <StandaloneScreen variant="stack" title={t('restore.backup.title')} onBack={onClose}>
-        <QueryView query={query}>{() => null}</QueryView>
+        <QueryFallback query={query} />
       </StandaloneScreen>
     );
   }

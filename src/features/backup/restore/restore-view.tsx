@@ -5,7 +5,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { translateError } from '@/i18n/translate-error';
+import { translateErrors } from '@/i18n/translate-error';
 import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { ProgressBar } from '@/ui/progress-bar';
@@ -34,7 +34,7 @@ function StatusContent({ flow: { kind, state, fraction, chooseSource } }: { flow
         tone="warning"
         icon={FileX}
         title={t('restore.failed')}
-        message={state.errors.map((error) => translateError(t, error)).join(' ')}
+        message={translateErrors(t, state.errors)}
         action={{
           label: kind === 'undo' ? t('common.retry') : t('restore.chooseAnother'),
           onPress: chooseSource,

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import type { AppError, Result } from '@/core/common/result';
-import { translateError } from '@/i18n/translate-error';
+import { translateError, translateErrors } from '@/i18n/translate-error';
 import type { Services } from '@/services/services';
 import { useCurrency } from '@/ui/locale';
 
@@ -95,7 +95,7 @@ export function useCommandForm<Values extends FieldValues, Value, Argument = voi
     }
     if (formMessages.length > 0) setFormError({ message: [...new Set(formMessages)].join(' ') });
     // The role `alert` is not announced on either platform.
-    AccessibilityInfo.announceForAccessibility(errors.map((error) => translateError(t, error)).join(' '));
+    AccessibilityInfo.announceForAccessibility(translateErrors(t, errors));
     const [, revealFirstError] = [...revealFunctions].find(([name]) => invalidFieldNames.has(name)) ?? [];
     revealFirstError?.();
   }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AppError } from '@/core/common/result';
-import { translateError } from '@/i18n/translate-error';
+import { translateErrors } from '@/i18n/translate-error';
 import type { Action } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 
@@ -26,7 +26,7 @@ export function FileRefusal({ fileName, errors, onPickFile, secondaryAction }: F
         tone="warning"
         icon={FileX}
         title={t('import.refused.title')}
-        message={errors.map((error) => translateError(t, error)).join(' ')}
+        message={translateErrors(t, errors)}
         action={{ label: t('import.refused.action'), onPress: onPickFile }}
         secondaryAction={secondaryAction}
       />

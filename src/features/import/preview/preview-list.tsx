@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,12 +5,12 @@ import { canKeepDuplicates } from '@/core/import/commit-import';
 import type { ImportPreview } from '@/core/import/preview-import';
 import { ROW_STATUSES, type RowStatus } from '@/core/import/preview-row';
 import { Banner } from '@/ui/banner';
-import { LIST_CONTENT_STYLE } from '@/ui/screen-body';
 import { SectionHeader } from '@/ui/section-header';
 import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import type { TintName } from '@/ui/theme/colors';
 import { SPACING } from '@/ui/theme/metrics';
+import { VirtualisedList } from '@/ui/virtualised-list';
 
 import { truncateText } from '../describe-row';
 import { ImportRow } from './import-row';
@@ -93,11 +92,9 @@ export function PreviewList({
     </Column>
   );
   return (
-    <FlashList
+    <VirtualisedList
       data={rows}
       keyExtractor={({ rowNumber }) => String(rowNumber)}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={LIST_CONTENT_STYLE}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <Text color="textSecondary" align="center" style={{ padding: SPACING.lg }}>

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { requireMaster } from '@/core/masters/master-records';
 import type { MasterTable } from '@/db/tables/masters';
+import { FallbackScreen } from '@/features/common/query-screen';
 import { useCoreQuery } from '@/features/common/use-core-query';
-import { QueryView } from '@/ui/query-view';
-import { Screen } from '@/ui/screen';
 
 import { useMasterParams } from '../master-routes';
 import { AccountEditor } from './account-editor';
@@ -54,9 +53,5 @@ function MasterEditor<Table extends MasterTable>({
 
   if (id === undefined || query.data)
     return <Editor title={title} record={query.data} initialName={query.data?.name ?? name} />;
-  return (
-    <Screen variant="modal" title={title}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <FallbackScreen query={query} variant="modal" title={title} />;
 }

@@ -10,13 +10,12 @@ import { FormDateField } from '@/features/common/form/form-choice-fields';
 import { FormScreen } from '@/features/common/form/form-containers';
 import { FormTextField } from '@/features/common/form/form-text-fields';
 import { useCommandForm } from '@/features/common/form/use-command-form';
+import { FallbackScreen } from '@/features/common/query-screen';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { parseWageChange, WageChangeFields } from '@/features/wages/wage-change-fields';
 import { formatWageValues } from '@/features/wages/wage-fields';
 import { useToday } from '@/services/today';
 import { useCurrency } from '@/ui/locale';
-import { QueryView } from '@/ui/query-view';
-import { Screen } from '@/ui/screen';
 import { SectionHeader } from '@/ui/section-header';
 
 import { convertRolesToColumns, DisambiguationField, NameField, RolesField } from '../master-fields';
@@ -34,11 +33,7 @@ export function PersonEditor({ title, record, initialName }: EditorProps<'people
   );
   if (!record || query.data)
     return <PersonForm title={title} record={record} initialName={initialName} rates={query.data ?? []} />;
-  return (
-    <Screen variant="modal" title={title}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <FallbackScreen query={query} variant="modal" title={title} />;
 }
 
 function PersonForm({

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,11 +8,11 @@ import { StatusTiles } from '@/features/import/preview/status-tiles';
 import { Amount } from '@/ui/amount';
 import { ListCard } from '@/ui/card';
 import { KeyValueRow } from '@/ui/key-value-row';
-import { LIST_CONTENT_STYLE } from '@/ui/screen-body';
 import { SectionHeader } from '@/ui/section-header';
 import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/theme/metrics';
+import { VirtualisedList } from '@/ui/virtualised-list';
 
 import { ClassifySheet } from './classify-sheet';
 import { addRowEdit, listSimilarRows, type RowEdits } from './row-edits';
@@ -97,12 +96,10 @@ export function StatementList({
   );
   return (
     <View style={{ flex: 1, pointerEvents: isReadOnly ? 'none' : 'auto' }}>
-      <FlashList
+      <VirtualisedList
         data={rows}
         keyExtractor={({ rowNumber }) => String(rowNumber)}
         getItemType={({ status }) => status}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={LIST_CONTENT_STYLE}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={
           <Text color="textSecondary" align="center" style={{ padding: SPACING.lg }}>

@@ -7,12 +7,12 @@ import type { StatementOutcome } from '@/core/import/statement/commit-statement'
 import { readStatementFile } from '@/core/import/statement/preview-statement';
 import { isCountedAccount } from '@/core/reconciliation/account-entries';
 import type { Account } from '@/db/tables/masters';
+import { FallbackScreen } from '@/features/common/query-screen';
 import { FileRefusal } from '@/features/import/preview/file-refusal';
 import { useTableFile } from '@/features/import/use-table-file';
 import { useMasters } from '@/features/masters/master-queries';
 import { useServices } from '@/services/services-context';
 import { EmptyState } from '@/ui/empty-state';
-import { QueryView } from '@/ui/query-view';
 import { goBack, Screen } from '@/ui/screen';
 
 import { getReconcileHref } from '../reconciliation-href';
@@ -99,9 +99,5 @@ export function StatementScreen(): ReactNode {
       />
     );
   }
-  return (
-    <Screen title={t('statement.title')}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <FallbackScreen query={query} title={t('statement.title')} />;
 }
