@@ -84,7 +84,7 @@ test('summarises the month', async () => {
   expect(getFigures(report)).toEqual({
     Profit: -2_478_00,
     'Total balance': 6_05_722_00,
-    'Outstanding advances': 0,
+    'Advances owed': 0,
   });
   expect(listCells(report, 'Balances', 'account', 'amount')).toEqual([
     ['Cash', 57_400_00],
@@ -118,8 +118,8 @@ test("follows a worker's advance to zero in the party statement", async () => {
   const report = await buildTestReport(farm, 'partyStatement', { filters: { personId: farm.gopal.id } });
 
   expect(listCells(report, 'Advances', 'description', 'stillOwed')).toEqual([
-    ['Earlier advance', 4_000_00],
-    ['Deducted from wages', 2_000_00],
+    ['Old advance', 4_000_00],
+    ['Deducted from pay', 2_000_00],
     ['Repaid', 800_00],
     ['Written off', 0],
   ]);
@@ -134,7 +134,7 @@ test('brings an earlier advance forward in the party statement', async () => {
 
   expect(listCells(report, 'Advances', 'description', 'stillOwed')).toEqual([
     ['Balance brought forward', 2_600_00],
-    ['Deducted from wages', 200_00],
+    ['Deducted from pay', 200_00],
   ]);
 });
 
@@ -143,7 +143,7 @@ test('totals the three runs in the payroll register', async () => {
     'Net pay': 9_700_00,
     'Gross pay': 17_150_00,
     'Advances deducted': 7_450_00,
-    'Not yet paid': 0,
+    Unpaid: 0,
   });
 });
 

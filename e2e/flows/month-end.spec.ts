@@ -52,7 +52,7 @@ test('reconciles Bank from its statement and leaves the uncleared cheque', async
   await expect(app.getText('The passbook and your ticks agree.')).toBeVisible();
   await expect(app.getControl(/15,000/, 'checkbox')).not.toBeChecked();
   await app.press('Finish');
-  await expect(app.getText('The books agree with ₹5,63,322.00 on 30 Apr 2026. 1 unticked')).toBeVisible();
+  await expect(app.getText('The balance on 30 Apr 2026 is ₹5,63,322.00. 1 unticked')).toBeVisible();
 
   await app.press('Done');
   await expect(app.getControl(/^Bank/)).toContainText('Reconciled 30 Apr 2026');

@@ -24,7 +24,7 @@ test('goes from attendance to a paid run', async ({ app }) => {
   await expect(app.getText('Paid on 26 Apr 2026')).toBeVisible();
 
   await app.press(/Kavita Salve/);
-  await app.press(/View payment/);
+  await app.press(/See payment/);
   await expect(app.getText('Payroll for 20 – 26 April')).toBeVisible();
   await expect(app.getText(/₹350\.00/)).toBeVisible();
 });

@@ -83,7 +83,7 @@ test('advances', async ({ app }) => {
   await app.capture('advances-editor-duplicate');
   await app.press(t('transactions.editor.saveAnyway'));
   await app.press(matchText(t('advances.kinds.cash')));
-  await app.press(t('advances.void'));
+  await app.press(t('transactions.void.action'));
   await app.answerConfirmation(true);
   await app.capture('advances-void');
   await goBack(app, 2);

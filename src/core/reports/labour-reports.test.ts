@@ -98,7 +98,7 @@ test('the monthly summary gives the advances that were outstanding at the end of
     range: { start: '2026-03-01', end: '2026-03-31' },
   });
 
-  expect(listCells(report, 'Outstanding advances', 'worker', 'amount')).toEqual([['Sita', 1_000_00]]);
+  expect(listCells(report, 'Advances owed', 'worker', 'amount')).toEqual([['Sita', 1_000_00]]);
 });
 
 test('the monthly summary counts an advance on the last day of its month', async () => {
@@ -189,7 +189,7 @@ test('the payroll register lists a run in the month in which it ends', async () 
 
   expect(march.sections).toEqual([]);
   expect(getFigures(await buildTestReport(context, 'payrollRegister'))).toMatchObject({
-    'Not yet paid': 400_00,
+    Unpaid: 400_00,
   });
 });
 

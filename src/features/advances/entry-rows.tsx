@@ -26,7 +26,7 @@ export const RECOVERY_STYLES = {
 function AdvanceStatusBadge({ advance }: { advance: AdvanceView }): ReactNode {
   const { t } = useTranslation();
   const amount = advance.amount - advance.recoveredAmount;
-  if (advance.status === 'void') return <Badge label={t('advances.voidBadge')} tint="rose" />;
+  if (advance.status === 'void') return <Badge label={t('transactions.voidBadge')} tint="rose" />;
   if (advance.refundId) return <Badge label={t('advances.cancelled')} tint="slate" />;
   if (amount === 0) return <Badge label={t('advances.recovered')} tint="green" />;
   return <Badge label={t('advances.worker.left', { amount })} tint="amber" />;
@@ -80,7 +80,7 @@ export function SettlementRow({
       trailing={<Amount amount={-settlement.amount} isStruckThrough={isVoid} />}
       onPress={() => router.navigate(getSettlementHref(settlement.id))}
     >
-      {isVoid && <Badge label={t('advances.voidBadge')} tint="rose" />}
+      {isVoid && <Badge label={t('transactions.voidBadge')} tint="rose" />}
     </ListRow>
   );
 }

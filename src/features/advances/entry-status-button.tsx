@@ -28,7 +28,7 @@ export function EntryStatusButton(props: EntryStatusButtonProps): ReactNode {
   async function voidEntry(): Promise<void> {
     const isConfirmed = await confirmVoid(entry.transactionId, {
       ...voidConfirmation,
-      confirmLabel: t('advances.void'),
+      confirmLabel: t('transactions.void.action'),
       isDestructive: true,
     });
     if (isConfirmed) await voiding.run(entry.id);
@@ -37,13 +37,18 @@ export function EntryStatusButton(props: EntryStatusButtonProps): ReactNode {
   if (entry.status === 'void') {
     return (
       <Button
-        label={t('advances.restore')}
+        label={t('transactions.restore.action')}
         isLoading={restoring.isPending}
         onPress={() => restoring.run(entry.id)}
       />
     );
   }
   return (
-    <Button variant="danger" label={t('advances.void')} isLoading={voiding.isPending} onPress={voidEntry} />
+    <Button
+      variant="danger"
+      label={t('transactions.void.action')}
+      isLoading={voiding.isPending}
+      onPress={voidEntry}
+    />
   );
 }

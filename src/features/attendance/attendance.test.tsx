@@ -143,7 +143,7 @@ describe('attendance sheet', () => {
   test('adds the first worker of a farm that has no zone', async () => {
     const { user } = await renderApp(await createTestContext(), { url: '/labour' });
 
-    await user.press(await findButton('Add a worker'));
+    await user.press(await findButton('Add worker'));
     await user.paste(await screen.findByLabelText('Name'), 'Gopal');
     await user.paste(screen.getByLabelText('Daily wage'), '400');
     await user.press(await findButton('Save'));
@@ -193,7 +193,7 @@ describe('wages', () => {
     const { user } = await renderApp(context, { url: `/workers/${sita.id}` });
     await user.press(await findButton('Change wage'));
 
-    await user.paste(await screen.findByLabelText('Overtime an hour'), '60');
+    await user.paste(await screen.findByLabelText('Overtime rate per hour'), '60');
     await user.paste(screen.getByLabelText('Daily wage'), '450');
     await user.press(await findButton('Save'));
 

@@ -22,7 +22,7 @@ export function ManageButton({ variant }: { variant?: 'header' }): ReactNode {
     <Chip
       variant={variant}
       icon={Settings2}
-      label={t('dashboard.manage')}
+      label={t('manage.title')}
       onPress={() => router.navigate('/manage')}
     />
   );

@@ -160,7 +160,7 @@ function VoidButton({ record }: { record: ExtraPay }): ReactNode {
     const isConfirmed = await confirm({
       title: t('extraPay.voidTitle'),
       message: t('extraPay.voidMessage', { amount: record.amount }),
-      confirmLabel: t('extraPay.voidConfirm'),
+      confirmLabel: t('transactions.void.action'),
       isDestructive: true,
     });
     if (isConfirmed) await run(record.id);

@@ -34,7 +34,7 @@ export function ExtraPayRow({ record, showsWorker = false, position }: ExtraPayR
       trailing={<Amount amount={record.amount} isStruckThrough={isVoid} />}
       onPress={() => router.navigate(getExtraPayEditorHref({ id: record.id }))}
     >
-      {isVoid && <Badge label={t('extraPay.voidBadge')} tint="rose" />}
+      {isVoid && <Badge label={t('transactions.voidBadge')} tint="rose" />}
     </ListRow>
   );
 }

@@ -27,7 +27,7 @@ export function ReadOnlyExtraPay({ record, finalisedRun, isRefund }: ReadOnlyExt
   const restoreButton = record.status === 'void' && !finalisedRun && (
     <Button
       icon={RotateCcw}
-      label={t('extraPay.restore')}
+      label={t('transactions.restore.action')}
       isLoading={restore.isPending}
       onPress={() => restore.run(record.id)}
     />

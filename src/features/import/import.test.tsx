@@ -91,6 +91,6 @@ test('clears the flags of one import from Duplicates review', async () => {
 
   await user.press(await screen.findByRole('button', { name: 'None of them is a duplicate' }));
 
-  expect(await screen.findByText('2 flags cleared')).toBeOnTheScreen();
+  expect(await screen.findByText('2 transactions kept')).toBeOnTheScreen();
   expect(await countSuspectedDuplicates(context)).toBe(0);
 });

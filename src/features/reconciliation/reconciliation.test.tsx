@@ -78,7 +78,7 @@ test('ticks a missing entry that is added in place', async () => {
   await startDraft(context, 9_882_00);
   const { user, press } = await renderAccount();
 
-  await user.press((await screen.findAllByRole('button', { name: 'Add a missing entry' }))[0]);
+  await user.press((await screen.findAllByRole('button', { name: 'Add a missing transaction' }))[0]);
   await press('Bank charges', 'radio');
   await press('Save expense');
 

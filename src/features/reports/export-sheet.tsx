@@ -79,9 +79,9 @@ export function ExportSheet({ report, onClose }: { report: Report; onClose: () =
           }
         />
       </ListCard>
-      {isPending && fraction > 0 && <ProgressBar label={t('reports.export.preparing')} fraction={fraction} />}
+      {isPending && fraction > 0 && <ProgressBar label={t('export.writing')} fraction={fraction} />}
       {isPending && fraction === 0 && (
-        <Button variant="text" isLoading label={t('reports.export.preparing')} onPress={onClose} />
+        <Button variant="text" isLoading label={t('export.writing')} onPress={onClose} />
       )}
     </Sheet>
   );

@@ -75,7 +75,7 @@ test('the party statement asks whose it is', async () => {
 test('the wage sheet says that it needs a payroll run', async () => {
   await renderReport(await createTestContext(), { kind: 'wageSheet' });
 
-  expect(await screen.findByText('No payroll run yet')).toBeOnTheScreen();
+  expect(await screen.findByText('No payroll yet')).toBeOnTheScreen();
 });
 
 test("a payroll run's wage sheet is shared as a PDF", async () => {

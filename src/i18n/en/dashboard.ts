@@ -1,5 +1,4 @@
 export const dashboard = {
-  manage: 'Manage',
   totalBalance: 'Total balance',
   archivedBalance: '{{amount, money}} in archived accounts',
   archivedAccounts: 'Archived accounts',

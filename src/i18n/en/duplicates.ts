@@ -11,10 +11,10 @@ export const duplicates = {
   recordedLater: 'Recorded later',
   voidThisOne: 'Void this one',
   notDuplicate: 'Not a duplicate',
-  cleared: 'Both entries are kept',
+  cleared: 'Both transactions are kept',
   showInHistory: 'Show all in History',
   empty: {
     title: 'No possible duplicates',
-    message: 'Entries that look the same will be listed here for you to check.',
+    message: 'Transactions that look the same appear here for you to check.',
   },
 } as const;

@@ -11,7 +11,7 @@ export const history = {
   openingBalance: 'Opening balance',
   status: 'Status',
   statuses: { active: 'Active', void: 'Void', all: 'Active and void' },
-  operating: 'Kind of money',
+  operating: 'Type of money',
   operatingOnly: 'Farm income and expense',
   otherOnly: 'Other money',
   chips: {
@@ -24,6 +24,6 @@ export const history = {
     unit: 'Unit: {{unit}}',
     withoutInvestments: 'Without investments',
     withoutPayroll: 'Without payroll and advances',
-    linked: 'Linked entries',
+    linked: 'Linked transactions',
   },
 } as const;

@@ -10,7 +10,7 @@ export const payroll = {
     emptyMessage: 'Choose a period, and each worker’s pay is worked out from attendance and advances.',
     draftSubtitle: 'Not finalised yet',
     uncovered: 'Work on {{period}} is not in any payroll.',
-    cover: 'Make its payroll',
+    cover: 'Create payroll',
   },
   period: {
     editTitle: 'Change period',
@@ -79,7 +79,7 @@ export const payroll = {
     setInstalment: 'Set an instalment',
     noWageNotice: 'This worker has no daily wage yet.',
     paidFrom: 'Paid from {{account}}',
-    viewPayment: 'View payment',
+    viewPayment: 'See payment',
     voidedNotice: 'The payment was voided, so this wage is still to pay.',
     payAgain: 'Pay again',
     viewWorker: 'Attendance and statement',

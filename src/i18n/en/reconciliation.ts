@@ -45,8 +45,8 @@ export const reconciliation = {
     tickAll: 'Tick all',
     untickAll: 'Untick all',
     empty: 'No transaction up to this date is waiting to be ticked.',
-    addEntry: 'Add a missing entry',
-    seeHistory: 'See the cash entries',
+    addEntry: 'Add a missing transaction',
+    seeHistory: 'See cash transactions',
     open: 'Open {{title}}',
   },
   difference: {
@@ -66,14 +66,14 @@ export const reconciliation = {
     withAdjustment: 'Finish with an adjustment',
     adjustTitle: 'Record an adjustment of {{amount, money}}?',
     adjustIncome:
-      'An income of {{amount, money}} is added to {{account}} on {{date, date}}, under Reconciliation adjustment. Do this only if you cannot find the missing entry.',
+      'An income of {{amount, money}} is added to {{account}} on {{date, date}}, under Reconciliation adjustment. Do this only if you cannot find the missing transaction.',
     adjustExpense:
-      'An expense of {{amount, money}} is added to {{account}} on {{date, date}}, under Reconciliation adjustment. Do this only if you cannot find the missing entry.',
+      'An expense of {{amount, money}} is added to {{account}} on {{date, date}}, under Reconciliation adjustment. Do this only if you cannot find the missing transaction.',
     unticked_one: '{{count, number}} transaction is still not ticked.',
     unticked_other: '{{count, number}} transactions are still not ticked.',
     adjustConfirm: 'Record and finish',
     doneTitle: '{{account}} is reconciled',
-    doneMessage: 'The books agree with {{amount, money}} on {{date, date}}.',
+    doneMessage: 'The balance on {{date, date}} is {{amount, money}}.',
     carried_one: '{{count, number}} unticked transaction waits for next time.',
     carried_other: '{{count, number}} unticked transactions wait for next time.',
   },

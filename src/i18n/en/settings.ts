@@ -5,7 +5,7 @@ export const settings = {
   organisation: { title: 'Farm details', address: 'Address' },
   currencyChange: {
     title: 'Change the currency to {{newCode}}?',
-    message: 'No amount is converted. An entry of 100 {{oldCode}} will read 100 {{newCode}}.',
+    message: 'No amount is converted. An amount of 100 {{oldCode}} will read 100 {{newCode}}.',
   },
   defaultAccount: 'Default account',
   overtime: {

@@ -7,7 +7,7 @@ export const statement = {
     accountRequired: 'Choose the account that the statement is for.',
     noAccountTitle: 'No bank account yet',
     noAccountMessage: 'A statement belongs to a bank, wallet or card account. Add that account first.',
-    addAccount: 'Add an account',
+    addAccount: 'Add account',
   },
   rowError: 'Row {{rowNumber}}: {{message}}',
   columns: {

@@ -58,12 +58,12 @@ export const transactions = {
     beforeOpening: {
       title: 'Earlier than the opening date',
       message:
-        '{{account}} opens on {{date, date}}. This entry will count in reports but will not change that balance.',
+        '{{account}} opens on {{date, date}}. This transaction will count in reports but will not change that balance.',
     },
     duplicate: {
       title: 'Already recorded?',
-      message_one: 'This looks like an entry you already have.',
-      message_other: 'This looks like {{count}} entries you already have.',
+      message_one: 'This looks like a transaction you already have.',
+      message_other: 'This looks like {{count}} transactions you already have.',
     },
   },
   detail: {

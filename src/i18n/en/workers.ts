@@ -1,6 +1,6 @@
 export const workers = {
   pageLink: 'Attendance, wages and statement',
-  toGet: 'Wages to get',
+  toGet: 'Wages due',
   owes: 'Advances owed',
   getsAfterAdvances: 'Gets after advances',
   owesAfterWages: 'Owes after wages',
@@ -21,11 +21,11 @@ export const workers = {
     payroll: 'Payroll, {{period}}',
     payment: 'Wages paid',
     cash: 'Advance taken',
-    opening: 'Opening advance',
+    opening: 'Old advance',
     overpayment: 'Overpayment',
     repayment: 'Advance repaid',
     writeOff: 'Advance written off',
   },
   netCalculation: '{{gross, shortMoney}} earned − {{advances, shortMoney}} advances',
-  unpaid: 'Not paid',
+  unpaid: 'Unpaid',
 } as const;

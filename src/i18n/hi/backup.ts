@@ -64,7 +64,7 @@ export const restore: Translation<typeof englishRestore> = {
   tables: {
     transactions: 'लेन-देन',
     attendance: 'हाज़िरी',
-    payrollRuns: 'मज़दूरी के हिसाब',
+    payrollRuns: 'पगार',
     people: 'लोग',
     accounts: 'खाते',
     categories: 'श्रेणियाँ',
@@ -75,7 +75,7 @@ export const restore: Translation<typeof englishRestore> = {
   otherBooks: 'यह हिसाब इस फ़ोन वाले हिसाब, “{{name}}”, से अलग है।',
   newerChanges: 'इस फ़ोन में {{time}} तक के नए बदलाव हैं। वे हट जाएँगे।',
   consequence:
-    'इस फ़ोन का पूरा हिसाब बदल जाएगा। अगली बार बैकअप वापस लाने तक, “पहले वाला हिसाब लौटाएँ” से उसे लौटा सकते हैं। आपका PIN वही रहेगा।',
+    'इस फ़ोन का पूरा हिसाब बदल जाएगा। अगली बार बैकअप वापस लाने तक, “पहले वाला हिसाब लौटाएँ” से उसे लौटा सकते हैं। आपका पिन वही रहेगा।',
   wordLabel: 'पक्का करने के लिए {{word}} लिखें',
   wordError: 'आगे बढ़ने के लिए अंग्रेज़ी में {{word}} लिखें।',
   checking: 'रिकॉर्ड जाँचे जा रहे हैं',

@@ -6,7 +6,7 @@ export const common: Translation<typeof english> = {
   apply: 'लागू करें',
   archived: 'आर्काइव में',
   back: 'वापस',
-  cancel: 'रद्द करें',
+  cancel: 'रहने दें',
   change: 'बदलें',
   choose: 'चुनें',
   clear: 'हटाएँ',

@@ -2,7 +2,7 @@ import type { duplicates as english } from '../en/duplicates';
 import type { Translation } from '../translation';
 
 export const duplicates: Translation<typeof english> = {
-  title: 'शायद दोहरी एंट्री',
+  title: 'शायद दोहरे लेन-देन',
   position: '{{total}} में से {{position}}',
   previous: 'पिछली जोड़ी',
   next: 'अगली जोड़ी',
@@ -10,14 +10,14 @@ export const duplicates: Translation<typeof english> = {
   sameReference: 'वही खाता, रकम और बिल नंबर, {{distance}}।',
   sameDay: 'एक ही दिन',
   oneDayApart: 'एक दिन के अंतर से',
-  recordedFirst: 'पहले दर्ज हुई',
-  recordedLater: 'बाद में दर्ज हुई',
+  recordedFirst: 'पहले दर्ज हुआ',
+  recordedLater: 'बाद में दर्ज हुआ',
   voidThisOne: 'इसे रद्द करें',
-  notDuplicate: 'दोहरी एंट्री नहीं है',
-  cleared: 'दोनों एंट्री रखी गईं',
+  notDuplicate: 'दोहरा नहीं है',
+  cleared: 'दोनों लेन-देन रखे गए',
   showInHistory: 'सभी को लेन-देन में देखें',
   empty: {
-    title: 'कोई दोहरी एंट्री नहीं',
-    message: 'एक जैसी दिखने वाली एंट्री जाँच के लिए यहाँ दिखेंगी।',
+    title: 'कोई दोहरा लेन-देन नहीं',
+    message: 'एक जैसे दिखने वाले लेन-देन जाँच के लिए यहाँ दिखेंगे।',
   },
 };

@@ -2,7 +2,7 @@ import type { firstRun as english } from '../en/first-run';
 import type { Translation } from '../translation';
 
 export const firstRun: Translation<typeof english> = {
-  progress: 'चरण {{number}} / {{total}}',
+  progress: '{{total}} में से {{number}}',
   finish: 'सेटअप पूरा करें',
   welcome: {
     title: 'आपके फ़ार्म का हिसाब, आपकी जेब में',
@@ -23,7 +23,7 @@ export const firstRun: Translation<typeof english> = {
   },
   farm: {
     title: 'आपका फ़ार्म',
-    message: 'यह नाम रिपोर्ट और मज़दूरी की शीट पर छपेगा।',
+    message: 'यह नाम रिपोर्ट और पगार शीट पर छपेगा।',
     name: 'फ़ार्म का नाम',
   },
   categories: {
@@ -60,15 +60,15 @@ export const firstRun: Translation<typeof english> = {
   starterCategories: {
     seeds: 'बीज',
     compost: 'खाद',
-    pestControl: 'कीट नियंत्रण',
-    feed: 'पशु आहार',
+    pestControl: 'कीड़ों की दवा',
+    feed: 'चारा-दाना',
     fuel: 'डीज़ल-पेट्रोल',
     electricity: 'बिजली',
     repairs: 'मरम्मत',
     machineHire: 'मशीन का किराया',
     transport: 'ढुलाई',
     packing: 'पैकिंग',
-    certification: 'प्रमाणन',
+    certification: 'जैविक सर्टिफ़िकेट',
     interest: 'ब्याज',
     loanRepaid: 'कर्ज़ चुकाया',
     drawings: 'मालिक ने निकाले',

@@ -6,7 +6,7 @@ export const lock: Translation<typeof english> = {
   digitProgress: '{{total}} में से {{entered}} अंक डाले गए',
   wait_one: 'कई बार ग़लत डाला गया। 1 सेकंड बाद कोशिश करें।',
   wait_other: 'कई बार ग़लत डाला गया। {{count}} सेकंड बाद कोशिश करें।',
-  checkFailed: 'लॉक की जाँच नहीं हो सकी। दोबारा कोशिश करें या फ़ोन बंद करके चालू करें।',
+  checkFailed: 'लॉक की जाँच नहीं हो सकी। फिर कोशिश करें या फ़ोन बंद करके चालू करें।',
   locked: {
     title: 'आपका हिसाब लॉक है',
     message: 'इस फ़ोन के फ़िंगरप्रिंट, चेहरे या स्क्रीन लॉक से खोलें।',
@@ -14,8 +14,8 @@ export const lock: Translation<typeof english> = {
   },
   pin: {
     title: 'अपना पिन डालें',
-    wrong_one: 'पिन ग़लत है। 1 मौक़ा बचा है।',
-    wrong_other: 'पिन ग़लत है। {{count}} मौक़े बचे हैं।',
+    wrong_one: 'पिन ग़लत है। 1 मौका बचा है।',
+    wrong_other: 'पिन ग़लत है। {{count}} मौके बचे हैं।',
     forgot: 'पिन भूल गए?',
     useDeviceLock: 'फ़ोन लॉक से खोलें',
   },
@@ -23,8 +23,8 @@ export const lock: Translation<typeof english> = {
     title: 'रिकवरी कोड डालें',
     hint: 'वे 12 अंक, जो आपने पिन बनाते समय लिखे थे।',
     label: 'रिकवरी कोड: {{digits}}',
-    wrong_one: 'कोड ग़लत है। 1 मौक़ा बचा है।',
-    wrong_other: 'कोड ग़लत है। {{count}} मौक़े बचे हैं।',
+    wrong_one: 'कोड ग़लत है। 1 मौका बचा है।',
+    wrong_other: 'कोड ग़लत है। {{count}} मौके बचे हैं।',
     usePin: 'पिन से खोलें',
   },
   setup: {

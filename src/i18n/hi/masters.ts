@@ -2,7 +2,7 @@ import type { masters as english } from '../en/masters';
 import type { Translation } from '../translation';
 
 export const masters: Translation<typeof english> = {
-  title: 'मास्टर सूचियाँ',
+  title: 'सूचियाँ',
   tables: {
     accounts: {
       singular: 'खाता',
@@ -97,8 +97,8 @@ export const masters: Translation<typeof english> = {
     isOther: 'अन्य',
   },
   assetStatuses: {
-    'in-use': 'इस्तेमाल में',
-    idle: 'खाली पड़ी',
+    'in-use': 'चालू',
+    idle: 'बंद पड़ी',
     disposed: 'बेची या हटाई',
   },
   fields: {
@@ -107,18 +107,18 @@ export const masters: Translation<typeof english> = {
     openingBalance: 'शुरुआती बैलेंस',
     openingDate: 'शुरुआती तारीख़',
     appliesTo: 'प्रकार',
-    icon: 'चिह्न',
+    icon: 'निशान',
     colour: 'रंग',
     isOperating: 'खेती के कामकाज का हिस्सा',
-    isFarmInput: 'खेती का इनपुट',
+    isFarmInput: 'खेती का सामान',
     code: 'कोड',
     description: 'विवरण',
-    acreHundredths: 'क्षेत्रफल (एकड़)',
+    acreHundredths: 'रकबा (एकड़)',
     currentCostCentreId: 'मौजूदा लागत केंद्र',
     tag: 'टैग',
     categoryText: 'संपत्ति का प्रकार',
     purchaseDate: 'ख़रीद की तारीख़',
-    cost: 'क़ीमत',
+    cost: 'कीमत',
     status: 'स्थिति',
     disposedDate: 'बेचने या हटाने की तारीख़',
     notes: 'नोट',
@@ -132,7 +132,7 @@ export const masters: Translation<typeof english> = {
     openingBalance: 'उधार हो, जैसे क्रेडिट कार्ड पर, तो माइनस लगाएँ।',
     openingDate: 'बैलेंस में इसी तारीख़ से आगे के लेन-देन गिने जाते हैं।',
     isOperating: 'कर्ज़, मालिक के पैसे और संपत्ति की बिक्री के लिए बंद रखें; ये आमदनी या ख़र्च नहीं हैं।',
-    isFarmInput: 'बीज, खाद वग़ैरह, जो जैविक प्रमाणन की सूची में आते हैं।',
+    isFarmInput: 'बीज, खाद वग़ैरह, जो जैविक सर्टिफ़िकेट की सूची में आते हैं।',
     code: 'छोटा और अलग कोड, जैसे TOM-26।',
     currentCostCentreId: 'इस ज़ोन में अभी जो फ़सल या काम चल रहा है।',
     tag: 'अलग पहचान, जैसे TR-01।',
@@ -173,7 +173,7 @@ export const masters: Translation<typeof english> = {
     landmark: 'बैंक',
     percent: 'प्रतिशत',
     'piggy-bank': 'बचत',
-    'badge-check': 'प्रमाणपत्र',
+    'badge-check': 'सर्टिफ़िकेट',
     shield: 'ढाल',
     receipt: 'बिल',
     scale: 'तराज़ू',

@@ -4,11 +4,11 @@ import type { Translation } from '../translation';
 export const settings: Translation<typeof english> = {
   title: 'सेटिंग',
   summary: 'फ़ार्म की जानकारी, लॉक, भाषा और थीम',
-  sections: { farm: 'आपका फ़ार्म', lock: 'लॉक', display: 'दिखावट' },
+  sections: { farm: 'आपका फ़ार्म', lock: 'लॉक', display: 'भाषा और थीम' },
   organisation: { title: 'फ़ार्म की जानकारी', address: 'पता' },
   currencyChange: {
     title: 'मुद्रा बदलकर {{newCode}} करें?',
-    message: 'कोई रकम बदली नहीं जाएगी। 100 {{oldCode}} की एंट्री 100 {{newCode}} दिखेगी।',
+    message: 'कोई रकम बदली नहीं जाएगी। 100 {{oldCode}} की रकम 100 {{newCode}} दिखेगी।',
   },
   defaultAccount: 'मुख्य खाता',
   overtime: {

@@ -2,7 +2,7 @@ import type { wages as english } from '../en/wages';
 import type { Translation } from '../translation';
 
 export const wages: Translation<typeof english> = {
-  history: 'दिहाड़ी का इतिहास',
+  history: 'कब कितनी दिहाड़ी',
   dailyWage: 'दिहाड़ी',
   overtimeRate: 'ओवरटाइम प्रति घंटा',
   overtimeByRules: 'आपके ओवरटाइम नियम से {{amount, shortMoney}} प्रति घंटा बनता है।',
@@ -27,6 +27,6 @@ export const wages: Translation<typeof english> = {
   deleteTitle: '{{amount, shortMoney}} की दिहाड़ी मिटाएँ?',
   deleteMessage: 'इन दिनों पर मज़दूर की दूसरी दिहाड़ी लगेगी, अगर कोई है।',
   deleteRefused: 'यह दिहाड़ी पक्की पगार में लगी है, इसलिए मिट नहीं सकती।',
-  saved: 'दिहाड़ी सेव हुई',
+  saved: 'दिहाड़ी सेव हो गई',
   deleted: 'दिहाड़ी मिटाई गई',
 };

@@ -43,7 +43,7 @@ describe('CSV', () => {
       ['Account', 'Cash'],
       ['Party', 'रमेश खाद भंडार'],
       ['Currency', 'INR'],
-      ['The filters hide some entries. The balance still counts all of them.'],
+      ['The filters hide some transactions. The balance still counts all of them.'],
       ['Closing balance', '-123456.50'],
       ['Money in', '0.00'],
       ['Money out', '123456.50'],

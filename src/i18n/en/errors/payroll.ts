@@ -1,7 +1,7 @@
 import type { PayrollErrorCode } from '@/core/common/error-codes';
 
 export const payrollErrors: Record<PayrollErrorCode, string> = {
-  recordVoid: 'This entry is void. Restore it first.',
+  recordVoid: 'This record is void. Restore it first.',
   fixedByLabour: 'This comes from a labour record and cannot be changed.',
   fixedByRecovery: 'This cannot change, because part of the advance has been recovered.',
   amountBelowRecovered: 'The amount cannot be less than the {{amount, shortMoney}} already recovered.',

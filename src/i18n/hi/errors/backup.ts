@@ -21,7 +21,7 @@ export const backupErrors: Record<BackupErrorCode, string> = {
   backupFieldWrongType:
     '“{{table}}” के रिकॉर्ड {{rowNumber}} में “{{column}}” में ग़लत तरह की जानकारी है। इस फ़ाइल की दूसरी कॉपी लें।',
   backupRowInvalid:
-    '“{{table}}” के रिकॉर्ड {{rowNumber}} की कोई जानकारी मान्य नहीं है या दूसरे रिकॉर्ड में पहले से है। इस फ़ाइल की दूसरी कॉपी लें।',
+    '“{{table}}” के रिकॉर्ड {{rowNumber}} की कोई जानकारी सही नहीं है या दूसरे रिकॉर्ड में पहले से है। इस फ़ाइल की दूसरी कॉपी लें।',
   backupRowRepeated: '“{{table}}” में एक रिकॉर्ड दो बार है। इस फ़ाइल की दूसरी कॉपी लें।',
   backupReferenceDangling:
     '“{{table}}” का एक रिकॉर्ड “{{parent}}” के ऐसे रिकॉर्ड से जुड़ा है जो इस फ़ाइल में नहीं है। इसकी दूसरी कॉपी लें।',

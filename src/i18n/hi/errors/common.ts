@@ -8,7 +8,7 @@ export const commonErrors: Record<CommonErrorCode, string> = {
   totalTooLarge: 'कुल रकम इतनी बड़ी है कि सही-सही नहीं दिखाई जा सकती। छोटी अवधि चुनें, या ग़लत भरी हुई रकम ठीक करें।',
   notFound: 'यह रिकॉर्ड अब मौजूद नहीं है।',
   required: 'यह भरना ज़रूरी है।',
-  invalidValue: 'यह मान्य नहीं है।',
+  invalidValue: 'यह सही नहीं है।',
   textTooLong: 'ज़्यादा से ज़्यादा {{maxLength}} अक्षर लिखें।',
   invalidNumber: 'संख्या लिखें, जैसे 1200 या 45.50।',
   tooManyDecimals: 'दशमलव के बाद ज़्यादा से ज़्यादा {{decimals}} अंक लिखें।',

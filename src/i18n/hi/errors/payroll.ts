@@ -1,14 +1,14 @@
 import type { PayrollErrorCode } from '@/core/common/error-codes';
 
 export const payrollErrors: Record<PayrollErrorCode, string> = {
-  recordVoid: 'यह एंट्री रद्द है। पहले इसे बहाल करें।',
+  recordVoid: 'यह रिकॉर्ड रद्द है। पहले इसे बहाल करें।',
   fixedByLabour: 'यह मज़दूरी के रिकॉर्ड से आता है और बदला नहीं जा सकता।',
   fixedByRecovery: 'यह नहीं बदल सकता, क्योंकि पेशगी का कुछ हिस्सा वसूल हो चुका है।',
   amountBelowRecovered: 'रकम वसूल हो चुके {{amount, shortMoney}} से कम नहीं हो सकती।',
   advanceRecovered:
     'इस पेशगी के {{amount, shortMoney}} वसूल हो चुके हैं, इसलिए यह रद्द नहीं हो सकती। सुधारने के लिए पेशगी खोलें।',
-  advanceCancelled: 'यह पेशगी निरस्त हो चुकी है और बदली नहीं जा सकती।',
-  refundFixed: 'यह निरस्त पेशगी की काटी गई रकम की वापसी है, इसलिए बदली नहीं जा सकती।',
+  advanceCancelled: 'यह पेशगी कैंसल हो चुकी है और बदली नहीं जा सकती।',
+  refundFixed: 'यह कैंसल पेशगी की काटी गई रकम की वापसी है, इसलिए बदली नहीं जा सकती।',
   noPaidRecovery: 'चुकाई गई किसी पगार में यह पेशगी नहीं कटी है। जिस पगार में कटी हो उसे फिर खोलें, फिर पेशगी रद्द करें।',
   advanceSettled: 'पहले इस पेशगी की वापसी और माफ़ी रद्द करें।',
   exceedsOutstanding:
