@@ -10,7 +10,7 @@ import type { AttendanceStatus } from '@/db/tables/labour';
 import type { SampleMasters } from './masters';
 import { type SampleContext, saveNamedRecords } from './sample-context';
 
-const ATTENDANCE_DAY_COUNT = 30;
+export const ATTENDANCE_DAY_COUNT = 30;
 /** Its length is coprime with 7, so that a worker's absences fall on different weekdays. */
 const STATUS_CYCLE: AttendanceStatus[] = [
   ...Array<'present'>(6).fill('present'),

@@ -1,10 +1,12 @@
-import { getLatestEntryDate } from '@/core/common/calendar-date';
+import { addDays, getLatestEntryDate } from '@/core/common/calendar-date';
 import { unwrapResult } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
 import { createTransaction, updateTransaction, voidTransaction } from '@/core/ledger/transaction-commands';
 import { type TransactionInput, validateTransactionFields } from '@/core/ledger/transaction-schema';
 import { buildTransaction, insertTransactions } from '@/core/ledger/write-transactions';
+import { getSystemCategory } from '@/core/masters/system-categories';
 
+import { ATTENDANCE_DAY_COUNT } from './attendance';
 import type { SampleMasters } from './masters';
 import { listRecurringTransactions } from './recurring-transactions';
 import type { SampleContext } from './sample-context';
@@ -40,12 +42,29 @@ function listSingleTransactions(
   ];
 }
 
+/** Weekly wages as plain expenses, for the months before the sample attendance starts. */
+async function listEarlyWages(context: SampleContext, masters: SampleMasters): Promise<TransactionInput[]> {
+  const { accounts, zones, costCentres } = masters;
+  const { id: categoryId } = await getSystemCategory(context, 'wages');
+  const wages = { type: 'expense', accountId: accounts.cash, categoryId, note: 'Weekly wages' } as const;
+  const inputs: TransactionInput[] = [];
+  const lastDate = context.getDateBefore(ATTENDANCE_DAY_COUNT + 1);
+  for (let date = lastDate; date > addDays(context.startDate, 6); date = addDays(date, -7)) {
+    inputs.push(
+      { ...wages, date, amount: 9_600_00, zoneId: zones.north, costCentreId: costCentres.vegetables },
+      { ...wages, date, amount: 8_900_00, zoneId: zones.river, costCentreId: costCentres.turmeric },
+    );
+  }
+  return inputs;
+}
+
 /** Six months of books with two suspected duplicates, one void record and one edited record. */
 export async function createSampleLedger(context: SampleContext, masters: SampleMasters): Promise<void> {
   const { accounts, categories, parties, zones } = masters;
   await insertInBulk(context, [
     ...listRecurringTransactions(context, masters),
     ...listSingleTransactions(context, masters),
+    ...(await listEarlyWages(context, masters)),
   ]);
 
   const expense = { type: 'expense', accountId: accounts.cash, zoneId: zones.north } as const;

@@ -30,7 +30,7 @@ async function createOrganisationAndAccounts(context: SampleContext): Promise<Sa
     await completeFirstRun(context, {
       name: context.getName('Green Valley Farm'),
       address: 'Wadgaon, Pune district',
-      accounts: [{ name: context.getName('Cash'), kind: 'cash', openingBalance: 60_000_00, openingDate }],
+      accounts: [{ name: context.getName('Cash'), kind: 'cash', openingBalance: 45_000_00, openingDate }],
       starterCategories: [],
       systemCategoryNames: firstRun.systemCategories,
     }),

@@ -68,7 +68,7 @@ export async function createSamplePayroll(
     const payrollRunId = await createRun(context, weekOffset);
     unwrapResult(await finalisePayrollRun(context, payrollRunId));
     const date = getWeek(context, weekOffset).end;
-    unwrapResult(await payPayrollRun(context, { payrollRunId, date, accountId: accounts.bank }));
+    unwrapResult(await payPayrollRun(context, { payrollRunId, date, accountId: accounts.cash }));
   }
   const settlement = { personId: workers.gopal, date: getWeek(context, -1).start, accountId: accounts.cash };
   unwrapResult(await saveSettlement(context, { ...settlement, kind: 'repayment', amount: 700_00 }));
