@@ -9,6 +9,7 @@ import { Root } from '@/root';
 import type { DeviceServices } from '@/services/services';
 
 import { createBrowserStandIns } from './browser/browser-stand-ins';
+import { InsetRoot } from './browser/inset-root';
 import { readDevOptions } from './dev-options';
 import { createFakeAuthenticator } from './fake-authenticator';
 import { createSampleFarm } from './sample-farm/create-sample-farm';
@@ -30,5 +31,6 @@ async function openDevDatabase(): Promise<Database> {
 }
 
 export function DevApp(): ReactNode {
-  return <Root services={services} openDatabase={openDevDatabase} />;
+  const AppRoot = options.hasInsets ? InsetRoot : Root;
+  return <AppRoot services={services} openDatabase={openDevDatabase} />;
 }

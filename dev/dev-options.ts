@@ -9,6 +9,8 @@ export interface DevOptions {
   sampleData: 'farm' | 'stress' | null;
   /** The answer of the fake `Authenticator`. */
   authentication: AuthenticationResult;
+  /** Applies the browser's safe-area insets to the routes. Set by the URL parameter `insets=1`. */
+  hasInsets: boolean;
 }
 
 const SAMPLE_DATA_BY_VALUE: Record<string, DevOptions['sampleData']> = {
@@ -29,5 +31,6 @@ export function readDevOptions(): DevOptions {
   return {
     sampleData: SAMPLE_DATA_BY_VALUE[sample] ?? null,
     authentication: AUTHENTICATION_RESULTS.find((result) => result === authentication) ?? 'success',
+    hasInsets: readOption('insets', undefined) === '1',
   };
 }

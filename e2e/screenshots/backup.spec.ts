@@ -68,6 +68,10 @@ for (const sample of ['farm', 'stress'] as const) {
     await app.press(app.t('restore.undo.choose'));
     await app.getControl(app.t('restore.undo.submit')).waitFor();
     await capture('undo-restore-comparison');
+
+    await app.open(`/report?link=${JSON.stringify({ kind: 'accountStatement' })}`);
+    await app.press(app.t('reports.export.action'));
+    await capture('report-too-long');
   });
 }
 

@@ -37,7 +37,12 @@ test('import', async ({ app }) => {
   await app.press(new RegExp(app.t('import.question.answers.dayFirst')));
   await app.capture('import-answered');
 
-  await pickFile(app, /march\.csv/, 'april-cash-book.csv', CASH_BOOK);
+  await pickFile(app, /march\.csv/, 'fuel.csv', [HEADER, '2026-04-20,expense,1.250,Cash']);
+  await app.getText(app.t('import.question.decimalMark.title')).waitFor();
+  await app.capture('import-decimal-mark-question');
+  await app.press(new RegExp(app.t('import.question.answers.comma')));
+
+  await pickFile(app, /fuel\.csv/, 'april-cash-book.csv', CASH_BOOK);
   await app.capture('import-preview-invalid');
   await app.press(app.t('import.preview.createParties'), 'switch');
   await app.getText(app.t('import.preview.row', { rowNumber: 10 })).scrollIntoViewIfNeeded();

@@ -1,16 +1,11 @@
-import { type AppDriver, test } from '../support/app-fixture';
+import { test } from '../support/app-fixture';
 import { typeAmount } from '../support/editor';
-
-async function scrollDown(app: AppDriver, distance: number) {
-  await app.page.mouse.move(180, 300);
-  await app.page.mouse.wheel(0, distance);
-}
 
 test('dashboard', async ({ app }) => {
   await app.open('/', { sample: 'farm' });
   await app.getText(app.t('dashboard.accounts')).waitFor();
   await app.capture('dashboard');
-  await scrollDown(app, 2000);
+  await app.scrollDown(2000);
   await app.capture('dashboard-chart');
   await app.press(/^SBI current/);
   await app.getText(app.t('history.openingBalance')).waitFor();
@@ -52,7 +47,7 @@ test('history and detail', async ({ app, page }) => {
   await app.answerConfirmation(true);
   await app.getText(app.t('transactions.detail.voidNotice')).waitFor();
   await app.capture('transaction-void');
-  await scrollDown(app, 2000);
+  await app.scrollDown(2000);
   await app.capture('transaction-audit-trail');
 });
 

@@ -10,11 +10,6 @@ import { exportReport, openReport } from '../support/report-steps';
 
 const REPORT_KINDS = Object.keys(REPORT_OPTIONS) as ReportKind[];
 
-async function scrollDown(app: AppDriver, distance: number) {
-  await app.page.mouse.move(180, 450);
-  await app.page.mouse.wheel(0, distance);
-}
-
 async function chooseFirstOption(app: AppDriver) {
   await app.page.getByRole('radio', { checked: false }).filter({ visible: true }).first().click();
 }
@@ -48,7 +43,7 @@ for (const sample of ['farm', 'stress'] as const) {
       }
       await expect(app.getControl(app.t('reports.export.action'))).toBeEnabled();
       await app.capture(name);
-      await scrollDown(app, 600);
+      await app.scrollDown(600);
       await app.capture(`${name}-rows`);
       await printReport(app, name);
       await app.press(app.t('common.back'));

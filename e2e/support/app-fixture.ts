@@ -10,6 +10,8 @@ const DEFAULT_START_TIME = '2026-04-28T10:00';
 const TIME_ZONE_OFFSET = '+05:30';
 /** Lets a sheet finish its transition and a chart draw. */
 const SETTLE_MILLISECONDS = 500;
+/** A status bar and a gesture bar, so that content which ignores the safe area shows in screenshots. */
+const SAFE_AREA_INSETS = { top: 28, bottom: 16 };
 
 interface OpenOptions {
   /** Without it, the app starts at first run. */
@@ -19,18 +21,25 @@ interface OpenOptions {
   authentication?: 'success' | 'failure' | 'not-enrolled';
 }
 
+export interface AppOptions {
+  /** Emulates `SAFE_AREA_INSETS`. */
+  hasInsets: boolean;
+}
+
 export class AppDriver {
   constructor(
     readonly page: Page,
     /** Translates into the language of the Playwright project. */
     readonly t: TFunction,
     private readonly projectName: string,
+    private readonly hasInsets: boolean,
   ) {}
 
   /** Loads the app at `url` and waits for its first screen. Data persists between calls within a test. */
   async open(url = '/', { startTime = DEFAULT_START_TIME, ...parameters }: OpenOptions = {}) {
     await this.page.clock.setSystemTime(`${startTime}${TIME_ZONE_OFFSET}`);
-    await this.page.goto(`${url}${url.includes('?') ? '&' : '?'}${new URLSearchParams(parameters)}`);
+    const query = new URLSearchParams({ ...parameters, ...(this.hasInsets && { insets: '1' }) });
+    await this.page.goto(`${url}${url.includes('?') ? '&' : '?'}${query}`);
     await this.page.getByRole('button').first().waitFor({ timeout: 120_000 });
   }
 
@@ -68,6 +77,11 @@ export class AppDriver {
       .click();
   }
 
+  async scrollDown(distance: number) {
+    await this.page.mouse.move(180, 400);
+    await this.page.mouse.wheel(0, distance);
+  }
+
   /** Writes `screenshots/PROJECT/name.png`. */
   async capture(name: string) {
     await this.page.waitForTimeout(SETTLE_MILLISECONDS);
@@ -76,8 +90,9 @@ export class AppDriver {
 }
 
 /** Each test also fails on an uncaught error in the page, and on a request to another origin. */
-export const test = baseTest.extend<{ app: AppDriver }>({
-  app: async ({ page, locale, baseURL }, use, testInfo) => {
+export const test = baseTest.extend<AppOptions & { app: AppDriver }>({
+  hasInsets: [false, { option: true }],
+  app: async ({ page, locale, baseURL, hasInsets }, use, testInfo) => {
     const problems: string[] = [];
     page.on('pageerror', (error) => problems.push(`uncaught error: ${error.stack}`));
     page.on('console', (message) => {
@@ -91,8 +106,13 @@ export const test = baseTest.extend<{ app: AppDriver }>({
       },
     );
 
+    if (hasInsets) {
+      const session = await page.context().newCDPSession(page);
+      await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+    }
+
     const { t } = createI18n(locale?.startsWith('hi') ? 'hi' : 'en');
-    await use(new AppDriver(page, t, testInfo.project.name));
+    await use(new AppDriver(page, t, testInfo.project.name, hasInsets));
     expect(problems).toEqual([]);
   },
 });
