@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { createStyles } from './theme/create-styles';
 
-const MIN_START_WIDTH = 104;
+const MIN_START_WIDTH = 116;
 
 /** `children` at the start and `end` at the end. An `end` that leaves too little width moves to a second line. */
 export function SplitLine({ end, children }: { end?: ReactNode; children: ReactNode }): ReactNode {

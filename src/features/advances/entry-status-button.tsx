@@ -1,3 +1,5 @@
+import Ban from 'lucide-react-native/icons/ban';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -37,6 +39,7 @@ export function EntryStatusButton(props: EntryStatusButtonProps): ReactNode {
   if (entry.status === 'void') {
     return (
       <Button
+        icon={RotateCcw}
         label={t('transactions.restore.action')}
         isLoading={restoring.isPending}
         onPress={() => restoring.run(entry.id)}
@@ -46,6 +49,7 @@ export function EntryStatusButton(props: EntryStatusButtonProps): ReactNode {
   return (
     <Button
       variant="danger"
+      icon={Ban}
       label={t('transactions.void.action')}
       isLoading={voiding.isPending}
       onPress={voidEntry}

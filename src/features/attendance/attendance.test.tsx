@@ -193,7 +193,7 @@ describe('wages', () => {
     const { user } = await renderApp(context, { url: `/workers/${sita.id}` });
     await user.press(await findButton('Change wage'));
 
-    await user.paste(await screen.findByLabelText('Overtime rate per hour'), '60');
+    await user.paste(await screen.findByLabelText('Overtime per hour'), '60');
     await user.paste(screen.getByLabelText('Daily wage'), '450');
     await user.press(await findButton('Save'));
 

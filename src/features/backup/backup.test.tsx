@@ -88,7 +88,7 @@ describe('backup', () => {
     await insertAttendance(context, worker.id, '2026-04-20');
     const { run } = await insertPaidRun(context, { start: '2026-04-20', end: '2026-04-26' });
     const { user } = await renderApp(context, { url: `/payroll/${run.id}` });
-    await screen.findByText('This payday is not backed up yet');
+    await screen.findByText('Payday is not backed up');
 
     await pressControl(user, 'Back up');
 

@@ -43,9 +43,11 @@ export function MarkCalendar({ columns, cells }: { columns: ReportColumn[]; cell
             <Text variant="caption" allowFontScaling={false} style={{ color: foreground }}>
               {label}
             </Text>
-            <Text variant="badge" weight={700} allowFontScaling={false} style={{ color: foreground }}>
-              {status && translate(`marks.${status}`)}
-            </Text>
+            {status && (
+              <Text variant="badge" weight={700} allowFontScaling={false} style={{ color: foreground }}>
+                {translate(`marks.${status}`)}
+              </Text>
+            )}
           </View>
         );
       })}
@@ -59,8 +61,9 @@ const useStyles = createStyles(({ colors, spacing, radius }) => ({
     width: '14.28%',
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    padding: spacing.xs,
+    justifyContent: 'center',
+    columnGap: spacing.xs,
+    paddingVertical: spacing.xs,
     borderWidth: 1,
     borderColor: colors.surface,
     borderRadius: radius.badge,

@@ -39,7 +39,7 @@ function FigureView({ figure, size, rowTitle }: FigureViewProps): ReactNode {
       accessible
       aria-label={`${title} ${text}`}
       onPress={onPress}
-      style={size !== 'headline' && styles.tile}
+      style={size !== 'headline' && [styles.tileFrame, styles[size]]}
     >
       <Text variant={variants.label}>{figure.label}</Text>
       {figure.type === 'money' ? (
@@ -95,7 +95,10 @@ export function ReportSummary({ report: { headline, figures, chart } }: { report
 
 const useStyles = createStyles(({ colors, spacing, radius }) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  tile: {
+  // The minimum widths make the tiles of a line equal. A tile with wider content grows or wraps.
+  tile: { minWidth: '48%' },
+  smallTile: { minWidth: '31%' },
+  tileFrame: {
     flexGrow: 1,
     maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,

@@ -83,6 +83,7 @@ export function ReportToolbar({ request, runs, onChange }: RequestProps & { runs
           table={FILTER_TABLES[subject]}
           label={t(`reports.fields.${getFilterField(kind, subject)}`)}
           isLabelHidden
+          placeholder={t(`reports.fields.${getFilterField(kind, subject)}`)}
           showsArchived
           value={filters?.[subject]}
           onChange={(id) => onChange({ filters: { ...filters, [subject]: id } })}

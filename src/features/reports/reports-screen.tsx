@@ -3,6 +3,7 @@ import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getMonthRange } from '@/core/common/date-range';
+import { sumMoney } from '@/core/common/money';
 import { getProfitTotals } from '@/core/reports/profit-totals';
 import type { ReportKind } from '@/core/reports/report-request';
 import { useCoreQuery } from '@/features/common/use-core-query';
@@ -17,7 +18,7 @@ import { Skeleton } from '@/ui/skeleton';
 import { getReportHref } from './report-href';
 import { ReportLinkRow } from './report-link-row';
 
-const PROFIT_CARD_HEIGHT = 99;
+const PROFIT_CARD_HEIGHT = 170;
 
 const REPORT_GROUPS: { name: 'farm' | 'books' | 'labour'; kinds: ReportKind[] }[] = [
   { name: 'farm', kinds: ['monthlySummary', 'incomeExpense', 'profit', 'sales', 'inputRegister'] },
@@ -32,15 +33,19 @@ function MonthProfitCard(): ReactNode {
   const { t } = useTranslation();
   const range = getMonthRange(useToday());
   const query = useCoreQuery(['monthProfit', range], async (context) => {
-    return (await getProfitTotals(context, range, 'zoneId')).total.profit;
+    return (await getProfitTotals(context, range, 'zoneId')).total;
   });
   return (
     <QueryView query={query} skeleton={<Skeleton height={PROFIT_CARD_HEIGHT} />}>
-      {(profit) => (
+      {({ profit, income, expense, labourCost }) => (
         <HeroCard
           label={t('reports.monthProfit', { date: range.start })}
           amount={profit}
           isSigned
+          tiles={[
+            { label: t('reports.fields.income'), amount: income },
+            { label: t('reports.labels.expenseAndLabour'), amount: sumMoney([expense, labourCost]) },
+          ]}
           onPress={() => router.navigate(getReportHref({ kind: 'profit', range }))}
         />
       )}

@@ -16,7 +16,7 @@ import { useMasterLabel } from '@/features/masters/master-queries';
 import { getMasterEditorHref } from '@/features/masters/master-routes';
 import { WageHistory } from '@/features/wages/wage-history';
 import { Button } from '@/ui/button';
-import { IconButton } from '@/ui/icon-button';
+import { Chip } from '@/ui/chip';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { EqualColumns } from '@/ui/stack';
@@ -39,9 +39,7 @@ export function WorkerScreen(): ReactNode {
     <Screen
       title={person ? getPersonLabel(person) : t('labour.worker')}
       subtitle={person?.isArchived ? t('common.archived') : zoneName}
-      headerRight={
-        person && <IconButton icon={Pencil} size={22} label={t('common.edit')} onPress={openEditor} />
-      }
+      headerRight={person && <Chip icon={Pencil} label={t('common.edit')} onPress={openEditor} />}
     >
       <QueryView query={query}>
         {({ rates, balance }) => (

@@ -2,7 +2,7 @@ export const backup = {
   title: 'Export and backup',
   manageSubtitle: 'Back up, restore or export your records',
   explanation:
-    'This phone holds the only copy of your books. A backup is one file with everything in it. Keep it off this phone and somewhere private: anyone who has the file can read it.',
+    'This phone holds the only copy of your books. Keep a backup off this phone, somewhere private: anyone with the file can read it.',
   backUp: 'Back up',
   backUpNow: 'Back up now',
   writing: 'Preparing the backup',
@@ -20,7 +20,7 @@ export const backup = {
     message: 'Say yes only if the file is now somewhere other than this phone, such as Drive or email.',
     confirm: 'Yes, it is saved',
   },
-  paydayOffer: 'This payday is not backed up yet',
+  paydayOffer: 'Payday is not backed up',
   restoreSection: 'Restore',
   restoreSubtitle: 'Replace everything on this phone with a backup file',
   undoSubtitle: 'Go back to the books as they were before {{time}}',

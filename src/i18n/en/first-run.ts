@@ -32,7 +32,7 @@ export const firstRun = {
   },
   accounts: {
     title: 'Where is your money?',
-    message: 'Add at least one account, with what it holds now.',
+    message: 'Add each account and what it holds now.',
     add: 'Add {{name}}',
     addAnother: 'Add another',
     suggestions: {

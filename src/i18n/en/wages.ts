@@ -1,7 +1,7 @@
 export const wages = {
   history: 'Wage history',
   dailyWage: 'Daily wage',
-  overtimeRate: 'Overtime rate per hour',
+  overtimeRate: 'Overtime per hour',
   overtimeByRules: 'Your overtime rules give {{amount, shortMoney}} an hour.',
   effectiveFrom: 'From which date?',
   effectiveFromHint: 'Earlier days keep their wage.',

@@ -26,6 +26,6 @@ export const workers = {
     repayment: 'Advance repaid',
     writeOff: 'Advance written off',
   },
-  netCalculation: '{{gross, shortMoney}} earned − {{advances, shortMoney}} advances',
+  netCalculation: '{{gross, shortMoney}} − {{advances, shortMoney}} advance',
   unpaid: 'Unpaid',
 } as const;

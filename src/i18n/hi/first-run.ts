@@ -35,7 +35,7 @@ export const firstRun: Translation<typeof english> = {
   },
   accounts: {
     title: 'आपका पैसा कहाँ रहता है?',
-    message: 'कम से कम एक खाता जोड़ें और लिखें कि उसमें अभी कितना है।',
+    message: 'हर खाता जोड़ें और लिखें कि उसमें अभी कितना है।',
     add: '{{name}} जोड़ें',
     addAnother: 'एक और जोड़ें',
     suggestions: {

@@ -29,6 +29,6 @@ export const workers: Translation<typeof english> = {
     repayment: 'पेशगी लौटाई',
     writeOff: 'पेशगी माफ़',
   },
-  netCalculation: '{{gross, shortMoney}} कमाई − {{advances, shortMoney}} पेशगी',
+  netCalculation: '{{gross, shortMoney}} − {{advances, shortMoney}} पेशगी',
   unpaid: 'भुगतान बाकी',
 };

@@ -4,7 +4,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Currency } from '@/core/common/currency';
-import { formatDecimal } from '@/core/common/decimal';
+import { formatFixedDecimal } from '@/core/common/decimal';
 import type { Money } from '@/core/common/money';
 import { IconButton } from '@/ui/icon-button';
 import { useCurrency } from '@/ui/locale';
@@ -17,7 +17,8 @@ type FormTextFieldProps<Values extends FieldValues> = FormFieldProps<Values> &
 
 /** The default value of a money field. */
 export function formatMoneyInput(amount: Money | null | undefined, currency: Currency): string {
-  return typeof amount === 'number' ? formatDecimal(amount, currency.decimals) : '';
+  if (typeof amount !== 'number') return '';
+  return formatFixedDecimal(amount, currency.decimals).replace(/\.0+$/, '');
 }
 
 export function FormTextField<Values extends FieldValues>({
