@@ -15,7 +15,7 @@ export const dashboard = {
   otherIncome: 'Other money in',
   otherIncomeHint: 'Loans, capital, asset sales',
   otherExpense: 'Other money out',
-  otherExpenseHint: 'Loan repayments, drawings',
+  otherExpenseHint: 'Loans, drawings',
   investment: 'Investments',
   investmentHint: 'Equipment, land works',
   empty: {

@@ -27,7 +27,7 @@ export function StatusTiles<Status extends string>({
   return (
     <View role="tablist" style={styles.tiles}>
       {tiles.map(({ status, label, count, tint }) => {
-        const { foreground: color, background } = tints[tint];
+        const { foreground: color, background } = tints[count === 0 ? 'slate' : tint];
         const isSelected = status === value;
         return (
           <Touchable
