@@ -12,6 +12,7 @@ import {
 import type { SettlementKind } from '@/core/labour/advances/settlements';
 import { QueryScreen } from '@/features/common/query-screen';
 import { useCoreQuery } from '@/features/common/use-core-query';
+import { VoidBanner } from '@/features/common/void-banner';
 import { getLineHref } from '@/features/payroll/payroll-hrefs';
 import { useRunTitle } from '@/features/payroll/run-queries';
 import { useReconciledGuard } from '@/features/reconciliation/use-reconciled-guard';
@@ -83,7 +84,7 @@ function AdvanceContent({ advance, recoveries }: AdvanceData): ReactNode {
         )
       }
     >
-      {isVoid && <Banner message={t('advances.detail.voidNotice')} />}
+      {isVoid && <VoidBanner message={t('advances.detail.voidNotice')} />}
       {advance.refundId && <Banner tone="info" message={t('advances.detail.cancelledNotice', { amount })} />}
       <HeroCard
         label={t('advances.detail.outstanding')}

@@ -7,9 +7,9 @@ import { restoreSettlement, voidSettlement } from '@/core/labour/advances/settle
 import { requireSettlement, type Settlement } from '@/core/labour/advances/settlements';
 import { QueryScreen } from '@/features/common/query-screen';
 import { useCoreQuery } from '@/features/common/use-core-query';
+import { VoidBanner } from '@/features/common/void-banner';
 import { useMasterLabel } from '@/features/masters/master-queries';
 import { useReconciledGuard } from '@/features/reconciliation/use-reconciled-guard';
-import { Banner } from '@/ui/banner';
 import { Chip } from '@/ui/chip';
 import { HeroCard } from '@/ui/hero-card';
 import { Screen } from '@/ui/screen';
@@ -47,7 +47,7 @@ function SettlementContent({ settlement }: { settlement: Settlement }): ReactNod
       subtitle={name}
       headerRight={!isVoid && <Chip icon={Pencil} label={t('common.edit')} onPress={openEditor} />}
     >
-      {isVoid && <Banner message={t('advances.detail.voidNotice')} />}
+      {isVoid && <VoidBanner message={t('advances.detail.voidNotice')} />}
       <HeroCard label={t('advances.fields.amount')} amount={amount} />
       <EntryDetails entry={settlement} />
       <EntryStatusButton

@@ -7,6 +7,7 @@ import { restoreExtraPay } from '@/core/labour/extra-pay';
 import { QUANTITY_DECIMALS } from '@/core/ledger/transaction-schema';
 import type { ExtraPay, PayrollRun } from '@/db/tables/labour';
 import { useCommand } from '@/features/common/use-command';
+import { VoidBanner } from '@/features/common/void-banner';
 import { FinalisedBanner } from '@/features/labour/finalised-banner';
 import { FieldsCard } from '@/features/masters/details/detail-parts';
 import { useMasterLabel } from '@/features/masters/master-queries';
@@ -34,7 +35,7 @@ export function ReadOnlyExtraPay({ record, finalisedRun, isRefund }: ReadOnlyExt
   );
   return (
     <Screen variant="modal" title={t('extraPay.title')} footer={restoreButton}>
-      {record.status === 'void' && <Banner message={t('extraPay.voidNotice')} />}
+      {record.status === 'void' && <VoidBanner message={t('extraPay.voidNotice')} />}
       {isRefund && <Banner tone="info" message={t('errors.refundFixed')} />}
       {finalisedRun && <FinalisedBanner run={finalisedRun} />}
       <HeroCard label={t(`extraPay.kinds.${record.kind}`)} amount={record.amount} />

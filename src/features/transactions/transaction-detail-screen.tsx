@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { isOwnedByLabour } from '@/core/ledger/transaction-commands';
 import { findTransactionDetail, type TransactionDetail } from '@/core/ledger/transaction-detail';
 import { useCoreQuery } from '@/features/common/use-core-query';
+import { VoidBanner } from '@/features/common/void-banner';
 import { LabourSourceLink } from '@/features/payroll/labour-source-link';
 import { ReconciliationStatusCard } from '@/features/reconciliation/reconciliation-status-card';
 import { Banner } from '@/ui/banner';
@@ -34,9 +35,7 @@ function Notices({ transaction }: DetailProps): ReactNode {
   const openReview = (): void => router.navigate({ pathname: '/duplicates', params: { id: transaction.id } });
   return (
     <>
-      {transaction.status === 'void' && (
-        <Banner tone="error" icon={Ban} message={t('transactions.detail.voidNotice')} />
-      )}
+      {transaction.status === 'void' && <VoidBanner message={t('transactions.detail.voidNotice')} />}
       {transaction.duplicateFlag === 'suspected' && (
         <Banner
           message={t('transactions.detail.duplicateNotice')}

@@ -43,7 +43,7 @@ export function AmountDisplay({ isCompact, ...props }: BalanceProps & { isCompac
       : ' ';
 
   return (
-    <View style={{ alignItems: 'center', paddingTop: isCompact ? 0 : SPACING.sm }}>
+    <View style={{ alignItems: 'center', paddingVertical: isCompact ? 0 : SPACING.sm }}>
       <Text
         allowFontScaling={false}
         aria-label={t('transactions.editor.amountLabel', { amount: currency.symbol + digits })}

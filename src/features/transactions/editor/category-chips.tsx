@@ -1,3 +1,4 @@
+import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -83,9 +84,9 @@ export function CategoryChips({ form, categoryType, isCompact }: CategoryChipsPr
               <Chip
                 key={id}
                 label={name}
+                icon={CornerDownRight}
                 role="checkbox"
                 isSelected={id === subcategory.value}
-                variant={id === subcategory.value ? 'filled' : 'tinted'}
                 onPress={() => subcategory.onChange(id === subcategory.value ? null : id)}
               />
             ))}
