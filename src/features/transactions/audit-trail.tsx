@@ -16,7 +16,6 @@ import { QueryView } from '@/ui/query-view';
 import { RowFrame } from '@/ui/row-frame';
 import { SectionHeader } from '@/ui/section-header';
 import { ListSkeleton } from '@/ui/skeleton';
-import { SplitLine } from '@/ui/split-line';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
@@ -40,9 +39,10 @@ function AuditRow({ entry, showsChanges }: { entry: AuditEntry; showsChanges: bo
       <Row gap="md" style={{ flex: 1, alignItems: 'flex-start' }}>
         <IconBadge {...ACTION_STYLES[entry.action]} size={28} />
         <Column gap="xs" style={{ flex: 1, paddingTop: 4 }}>
-          <SplitLine end={<Text variant="caption">{formatter.formatTimestamp(entry.at)}</Text>}>
+          <Row isWrapping justify="space-between">
             <Text variant="label">{t(`transactions.detail.auditActions.${entry.action}`)}</Text>
-          </SplitLine>
+            <Text variant="caption">{formatter.formatTimestamp(entry.at)}</Text>
+          </Row>
           {lines.map(({ label, oldValue, newValue }) => (
             <Text key={label} variant="secondary">
               {oldValue === null ? `${label}: ` : `${label}: ${oldValue} → `}

@@ -1,6 +1,6 @@
 export const backup = {
   title: 'Export and backup',
-  manageSubtitle: 'Back up, restore or export your records',
+  manageSubtitle: 'Save a copy, or restore one',
   explanation:
     'This phone holds the only copy of your books. Keep a backup off this phone, somewhere private: anyone with the file can read it.',
   backUp: 'Back up',

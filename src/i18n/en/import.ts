@@ -1,6 +1,6 @@
 export const importMessages = {
   title: 'Import',
-  manageHint: 'Bring in a cash book or a list from a CSV file',
+  manageHint: 'A cash book or a list, from CSV',
   fromFile: 'Import from a file',
   chooseTarget: 'What is in your file?',
   targets: {

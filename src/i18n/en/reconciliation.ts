@@ -1,6 +1,6 @@
 export const reconciliation = {
   title: 'Reconcile',
-  manageHint: 'Check an account against its passbook or a cash count',
+  manageHint: 'Check a passbook or count cash',
   intro: 'Check that each account agrees with its passbook, or with the cash in hand.',
   lastReconciled: 'Reconciled {{date, date}}',
   neverReconciled: 'Not reconciled yet',

@@ -1,6 +1,6 @@
 export const settings = {
   title: 'Settings',
-  summary: 'Farm details, lock, language and theme',
+  summary: 'Farm, lock, language and theme',
   sections: { farm: 'Your farm', lock: 'Lock', display: 'Display' },
   organisation: { title: 'Farm details', address: 'Address' },
   currencyChange: {

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const backup: Translation<typeof englishBackup> = {
   title: 'एक्सपोर्ट और बैकअप',
-  manageSubtitle: 'बैकअप लें, वापस लाएँ या रिकॉर्ड बाहर भेजें',
+  manageSubtitle: 'कॉपी सेव करें या वापस लाएँ',
   explanation:
     'आपका हिसाब सिर्फ़ इसी फ़ोन में है। बैकअप इस फ़ोन से बाहर, किसी निजी जगह रखें: जिसके पास फ़ाइल होगी, वह इसे पढ़ सकता है।',
   backUp: 'बैकअप लें',

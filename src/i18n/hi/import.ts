@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const importMessages: Translation<typeof english> = {
   title: 'इंपोर्ट',
-  manageHint: 'CSV फ़ाइल से रोकड़ बही या कोई सूची लाएँ',
+  manageHint: 'CSV से रोकड़ बही या सूची लाएँ',
   fromFile: 'फ़ाइल से इंपोर्ट करें',
   chooseTarget: 'आपकी फ़ाइल में क्या है?',
   targets: {

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const reconciliation: Translation<typeof english> = {
   title: 'खाता मिलान',
-  manageHint: 'खाते को पासबुक या गिनी हुई नकदी से मिलाएँ',
+  manageHint: 'पासबुक या नकदी से मिलाएँ',
   intro: 'जाँचें कि हर खाता अपनी पासबुक या हाथ की नकदी से मिलता है।',
   lastReconciled: 'मिलान: {{date, date}}',
   neverReconciled: 'अभी मिलान नहीं हुआ',

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const settings: Translation<typeof english> = {
   title: 'सेटिंग',
-  summary: 'फ़ार्म की जानकारी, लॉक, भाषा और थीम',
+  summary: 'फ़ार्म, लॉक, भाषा और थीम',
   sections: { farm: 'आपका फ़ार्म', lock: 'लॉक', display: 'भाषा और थीम' },
   organisation: { title: 'फ़ार्म की जानकारी', address: 'पता' },
   currencyChange: {
