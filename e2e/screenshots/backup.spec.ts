@@ -69,7 +69,9 @@ for (const sample of ['farm', 'stress'] as const) {
     await app.getControl(app.t('restore.undo.submit')).waitFor();
     await capture('undo-restore-comparison');
 
-    await app.open(`/report?link=${JSON.stringify({ kind: 'accountStatement' })}`);
+    const [{ accountId, date }] = JSON.parse(backupText).transactions;
+    const link = { kind: 'accountStatement', filters: { accountId }, range: { start: date, end: date } };
+    await app.open(`/report?link=${JSON.stringify(link)}`);
     await app.press(app.t('reports.export.action'));
     await capture('report-too-long');
   });

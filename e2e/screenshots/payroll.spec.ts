@@ -108,6 +108,7 @@ test('advances', async ({ app }) => {
   await app.press(t('common.close'));
   await app.press(t('advances.detail.cancel'));
   await app.answerConfirmation(true);
+  await app.getText(t('advances.detail.cancelled')).waitFor();
   await app.capture('advances-cancelled');
 });
 

@@ -117,6 +117,8 @@ export function createFormatter(language: Language, currency: Currency): Formatt
     formatMonthName: (date) => applyPattern(date, 'MMMM'),
     formatShortMonth: (date) => applyPattern(date, 'MMM'),
     formatDateRange,
-    formatTimestamp: (timestamp) => format(new Date(timestamp), 'd MMM yyyy, h:mm a', { locale }),
+    // The time uses the default locale, because everyday Hindi also writes AM and PM.
+    formatTimestamp: (timestamp) =>
+      `${format(new Date(timestamp), 'd MMM yyyy', { locale })}, ${format(new Date(timestamp), 'h:mm a')}`,
   };
 }

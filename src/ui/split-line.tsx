@@ -3,15 +3,15 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { createStyles } from './theme/create-styles';
 
-const MIN_START_WIDTH = 116;
+type SplitLineProps = { end?: ReactNode; minStartWidth?: number; children: ReactNode };
 
 /** `children` at the start and `end` at the end. An `end` that leaves too little width moves to a second line. */
-export function SplitLine({ end, children }: { end?: ReactNode; children: ReactNode }): ReactNode {
+export function SplitLine({ end, minStartWidth = 104, children }: SplitLineProps): ReactNode {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.line}>
-      <View style={[styles.start, { flexBasis: MIN_START_WIDTH * fontScale }]}>{children}</View>
+      <View style={[styles.start, { flexBasis: minStartWidth * fontScale }]}>{children}</View>
       {end && <View style={styles.end}>{end}</View>}
     </View>
   );

@@ -17,7 +17,7 @@ import type { TintName } from '@/ui/theme/colors';
 
 type BadgeStyle = { icon: IconComponent; tint: TintName };
 
-export const ACCOUNT_KIND_STYLES: Record<AccountKind, BadgeStyle> = {
+const ACCOUNT_KIND_STYLES: Record<AccountKind, BadgeStyle> = {
   cash: { icon: Banknote, tint: 'green' },
   bank: { icon: Landmark, tint: 'blue' },
   wallet: { icon: Wallet, tint: 'violet' },

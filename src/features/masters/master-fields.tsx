@@ -13,8 +13,6 @@ import {
 import { FormMoneyField, FormTextField } from '@/features/common/form/form-text-fields';
 import type { FormFieldProps } from '@/features/common/form/use-form-field';
 
-import { ACCOUNT_KIND_STYLES } from './master-badge';
-
 // The fields that the editors share with "Add new" in a picker and with first run.
 
 export function NameField<Values extends FieldValues>(
@@ -47,7 +45,6 @@ export function AccountKindField<Values extends FieldValues>(props: FormFieldPro
   const options = ACCOUNT_KINDS.map((kind) => ({
     value: kind,
     label: t(`masters.accountKinds.${kind}`),
-    icon: ACCOUNT_KIND_STYLES[kind].icon,
   }));
   return <FormChoiceField {...props} label={t('masters.fields.kind')} options={options} />;
 }
