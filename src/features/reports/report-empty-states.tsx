@@ -1,4 +1,4 @@
-import { type Href, router } from 'expo-router';
+import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,14 +11,15 @@ import { EmptyState } from '@/ui/empty-state';
 import { REPORT_STYLES } from './report-styles';
 import type { RequestProps } from './report-toolbar';
 
-const ACTION_HREFS = {
-  addAsset: getMasterEditorHref('assets'),
-  addTransaction: '/transactions/edit',
-  openCategories: getMastersHref('categories'),
-  openLabour: '/labour',
-} satisfies Record<string, Href>;
+const ACTIONS = {
+  addAsset: () => router.navigate(getMasterEditorHref('assets')),
+  addTransaction: () => router.navigate('/transactions/edit'),
+  openCategories: () => router.navigate(getMastersHref('categories')),
+  // `navigate` would put a second set of tabs above the report.
+  openLabour: () => router.dismissTo('/labour'),
+};
 
-function getActionName(kind: ReportKind): keyof typeof ACTION_HREFS {
+function getActionName(kind: ReportKind): keyof typeof ACTIONS {
   if (kind === 'assetRegister') return 'addAsset';
   if (kind === 'inputRegister') return 'openCategories';
   return REPORT_OPTIONS[kind].isAboutWorkers ? 'openLabour' : 'addTransaction';
@@ -48,7 +49,7 @@ export function NoRowsState({ request: { kind, filters }, onChange }: RequestPro
       message={t(`reports.emptyMessages.${kind}`)}
       action={{
         label: t(`reports.empty.${actionName}`),
-        onPress: () => router.navigate(ACTION_HREFS[actionName]),
+        onPress: ACTIONS[actionName],
       }}
     />
   );
@@ -63,7 +64,7 @@ export function NoPayrollRunState(): ReactNode {
       message={t('reports.empty.noRunMessage')}
       action={{
         label: t('reports.empty.openLabour'),
-        onPress: () => router.navigate(ACTION_HREFS.openLabour),
+        onPress: ACTIONS.openLabour,
       }}
     />
   );
