@@ -1,7 +1,9 @@
+import { pressAndroidBack } from '@test/support/back-press';
 import { pickDate } from '@test/support/fake-date-picker';
 import { renderApp } from '@test/support/render-app';
 import { createEmptyContext } from '@test/support/test-context';
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { listMasters } from '@/core/masters/master-records';
 import { getOrganisation } from '@/core/settings/organisation';
@@ -81,6 +83,17 @@ test('stays on the first step without a farm name', async () => {
   expect(screen.getByText('Step 1 of 3')).toBeOnTheScreen();
 });
 
+test('announces a field error to screen readers', async () => {
+  const { press } = await startFirstRun();
+  await press('Get started');
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await press('Continue');
+
+  await screen.findByText('This is required.');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('This is required.');
+});
+
 test('requires an account', async () => {
   const { context, press, openCategoriesStep } = await startFirstRun();
   await openCategoriesStep();
@@ -96,7 +109,7 @@ test('keeps the farm name after going back', async () => {
   const { press, openCategoriesStep } = await startFirstRun();
   await openCategoriesStep();
 
-  await press('Back');
+  await (Platform.OS === 'android' ? pressAndroidBack() : press('Back'));
 
   expect(await screen.findByLabelText('Farm name')).toHaveDisplayValue('Green Valley Farm');
 });

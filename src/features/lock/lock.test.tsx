@@ -1,9 +1,11 @@
 import { backgroundApp } from '@test/support/app-state';
+import { pressAndroidBack } from '@test/support/back-press';
 import { createFakeServices } from '@test/support/fake-services';
 import { choosePin, createServicesWithPin, enterDigits, PIN, pressButton } from '@test/support/lock-steps';
 import { renderApp } from '@test/support/render-app';
 import { createEmptyContext, createTestContext } from '@test/support/test-context';
 import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { setPin } from '@/core/lock/set-pin';
 import { resolveUnlockMethods } from '@/core/lock/unlock-methods';
@@ -72,6 +74,15 @@ describe('the PIN', () => {
     expect(await screen.findByText('Wrong PIN. 3 tries left.')).toBeVisible();
   });
 
+  test('announces a wrong entry to screen readers', async () => {
+    await launchWithPin();
+
+    await enterDigits('000000');
+
+    await screen.findByText('Wrong PIN. 4 tries left.');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Wrong PIN. 4 tries left.');
+  });
+
   test('is accepted again when the countdown ends', async () => {
     const { services } = await launchWithPin();
     await enterDigits('0'.repeat(30));
@@ -117,6 +128,18 @@ describe('the PIN', () => {
 
     expect(await screen.findByText('PIN saved')).toBeVisible();
     expect(await verifySecret(services, 'pin', NEW_PIN)).toBe(true);
+  });
+
+  test('keeps its new recovery code on screen after Back', async () => {
+    await launchWithPin('success');
+    await pressButton(/App PIN/);
+    await screen.findByText('Choose a 6-digit PIN');
+    await enterDigits(NEW_PIN + NEW_PIN);
+    await screen.findByLabelText(/^Recovery code:/);
+
+    await pressAndroidBack();
+
+    expect(screen.getByLabelText(/^Recovery code:/)).toBeVisible();
   });
 
   test('stays unchanged when the two new entries differ', async () => {
