@@ -27,6 +27,7 @@ export type ButtonProps = Action & {
   isLoading?: boolean;
   isDisabled?: boolean;
   accessibilityLabel?: string;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -38,6 +39,7 @@ export function Button({
   isLoading = false,
   isDisabled,
   accessibilityLabel = label,
+  maxFontSizeMultiplier,
   style,
 }: ButtonProps): ReactNode {
   const styles = useStyles();
@@ -54,7 +56,13 @@ export function Button({
     >
       {isLoading && <ActivityIndicator color={colors[color]} />}
       {!isLoading && icon && <Icon icon={icon} color={color} size={isFilled ? 20 : 18} />}
-      <Text variant={isFilled ? 'bodyStrong' : 'label'} color={color} align="center" style={styles.label}>
+      <Text
+        variant={isFilled ? 'bodyStrong' : 'label'}
+        color={color}
+        align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -7,6 +7,7 @@ import { Button } from '@/ui/button';
 import { Keypad } from '@/ui/keypad';
 import { useCurrency } from '@/ui/locale';
 import { Row } from '@/ui/stack';
+import { COMPACT_MAX_FONT_SCALE } from '@/ui/theme/metrics';
 
 import { applyKeypadKey } from './amount-input';
 import type { EditorValues } from './editor-values';
@@ -38,6 +39,7 @@ export function EditorKeypad({ form, isNew }: EditorKeypadProps): ReactNode {
             variant="secondary"
             label={t('transactions.editor.saveAndAddAnother')}
             onPress={() => form.submit({ addsAnother: true })}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             style={{ flex: 2 }}
           />
         )}
@@ -45,6 +47,7 @@ export function EditorKeypad({ form, isNew }: EditorKeypadProps): ReactNode {
           label={t(`transactions.editor.save.${type}`)}
           isLoading={form.isSaving}
           onPress={() => form.submit({})}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           style={{ flex: 3 }}
         />
       </Row>
