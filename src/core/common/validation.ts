@@ -1,19 +1,20 @@
 import {
   type AnyObjectSchema,
   boolean,
+  type BooleanSchema,
   type InferType,
   number,
   type NumberSchema,
-  type BooleanSchema,
   string,
   type StringSchema,
   ValidationError,
 } from 'yup';
 
-import { type CalendarDate, isCalendarDate } from './calendar-date';
+import { type CalendarDate, getLatestEntryDate, isCalendarDate } from './calendar-date';
+import type { CoreContext } from './context';
 import type { ErrorCode } from './error-codes';
 import { MAX_AMOUNT } from './money';
-import { type AppError, createFailure, createSuccess, type Result } from './result';
+import { type AppError, createFailure, createSuccess, type Result, unwrapResult } from './result';
 
 export const MAX_NAME_LENGTH = 80;
 export const MAX_NOTE_LENGTH = 1000;
@@ -129,4 +130,13 @@ export function validateInput<Schema extends AnyObjectSchema>(
     if (!ValidationError.isError(error)) throw error;
     return createFailure(...convertValidationError(error));
   }
+}
+
+/** Like `validateInput`, with the date limit of `context.clock`, but rejects invalid input. */
+export function requireValidInput<Schema extends AnyObjectSchema>(
+  context: CoreContext,
+  schema: Schema,
+  input: unknown,
+): InferType<Schema> {
+  return unwrapResult(validateInput(schema, input, { latestDate: getLatestEntryDate(context.clock) }));
 }

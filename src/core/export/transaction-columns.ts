@@ -1,8 +1,7 @@
 import type { CoreContext } from '@/core/common/context';
 import { createDecimalCell, type CsvCell } from '@/core/common/csv-text';
 import { getCurrency } from '@/core/common/currency';
-import { formatDecimal } from '@/core/common/decimal';
-import { QUANTITY_DECIMALS } from '@/core/ledger/transaction-schema';
+import { formatQuantity } from '@/core/ledger/quantity';
 import { listMasters } from '@/core/masters/master-records';
 import { getPersonLabel } from '@/core/masters/people';
 import { requireOrganisation } from '@/core/settings/organisation';
@@ -78,7 +77,7 @@ export async function listExportColumns(context: CoreContext): Promise<ExportCol
     {
       header: 'quantity',
       source: 'quantityThousandths',
-      formatValue: (value) => ({ decimalText: formatDecimal(Number(value), QUANTITY_DECIMALS) }),
+      formatValue: (value) => ({ decimalText: formatQuantity(Number(value)) }),
     },
     { header: 'unit', source: 'unit' },
     { header: 'id', source: 'id' },

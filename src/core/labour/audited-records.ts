@@ -7,6 +7,7 @@ import { insertRows } from '@/db/insert-rows';
 import { selectValues } from '@/db/select-values';
 import type { AuditAction } from '@/db/tables/audit';
 import type { LabourTables } from '@/db/tables/labour';
+import type { RecordStatus } from '@/db/tables/ledger';
 
 /** The labour tables whose primary key is `id`. */
 type RecordTable = Exclude<keyof LabourTables, 'attendance'>;
@@ -74,4 +75,8 @@ export async function deleteRecords<Table extends RecordTable>(
     context,
     records.map((before) => ({ entityType: table, entityId: before.id, action: 'delete', before })),
   );
+}
+
+export function getStatusAction(status: RecordStatus): AuditAction {
+  return status === 'void' ? 'void' : 'restore';
 }

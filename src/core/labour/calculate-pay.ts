@@ -1,6 +1,6 @@
 import { divideRounded } from '@/core/common/decimal';
 import { type Money, requireSafeTotal } from '@/core/common/money';
-import { QUANTITY_DECIMALS } from '@/core/ledger/transaction-schema';
+import { QUANTITY_DECIMALS } from '@/core/ledger/quantity';
 import type { WageRate } from '@/db/tables/labour';
 import type { Organisation } from '@/db/tables/settings';
 

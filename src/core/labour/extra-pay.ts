@@ -1,26 +1,24 @@
 import { object } from 'yup';
 
-import { getLatestEntryDate } from '@/core/common/calendar-date';
 import type { CoreContext, WriteContext } from '@/core/common/context';
-import { rejectInput, type Result, unwrapResult } from '@/core/common/result';
+import { rejectInput, type Result } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
 import {
   defineAmount,
   defineChoice,
   defineEntryDate,
   defineOptionalText,
-  defineRange,
   defineRequiredId,
   defineRequiredText,
   type InputOf,
   MAX_NOTE_LENGTH,
-  validateInput,
+  requireValidInput,
 } from '@/core/common/validation';
-import { MAX_UNIT_LENGTH, QUANTITY_DECIMALS } from '@/core/ledger/transaction-schema';
+import { defineQuantity, MAX_UNIT_LENGTH } from '@/core/ledger/quantity';
 import { EXTRA_PAY_KINDS, type ExtraPay } from '@/db/tables/labour';
 import type { RecordStatus } from '@/db/tables/ledger';
 
-import { insertRecords, requireRecord, updateRecords } from './audited-records';
+import { getStatusAction, insertRecords, requireRecord, updateRecords } from './audited-records';
 import { calculatePieceworkPay } from './calculate-pay';
 import { resolveCostAllocation } from './cost-allocation';
 import { requireOpenDate } from './finalised-runs';
@@ -43,7 +41,7 @@ const sharedSchema = object({
 const amountSchema = object({ amount: defineAmount() });
 const fixedAmountSchema = sharedSchema.concat(amountSchema);
 const pieceworkSchema = sharedSchema.shape({
-  quantityThousandths: defineRange(1, 1e12, QUANTITY_DECIMALS),
+  quantityThousandths: defineQuantity(),
   unit: defineOptionalText(MAX_UNIT_LENGTH),
   unitRate: defineAmount(),
 });
@@ -52,13 +50,12 @@ function validateExtraPay(
   context: CoreContext,
   input: ExtraPayInput,
 ): Omit<ExtraPayFields, 'zoneId' | 'costCentreId'> {
-  const limits = { latestDate: getLatestEntryDate(context.clock) };
   if (input.kind !== 'piecework') {
-    return { ...NO_PIECEWORK, ...unwrapResult(validateInput(fixedAmountSchema, input, limits)) };
+    return { ...NO_PIECEWORK, ...requireValidInput(context, fixedAmountSchema, input) };
   }
-  const values = unwrapResult(validateInput(pieceworkSchema, input, limits));
+  const values = requireValidInput(context, pieceworkSchema, input);
   const amount = calculatePieceworkPay(values.quantityThousandths, values.unitRate);
-  return { ...values, ...unwrapResult(validateInput(amountSchema, { amount })) };
+  return { ...values, ...requireValidInput(context, amountSchema, { amount }) };
 }
 
 /** True when the extra pay `id` offsets the overpayment that a cancelled advance became. */
@@ -112,13 +109,7 @@ function setExtraPayStatus(context: CoreContext, id: string, status: RecordStatu
   return runWrite(context, async (writeContext) => {
     const before = await requireOpenExtraPay(writeContext, id);
     if (before.status === status) return;
-    await updateRecords(
-      writeContext,
-      'extraPay',
-      [before],
-      { status },
-      status === 'void' ? 'void' : 'restore',
-    );
+    await updateRecords(writeContext, 'extraPay', [before], { status }, getStatusAction(status));
   });
 }
 

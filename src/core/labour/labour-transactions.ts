@@ -5,6 +5,7 @@ import {
   isOwnedByLabour,
   type SaveOutcome,
   type SaveTransactionInput,
+  writeCheckedEdit,
 } from '@/core/ledger/transaction-commands';
 import { validateTransaction } from '@/core/ledger/validate-transaction';
 import { requireTransaction } from '@/core/ledger/write-transactions';
@@ -15,7 +16,7 @@ import { getRecoveredAmount } from './advances/outstanding-advances';
 import { writeAdvance } from './advances/save-advance';
 import { writeSettlement, writeSettlementStatus } from './advances/settlement-commands';
 import { requireRecord, updateRecords } from './audited-records';
-import { setTransactionStatus, writeOwnedTransaction } from './owned-transactions';
+import { setTransactionStatus } from './owned-transactions';
 import { requirePaymentDate } from './payroll/payments';
 
 // The counterparts of the ledger's commands, for a transaction that changes together with its labour record.
@@ -49,8 +50,7 @@ async function editWagePayment(
   const fields = await validateTransaction(context, { ...before, ...input }, before);
   const line = await requireRecord(context, 'payrollLines', before.sourceRef);
   requirePaymentDate(await requireRecord(context, 'payrollRuns', line.payrollRunId), fields.date);
-  const { allowsDuplicate } = input;
-  return writeOwnedTransaction(context, { before, fields, origin: before, allowsDuplicate });
+  return writeCheckedEdit(context, before, fields, input.allowsDuplicate);
 }
 
 /** Changes only the fields that `input` names. */

@@ -1,17 +1,18 @@
 import type { WriteContext } from '@/core/common/context';
-import { createDuplicateOutcome, type SaveOutcome } from '@/core/ledger/transaction-commands';
 import { findDuplicates } from '@/core/ledger/find-duplicates';
 import {
+  createDuplicateOutcome,
+  type SaveOutcome,
+  writeCheckedEdit,
+} from '@/core/ledger/transaction-commands';
+import {
   buildTransaction,
-  editTransaction,
-  findDuplicatesOfEdit,
   insertTransactions,
   markTransactionActive,
   markTransactionsVoid,
   requireTransaction,
   type TransactionOrigin,
 } from '@/core/ledger/write-transactions';
-import type { AuditAction } from '@/db/tables/audit';
 import type { RecordStatus, Transaction, TransactionFields } from '@/db/tables/ledger';
 
 interface OwnedTransactionWrite {
@@ -27,12 +28,7 @@ export async function writeOwnedTransaction(
   context: WriteContext,
   { before, fields, origin, allowsDuplicate }: OwnedTransactionWrite,
 ): Promise<SaveOutcome> {
-  if (before) {
-    const matches = allowsDuplicate ? null : await findDuplicatesOfEdit(context, before, fields);
-    if (matches?.length) return createDuplicateOutcome(context, matches);
-    await editTransaction(context, before, fields);
-    return { status: 'saved', id: before.id };
-  }
+  if (before) return writeCheckedEdit(context, before, fields, allowsDuplicate);
   const record = buildTransaction(context, fields, origin);
   const matches = allowsDuplicate ? [] : (await findDuplicates(context, [record])).flat();
   if (matches.length > 0) return createDuplicateOutcome(context, matches);
@@ -50,8 +46,4 @@ export async function setTransactionStatus(
   const transaction = await requireTransaction(context, transactionId);
   if (status === 'void') await markTransactionsVoid(context, [transaction]);
   else await markTransactionActive(context, transaction);
-}
-
-export function getStatusAction(status: RecordStatus): AuditAction {
-  return status === 'void' ? 'void' : 'restore';
 }

@@ -1,10 +1,10 @@
 import { object } from 'yup';
 
-import { type CalendarDate, getLatestEntryDate } from '@/core/common/calendar-date';
+import type { CalendarDate } from '@/core/common/calendar-date';
 import type { CoreContext, WriteContext } from '@/core/common/context';
-import { rejectInput, type Result, unwrapResult } from '@/core/common/result';
+import { rejectInput, type Result } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
-import { defineEntryDate, validateInput } from '@/core/common/validation';
+import { defineEntryDate, requireValidInput } from '@/core/common/validation';
 import { listMasters } from '@/core/masters/master-records';
 import { insertRows } from '@/db/insert-rows';
 import { selectValues } from '@/db/select-values';
@@ -97,8 +97,7 @@ export function saveAttendance(context: CoreContext, input: AttendanceInput): Pr
   return runWrite(context, async (writeContext) => {
     const { date, entries } = input;
     const personIds = entries.map((entry) => entry.personId);
-    const latestDate = getLatestEntryDate(context.clock);
-    unwrapResult(validateInput(attendanceDateSchema, { date }, { latestDate }));
+    requireValidInput(writeContext, attendanceDateSchema, { date });
     if (new Set(personIds).size < entries.length) rejectInput({ code: 'invalidValue', field: 'personId' });
     entries.forEach(validateEntry);
     await requireOpenDate(writeContext, date);

@@ -2,7 +2,7 @@ import { type InferType, object } from 'yup';
 
 import type { CalendarDate } from '@/core/common/calendar-date';
 import type { CoreContext, WriteContext } from '@/core/common/context';
-import { rejectInput, type Result, unwrapResult } from '@/core/common/result';
+import { rejectInput, type Result } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
 import {
   defineAmount,
@@ -10,7 +10,7 @@ import {
   defineNonNegativeAmount,
   defineRequiredId,
   type InputOf,
-  validateInput,
+  requireValidInput,
 } from '@/core/common/validation';
 import { requireMaster } from '@/core/masters/master-records';
 import { requireOrganisation } from '@/core/settings/organisation';
@@ -43,9 +43,10 @@ export function findRateOnDate(rates: readonly WageRate[], date: CalendarDate): 
 }
 
 export async function validateWageRate(context: CoreContext, input: WageRateInput): Promise<WageRate> {
-  const values = unwrapResult(
-    validateInput(wageRateSchema, { ...input, overtimeRate: input.overtimeRate ?? 0 }),
-  );
+  const values = requireValidInput(context, wageRateSchema, {
+    ...input,
+    overtimeRate: input.overtimeRate ?? 0,
+  });
   const overtimeRate =
     input.overtimeRate ?? calculateOvertimeRate(values.dailyWage, await requireOrganisation(context));
   return { id: input.id ?? context.generateId(), ...values, overtimeRate };

@@ -1,8 +1,8 @@
 import { writeAuditEntries } from '@/core/common/audit';
 import type { CoreContext, WriteContext } from '@/core/common/context';
-import { InvalidInputError, rejectInput, type Result, unwrapResult } from '@/core/common/result';
+import { InvalidInputError, rejectInput, type Result } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
-import { validateInput } from '@/core/common/validation';
+import { requireValidInput } from '@/core/common/validation';
 import { type AccountInput, writeAccount } from '@/core/masters/accounts';
 import { type CategoryInput, writeCategory } from '@/core/masters/categories';
 import { insertSystemCategories } from '@/core/masters/system-categories';
@@ -34,7 +34,7 @@ async function insertAccounts(context: WriteContext, inputs: AccountInput[]): Pr
 export function completeFirstRun(context: CoreContext, input: FirstRunInput): Promise<Result<Organisation>> {
   return runWrite(context, async (writeContext) => {
     if (await getOrganisation(writeContext)) rejectInput({ code: 'alreadySetUp' });
-    const values = unwrapResult(validateInput(organisationSchema, input));
+    const values = requireValidInput(writeContext, organisationSchema, input);
     const [defaultAccountId] = await insertAccounts(writeContext, input.accounts);
     if (!defaultAccountId) rejectInput({ code: 'accountRequired', field: 'accounts' });
     await insertSystemCategories(writeContext, input.systemCategoryNames);

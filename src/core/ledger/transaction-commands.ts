@@ -59,6 +59,19 @@ export async function createDuplicateOutcome(
   };
 }
 
+/** Replaces the fields of `before`, unless the edit creates a duplicate and `allowsDuplicate` is false. */
+export async function writeCheckedEdit(
+  context: WriteContext,
+  before: Transaction,
+  fields: TransactionFields,
+  allowsDuplicate = false,
+): Promise<SaveOutcome> {
+  const matches = allowsDuplicate ? null : await findDuplicatesOfEdit(context, before, fields);
+  if (matches?.length) return createDuplicateOutcome(context, matches);
+  await editTransaction(context, before, fields);
+  return { status: 'saved', id: before.id };
+}
+
 export function createTransaction(
   context: CoreContext,
   input: SaveTransactionInput,
@@ -87,11 +100,7 @@ export function updateTransaction(
     if (before.status === 'void') rejectInput({ code: 'transactionVoid' });
     const fields = await validateTransaction(writeContext, { ...before, ...input }, before);
     if (fields.categoryId !== before.categoryId) await rejectAdvanceCategory(writeContext, fields);
-    const matches = input.allowsDuplicate ? null : await findDuplicatesOfEdit(writeContext, before, fields);
-    if (matches?.length) return createDuplicateOutcome(writeContext, matches);
-
-    await editTransaction(writeContext, before, fields);
-    return { status: 'saved', id: before.id };
+    return writeCheckedEdit(writeContext, before, fields, input.allowsDuplicate);
   });
 }
 

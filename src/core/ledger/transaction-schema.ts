@@ -1,13 +1,12 @@
 import { object } from 'yup';
 
-import { createFailure, type AppError, type Result } from '@/core/common/result';
+import { type AppError, createFailure, type Result } from '@/core/common/result';
 import {
   defineAmount,
   defineChoice,
   defineEntryDate,
   defineOptionalId,
   defineOptionalText,
-  defineRange,
   defineRequiredId,
   type InputOf,
   MAX_NOTE_LENGTH,
@@ -16,8 +15,7 @@ import {
 } from '@/core/common/validation';
 import { TRANSACTION_TYPES, type TransactionFields } from '@/db/tables/ledger';
 
-export const QUANTITY_DECIMALS = 3;
-export const MAX_UNIT_LENGTH = 20;
+import { defineQuantity, MAX_UNIT_LENGTH } from './quantity';
 
 export type TransactionInput = InputOf<TransactionFields>;
 
@@ -35,7 +33,7 @@ const transactionSchema = object({
   assetId: defineOptionalId(),
   reference: defineOptionalText(),
   note: defineOptionalText(MAX_NOTE_LENGTH),
-  quantityThousandths: defineRange(1, 1e12, QUANTITY_DECIMALS).nullable().default(null),
+  quantityThousandths: defineQuantity().nullable().default(null),
   unit: defineOptionalText(MAX_UNIT_LENGTH),
 });
 

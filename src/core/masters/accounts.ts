@@ -1,9 +1,8 @@
 import { type InferType, object } from 'yup';
 
-import { getLatestEntryDate } from '@/core/common/calendar-date';
 import type { CoreContext, WriteContext } from '@/core/common/context';
 import { createNameKey } from '@/core/common/name-key';
-import { type Result, unwrapResult } from '@/core/common/result';
+import type { Result } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
 import {
   defineChoice,
@@ -11,7 +10,7 @@ import {
   defineRequiredText,
   defineSignedAmount,
   type InputOf,
-  validateInput,
+  requireValidInput,
 } from '@/core/common/validation';
 import { type Account, ACCOUNT_KINDS } from '@/db/tables/masters';
 
@@ -28,8 +27,7 @@ export const accountSchema = object({
 export type AccountInput = InputOf<InferType<typeof accountSchema>> & { id?: string };
 
 export async function writeAccount(context: WriteContext, input: AccountInput): Promise<Account> {
-  const latestDate = getLatestEntryDate(context.clock);
-  const values = unwrapResult(validateInput(accountSchema, input, { latestDate }));
+  const values = requireValidInput(context, accountSchema, input);
   await requireUniqueKey(context, 'accounts', { nameKey: createNameKey(values.name) }, 'name', input.id);
   return writeMaster(context, 'accounts', values, input.id);
 }

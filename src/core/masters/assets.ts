@@ -1,9 +1,8 @@
 import { type InferType, object } from 'yup';
 
-import { getLatestEntryDate } from '@/core/common/calendar-date';
 import type { CoreContext } from '@/core/common/context';
 import { createNameKey } from '@/core/common/name-key';
-import { rejectInput, type Result, unwrapResult } from '@/core/common/result';
+import { rejectInput, type Result } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
 import {
   defineAmount,
@@ -14,7 +13,7 @@ import {
   defineRequiredText,
   type InputOf,
   MAX_NOTE_LENGTH,
-  validateInput,
+  requireValidInput,
 } from '@/core/common/validation';
 import { type Asset, ASSET_STATUSES } from '@/db/tables/masters';
 
@@ -44,8 +43,7 @@ function getDisposedDate({ status, disposedDate, purchaseDate }: AssetValues): s
 
 export function saveAsset(context: CoreContext, input: AssetInput): Promise<Result<Asset>> {
   return runWrite(context, async (writeContext) => {
-    const latestDate = getLatestEntryDate(context.clock);
-    const values = unwrapResult(validateInput(assetSchema, input, { latestDate }));
+    const values = requireValidInput(writeContext, assetSchema, input);
     const disposedDate = getDisposedDate(values);
     const tagKey = createNameKey(values.tag);
     await requireUniqueKey(writeContext, 'assets', { tagKey }, 'tag', input.id);

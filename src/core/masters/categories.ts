@@ -3,7 +3,7 @@ import { type InferType, object } from 'yup';
 import { CATEGORY_COLOURS, CATEGORY_ICONS } from '@/core/common/category-style';
 import type { CoreContext, WriteContext } from '@/core/common/context';
 import { createNameKey } from '@/core/common/name-key';
-import { rejectInput, type Result, unwrapResult } from '@/core/common/result';
+import { rejectInput, type Result } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
 import {
   defineChoice,
@@ -11,7 +11,7 @@ import {
   defineRequiredId,
   defineRequiredText,
   type InputOf,
-  validateInput,
+  requireValidInput,
 } from '@/core/common/validation';
 import { type Category, CATEGORY_TYPES, type Subcategory } from '@/db/tables/masters';
 
@@ -48,7 +48,7 @@ async function requireAllowedEdit(
 }
 
 export async function writeCategory(context: WriteContext, input: CategoryInput): Promise<Category> {
-  const values = unwrapResult(validateInput(categorySchema, input));
+  const values = requireValidInput(context, categorySchema, input);
   const before = input.id ? await requireMaster(context, 'categories', input.id) : null;
   if (before) await requireAllowedEdit(context, before, values);
   const key = { appliesTo: values.appliesTo, nameKey: createNameKey(values.name) };
@@ -61,7 +61,7 @@ export function saveCategory(context: CoreContext, input: CategoryInput): Promis
 }
 
 async function writeSubcategory(context: WriteContext, input: SubcategoryInput): Promise<Subcategory> {
-  const values = unwrapResult(validateInput(subcategorySchema, input));
+  const values = requireValidInput(context, subcategorySchema, input);
   await requireMaster(context, 'categories', values.categoryId, 'categoryId');
   if (
     input.id &&

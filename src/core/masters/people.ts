@@ -1,7 +1,7 @@
 import { type InferType, object } from 'yup';
 
 import type { CoreContext, WriteContext } from '@/core/common/context';
-import { type Result, unwrapResult } from '@/core/common/result';
+import type { Result } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
 import {
   createMessage,
@@ -11,7 +11,7 @@ import {
   defineOptionalText,
   defineRequiredText,
   type InputOf,
-  validateInput,
+  requireValidInput,
 } from '@/core/common/validation';
 import type { Person } from '@/db/tables/masters';
 
@@ -48,7 +48,7 @@ export function getPersonLabel({
 }
 
 export async function writePerson(context: WriteContext, input: PersonInput): Promise<Person> {
-  const values = unwrapResult(validateInput(personSchema, input));
+  const values = requireValidInput(context, personSchema, input);
   if (values.zoneId) await requireMaster(context, 'zones', values.zoneId, 'zoneId');
   return writeMaster(context, 'people', values, input.id);
 }

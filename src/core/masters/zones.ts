@@ -2,7 +2,7 @@ import { type InferType, object } from 'yup';
 
 import type { CoreContext, WriteContext } from '@/core/common/context';
 import { createNameKey } from '@/core/common/name-key';
-import { type Result, unwrapResult } from '@/core/common/result';
+import type { Result } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
 import {
   defineOptionalId,
@@ -11,7 +11,7 @@ import {
   defineRequiredText,
   type InputOf,
   MAX_NOTE_LENGTH,
-  validateInput,
+  requireValidInput,
 } from '@/core/common/validation';
 import type { Zone } from '@/db/tables/masters';
 
@@ -29,7 +29,7 @@ export const zoneSchema = object({
 export type ZoneInput = InputOf<InferType<typeof zoneSchema>> & { id?: string };
 
 export async function writeZone(context: WriteContext, input: ZoneInput): Promise<Zone> {
-  const values = unwrapResult(validateInput(zoneSchema, input));
+  const values = requireValidInput(context, zoneSchema, input);
   await requireUniqueKey(context, 'zones', { nameKey: createNameKey(values.name) }, 'name', input.id);
   if (values.currentCostCentreId) {
     await requireMaster(context, 'costCentres', values.currentCostCentreId, 'currentCostCentreId');

@@ -1,15 +1,14 @@
 import { object } from 'yup';
 
-import { getLatestEntryDate } from '@/core/common/calendar-date';
 import type { CoreContext, WriteContext } from '@/core/common/context';
-import { rejectInput, type Result, unwrapResult } from '@/core/common/result';
+import { rejectInput, type Result } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
 import {
   defineEntryDate,
   defineRequiredId,
   defineSignedAmount,
   type InputOf,
-  validateInput,
+  requireValidInput,
 } from '@/core/common/validation';
 import { requireMaster } from '@/core/masters/master-records';
 import type { Account } from '@/db/tables/masters';
@@ -69,8 +68,7 @@ export async function validateStatedBalance(
   context: CoreContext,
   input: InputOf<StatedBalance>,
 ): Promise<StatedBalance> {
-  const latestDate = getLatestEntryDate(context.clock);
-  const values = unwrapResult(validateInput(statedBalanceSchema, input, { latestDate }));
+  const values = requireValidInput(context, statedBalanceSchema, input);
   const account = await requireMaster(context, 'accounts', values.accountId);
   const last = await findLastReconciliation(context, account.id);
   if (isCountedAccount(account) && values.balance < 0)

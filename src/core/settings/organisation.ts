@@ -3,7 +3,7 @@ import { type InferType, object } from 'yup';
 import { writeAuditEntries } from '@/core/common/audit';
 import type { CoreContext } from '@/core/common/context';
 import { CURRENCIES, DEFAULT_CURRENCY, getCurrency } from '@/core/common/currency';
-import { rejectInput, type Result, unwrapResult } from '@/core/common/result';
+import { rejectInput, type Result } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
 import {
   defineChoice,
@@ -13,7 +13,7 @@ import {
   defineRequiredText,
   type InputOf,
   MAX_NOTE_LENGTH,
-  validateInput,
+  requireValidInput,
 } from '@/core/common/validation';
 import type { Organisation } from '@/db/tables/settings';
 
@@ -71,7 +71,7 @@ export function updateOrganisation(
 ): Promise<Result<Organisation>> {
   return runWrite(context, async (writeContext) => {
     const before = await requireOrganisation(writeContext);
-    const values = unwrapResult(validateInput(organisationSchema, { ...before, ...changes }));
+    const values = requireValidInput(writeContext, organisationSchema, { ...before, ...changes });
     const changesDecimals =
       getCurrency(values.currencyCode).decimals !== getCurrency(before.currencyCode).decimals;
     if (changesDecimals && (await hasStoredAmounts(writeContext))) {

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { formatDecimal, parseDecimal } from '@/core/common/decimal';
+import { parseDecimal } from '@/core/common/decimal';
 import { parseMoney } from '@/core/common/money';
 import { calculatePieceworkPay } from '@/core/labour/calculate-pay';
 import { saveExtraPay, voidExtraPay } from '@/core/labour/extra-pay';
-import { QUANTITY_DECIMALS } from '@/core/ledger/transaction-schema';
+import { formatQuantity, QUANTITY_DECIMALS } from '@/core/ledger/quantity';
 import { type CostAllocation, EXTRA_PAY_KINDS, type ExtraPay, type ExtraPayKind } from '@/db/tables/labour';
 import { FormChoiceField, FormDateField } from '@/features/common/form/form-choice-fields';
 import { FormScreen } from '@/features/common/form/form-containers';
@@ -42,13 +42,13 @@ export function ExtraPayForm({ defaults, record }: ExtraPayFormProps): ReactNode
   const currency = useCurrency();
   const today = useToday();
   const zones = useMasters('zones').data;
-  const quantity = defaults.quantityThousandths;
+
   const defaultValues: ExtraPayValues = {
     personId: defaults.personId ?? null,
     kind: defaults.kind ?? 'piecework',
     date: defaults.date ?? today,
     amount: formatMoneyInput(defaults.amount, currency),
-    quantityThousandths: quantity ? formatDecimal(quantity, QUANTITY_DECIMALS) : '',
+    quantityThousandths: formatQuantity(defaults.quantityThousandths),
     unit: defaults.unit ?? '',
     unitRate: formatMoneyInput(defaults.unitRate, currency),
     reason: defaults.reason ?? '',

@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatDecimal } from '@/core/common/decimal';
 import type { ExtraPayView } from '@/core/labour/extra-pay-views';
-import { QUANTITY_DECIMALS } from '@/core/ledger/transaction-schema';
+import { formatQuantity } from '@/core/ledger/quantity';
 import { getExtraPayEditorHref } from '@/features/labour/labour-href';
 import { Amount } from '@/ui/amount';
 import { Badge } from '@/ui/badge';
@@ -22,7 +21,7 @@ export function ExtraPayRow({ record, showsWorker = false, position }: ExtraPayR
   const isVoid = record.status === 'void';
   const basis =
     quantityThousandths && unitRate
-      ? [formatDecimal(quantityThousandths, QUANTITY_DECIMALS), unit, '×', formatShortMoney(unitRate)]
+      ? [formatQuantity(quantityThousandths), unit, '×', formatShortMoney(unitRate)]
       : [t(`extraPay.kinds.${record.kind}`)];
   const details = `${formatShortDate(record.date)} · ${basis.filter(Boolean).join(' ')}`;
   return (

@@ -2,9 +2,8 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatDecimal } from '@/core/common/decimal';
 import { restoreExtraPay } from '@/core/labour/extra-pay';
-import { QUANTITY_DECIMALS } from '@/core/ledger/transaction-schema';
+import { formatQuantity } from '@/core/ledger/quantity';
 import type { ExtraPay, PayrollRun } from '@/db/tables/labour';
 import { useCommand } from '@/features/common/use-command';
 import { VoidBanner } from '@/features/common/void-banner';
@@ -43,10 +42,7 @@ export function ReadOnlyExtraPay({ record, finalisedRun, isRefund }: ReadOnlyExt
         fields={[
           [t('labour.worker'), useMasterLabel('people', record.personId)],
           [t('labour.date'), formatDate(record.date)],
-          [
-            t('extraPay.quantity'),
-            quantityThousandths && formatDecimal(quantityThousandths, QUANTITY_DECIMALS),
-          ],
+          [t('extraPay.quantity'), formatQuantity(quantityThousandths)],
           [t('extraPay.unit'), unit],
           [t('extraPay.unitRate'), unitRate && formatMoney(unitRate)],
           [t('extraPay.reason'), record.reason],

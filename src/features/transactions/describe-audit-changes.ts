@@ -1,9 +1,8 @@
 import type { TFunction } from 'i18next';
 
 import type { AuditEntry, AuditValue } from '@/core/common/audit';
-import { formatDecimal } from '@/core/common/decimal';
+import { formatQuantity } from '@/core/ledger/quantity';
 import { REFERENCE_FIELDS } from '@/core/ledger/transaction-references';
-import { QUANTITY_DECIMALS } from '@/core/ledger/transaction-schema';
 import type { DuplicateFlag, TransactionType } from '@/db/tables/ledger';
 import type { Formatter } from '@/i18n/formatter';
 
@@ -36,7 +35,7 @@ export function describeAuditChanges(t: TFunction, formatter: Formatter, entry: 
       case 'date':
         return formatter.formatDate(String(value));
       case 'quantityThousandths':
-        return formatDecimal(Number(value), QUANTITY_DECIMALS);
+        return formatQuantity(Number(value));
       case 'duplicateFlag':
         return t(`transactions.duplicateFlags.${value as DuplicateFlag}`);
       default:

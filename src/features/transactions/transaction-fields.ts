@@ -1,15 +1,14 @@
 import type { TFunction } from 'i18next';
 
-import { formatDecimal } from '@/core/common/decimal';
+import { formatQuantity } from '@/core/ledger/quantity';
 import type { TransactionDetail } from '@/core/ledger/transaction-detail';
-import { QUANTITY_DECIMALS } from '@/core/ledger/transaction-schema';
 import type { Formatter } from '@/i18n/formatter';
 
 export type DisplayField = { label: string; value: string | null };
 
-function formatQuantity({ quantityThousandths, unit }: TransactionDetail): string | null {
+function describeQuantity({ quantityThousandths, unit }: TransactionDetail): string | null {
   if (quantityThousandths === null) return null;
-  return `${formatDecimal(quantityThousandths, QUANTITY_DECIMALS)} ${unit ?? ''}`.trim();
+  return `${formatQuantity(quantityThousandths)} ${unit ?? ''}`.trim();
 }
 
 /** The fields other than the type, category and amount, in display order. An empty field has a null value. */
@@ -24,7 +23,7 @@ export function listDisplayFields(
     { label: t('transactions.fields.toAccountId'), value: transaction.toAccountName },
     { label: t('transactions.fields.subcategoryId'), value: transaction.subcategoryName },
     { label: t('transactions.fields.personId'), value: transaction.personName },
-    { label: t('transactions.fields.quantityThousandths'), value: formatQuantity(transaction) },
+    { label: t('transactions.fields.quantityThousandths'), value: describeQuantity(transaction) },
     { label: t('transactions.fields.zoneId'), value: transaction.zoneName },
     { label: t('transactions.fields.costCentreId'), value: transaction.costCentreName },
     { label: t('transactions.fields.assetId'), value: transaction.assetName },

@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@/core/common/calendar-date';
+import { QUANTITY_DECIMALS } from '@/core/ledger/quantity';
 import { checkReferences } from '@/core/ledger/transaction-references';
-import { QUANTITY_DECIMALS, validateTransactionFields } from '@/core/ledger/transaction-schema';
+import { validateTransactionFields } from '@/core/ledger/transaction-schema';
 import { isAdvanceCategory } from '@/core/masters/system-categories';
 import type { TransactionFields, TransactionType } from '@/db/tables/ledger';
 import type { Account, Category } from '@/db/tables/masters';

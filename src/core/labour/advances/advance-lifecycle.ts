@@ -6,10 +6,10 @@ import { runWrite } from '@/core/common/run-write';
 import type { ExtraPay } from '@/db/tables/labour';
 import type { RecordStatus } from '@/db/tables/ledger';
 
-import { requireRecord, updateRecords } from '../audited-records';
+import { getStatusAction, requireRecord, updateRecords } from '../audited-records';
 import { insertExtraPayRecord } from '../extra-pay';
 import { findFinalisedRun } from '../finalised-runs';
-import { getStatusAction, setTransactionStatus } from '../owned-transactions';
+import { setTransactionStatus } from '../owned-transactions';
 import { listAdvanceRecoveries, type RecoveryView } from './advance-details';
 import { getRecoveredAmount } from './outstanding-advances';
 

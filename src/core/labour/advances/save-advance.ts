@@ -1,8 +1,7 @@
-import { getLatestEntryDate } from '@/core/common/calendar-date';
 import type { CoreContext, WriteContext } from '@/core/common/context';
-import { rejectInput, type Result, unwrapResult } from '@/core/common/result';
+import { rejectInput, type Result } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
-import { defineAmount, defineChoice, type InputOf, validateInput } from '@/core/common/validation';
+import { defineAmount, defineChoice, type InputOf, requireValidInput } from '@/core/common/validation';
 import type { SaveOutcome, SaveTransactionInput } from '@/core/ledger/transaction-commands';
 import { type Advance, ADVANCE_KINDS } from '@/db/tables/labour';
 
@@ -37,8 +36,7 @@ async function requireAllowedEdit(context: WriteContext, before: Advance, after:
 /** The outcome's `id` is the advance's. */
 export async function writeAdvance(context: WriteContext, input: AdvanceInput): Promise<SaveOutcome> {
   const before = input.id ? await requireRecord(context, 'advances', input.id) : null;
-  const limits = { latestDate: getLatestEntryDate(context.clock) };
-  const values = unwrapResult(validateInput(advanceSchema, { ...before, ...input }, limits));
+  const values = requireValidInput(context, advanceSchema, { ...before, ...input });
   if (values.personId !== before?.personId) await requireWorker(context, values.personId);
   const advance: Advance = {
     id: context.generateId(),

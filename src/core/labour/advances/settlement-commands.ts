@@ -1,14 +1,14 @@
 import { writeAuditEntries } from '@/core/common/audit';
-import { getLatestEntryDate } from '@/core/common/calendar-date';
 import type { CoreContext, WriteContext } from '@/core/common/context';
-import { rejectInput, type Result, unwrapResult } from '@/core/common/result';
+import { rejectInput, type Result } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
-import { defineChoice, validateInput } from '@/core/common/validation';
+import { defineChoice, requireValidInput } from '@/core/common/validation';
 import type { SaveOutcome, SaveTransactionInput } from '@/core/ledger/transaction-commands';
 import { insertRows } from '@/db/insert-rows';
 import type { RecordStatus } from '@/db/tables/ledger';
 
-import { getStatusAction, setTransactionStatus } from '../owned-transactions';
+import { getStatusAction } from '../audited-records';
+import { setTransactionStatus } from '../owned-transactions';
 import { allocateRecoveries, type Allocation } from './allocate-recoveries';
 import { listOutstandingAdvances, sumOutstanding } from './outstanding-advances';
 import { requireSettlement, type Settlement, SETTLEMENT_KINDS, type SettlementKind } from './settlements';
@@ -69,8 +69,7 @@ async function replaceRecoveries(
 export async function writeSettlement(context: WriteContext, input: SettlementInput): Promise<SaveOutcome> {
   const existing = input.id ? await requireSettlement(context, input.id) : null;
   if (existing?.status === 'void') rejectInput({ code: 'recordVoid' });
-  const limits = { latestDate: getLatestEntryDate(context.clock) };
-  const values = unwrapResult(validateInput(settlementSchema, { ...existing, ...input }, limits));
+  const values = requireValidInput(context, settlementSchema, { ...existing, ...input });
   if (existing && values.kind !== existing.kind) rejectInput({ code: 'invalidValue', field: 'kind' });
   const settlement: SettlementFields = {
     id: existing?.id ?? context.generateId(),

@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 import { object } from 'yup';
 
-import { type CalendarDate, getLatestEntryDate } from '@/core/common/calendar-date';
+import type { CalendarDate } from '@/core/common/calendar-date';
 import type { CoreContext, WriteContext } from '@/core/common/context';
-import { rejectInput, type Result, unwrapResult } from '@/core/common/result';
+import { rejectInput, type Result } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
-import { defineEntryDate, defineRequiredId, validateInput } from '@/core/common/validation';
+import { defineEntryDate, defineRequiredId, requireValidInput } from '@/core/common/validation';
 import { buildTransaction, insertTransactions } from '@/core/ledger/write-transactions';
 import { requireMaster } from '@/core/masters/master-records';
 import { getSystemCategory } from '@/core/masters/system-categories';
@@ -58,8 +58,7 @@ async function validatePayment(
   run: PayrollRun,
   input: PaymentInput,
 ): Promise<Payment> {
-  const limits = { latestDate: getLatestEntryDate(context.clock) };
-  const payment = unwrapResult(validateInput(paymentSchema, input, limits));
+  const payment = requireValidInput(context, paymentSchema, input);
   requirePaymentDate(run, payment.date);
   await requireActiveAccount(context, payment.accountId);
   return payment;

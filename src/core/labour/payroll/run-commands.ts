@@ -4,9 +4,9 @@ import { countDaysBetween, getLatestEntryDate } from '@/core/common/calendar-dat
 import type { CoreContext, WriteContext } from '@/core/common/context';
 import type { DateRange } from '@/core/common/date-range';
 import { MAX_AMOUNT } from '@/core/common/money';
-import { type AppError, rejectInput, type Result, unwrapResult } from '@/core/common/result';
+import { type AppError, rejectInput, type Result } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
-import { defineDate, type InputOf, validateInput } from '@/core/common/validation';
+import { defineDate, type InputOf, requireValidInput } from '@/core/common/validation';
 import { selectValues } from '@/db/select-values';
 import type { AdvanceRecovery, PayrollLine, PayrollRun } from '@/db/tables/labour';
 
@@ -30,7 +30,7 @@ async function requireDraft(context: WriteContext, id: string): Promise<PayrollR
 }
 
 async function validatePeriod(context: WriteContext, input: PayrollRunInput): Promise<Period> {
-  const period = unwrapResult(validateInput(periodSchema, input));
+  const period = requireValidInput(context, periodSchema, input);
   const dayCount = countDaysBetween(period.periodStart, period.periodEnd) + 1;
   if (dayCount < 1) rejectInput({ code: 'periodReversed', field: 'periodEnd' });
   if (dayCount > MAX_PERIOD_DAY_COUNT) {

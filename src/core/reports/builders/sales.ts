@@ -1,8 +1,8 @@
 import { groupBy } from '@/core/common/group-by';
 import { requireSafeTotal, sumMoney } from '@/core/common/money';
 import { createNameKey } from '@/core/common/name-key';
+import { QUANTITY_DECIMALS } from '@/core/ledger/quantity';
 import type { TransactionFilter } from '@/core/ledger/transaction-filter';
-import { QUANTITY_DECIMALS } from '@/core/ledger/transaction-schema';
 
 import type { ReportContent, ReportRow } from '../report';
 import type { ReportContext, ReportLocale } from '../report-locale';

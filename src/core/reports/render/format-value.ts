@@ -1,7 +1,7 @@
 import { divideRounded, formatDecimal } from '@/core/common/decimal';
 import { formatMoney } from '@/core/common/money';
 import { MINUTES_PER_HOUR } from '@/core/labour/calculate-pay';
-import { QUANTITY_DECIMALS } from '@/core/ledger/transaction-schema';
+import { formatQuantity } from '@/core/ledger/quantity';
 import { ACRE_DECIMALS } from '@/core/masters/zones';
 import type { AttendanceStatus } from '@/db/tables/labour';
 
@@ -19,7 +19,7 @@ export function isNumericType(type: ValueType): boolean {
 export function formatNumber(type: ValueType, value: number): string {
   switch (type) {
     case 'quantity':
-      return formatDecimal(value, QUANTITY_DECIMALS);
+      return formatQuantity(value);
     case 'area':
       return formatDecimal(value, ACRE_DECIMALS);
     case 'duration':

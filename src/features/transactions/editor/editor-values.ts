@@ -1,11 +1,10 @@
 import { getToday, isCalendarDate } from '@/core/common/calendar-date';
 import type { CoreContext } from '@/core/common/context';
 import { type Currency, getCurrency } from '@/core/common/currency';
-import { formatDecimal } from '@/core/common/decimal';
 import { findDefaultAccount } from '@/core/ledger/default-account';
+import { formatQuantity } from '@/core/ledger/quantity';
 import { findTransactionDetail } from '@/core/ledger/transaction-detail';
 import type { ReferenceField } from '@/core/ledger/transaction-references';
-import { QUANTITY_DECIMALS } from '@/core/ledger/transaction-schema';
 import { findMaster } from '@/core/masters/master-records';
 import { requireOrganisation } from '@/core/settings/organisation';
 import { type Transaction, TRANSACTION_TYPES, type TransactionFields } from '@/db/tables/ledger';
@@ -32,7 +31,6 @@ export function createEditorValues(
   fields: Partial<TransactionFields> & Pick<TransactionFields, 'date'>,
   currency: Currency,
 ): EditorValues {
-  const { quantityThousandths } = fields;
   return {
     type: fields.type ?? 'expense',
     date: fields.date,
@@ -47,7 +45,7 @@ export function createEditorValues(
     assetId: fields.assetId ?? null,
     reference: fields.reference ?? null,
     note: fields.note ?? null,
-    quantityThousandths: quantityThousandths ? formatDecimal(quantityThousandths, QUANTITY_DECIMALS) : '',
+    quantityThousandths: formatQuantity(fields.quantityThousandths),
     unit: fields.unit ?? null,
   };
 }

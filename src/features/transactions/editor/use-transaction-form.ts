@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { QUANTITY_DECIMALS } from '@/core/ledger/quantity';
 import { createTransaction, updateTransaction } from '@/core/ledger/transaction-commands';
-import { QUANTITY_DECIMALS } from '@/core/ledger/transaction-schema';
 import { useCurrency } from '@/ui/locale';
 import { goBack } from '@/ui/screen';
 
