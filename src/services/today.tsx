@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { type CalendarDate, getToday } from '@/core/common/calendar-date';
+import { addDays, type CalendarDate, getToday } from '@/core/common/calendar-date';
 
 import { useServices } from './services-context';
 
@@ -39,4 +39,9 @@ export function useToday(): CalendarDate {
   const today = use(TodayContext);
   if (today === null) throw new Error('useToday must be called under a TodayProvider');
   return today;
+}
+
+/** The latest date that an entry may have, like `getLatestEntryDate`. */
+export function useLatestEntryDate(): CalendarDate {
+  return addDays(useToday(), 1);
 }

@@ -1,13 +1,14 @@
 import Delete from 'lucide-react-native/icons/delete';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from './icon';
 import { Text } from './text';
 import { createStyles } from './theme/create-styles';
 import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_SIZE } from './theme/metrics';
 import { Touchable } from './touchable';
+import { useIsWindowTall } from './use-is-window-tall';
 
 const KEY_ROWS = [
   ['1', '2', '3'],
@@ -18,7 +19,6 @@ const KEY_ROWS = [
 
 export type KeypadKey = (typeof KEY_ROWS)[number][number];
 
-const MIN_TALL_WINDOW_HEIGHT = 760;
 const TALL_KEY_HEIGHTS = { surface: 52, header: 64 };
 
 type KeypadProps = {
@@ -40,7 +40,7 @@ export function Keypad({
 }: KeypadProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const isWindowTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isWindowTall = useIsWindowTall();
   const height = isWindowTall ? TALL_KEY_HEIGHTS[tone] : MIN_TOUCH_SIZE;
   const color = tone === 'header' ? 'onHeader' : 'text';
   const gapStyle = { gap: isWindowTall ? 8 : 4 };

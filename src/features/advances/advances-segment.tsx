@@ -33,18 +33,18 @@ export function AdvancesSegment(): ReactNode {
 /** `debts` has the workers who owe something first. */
 function DebtList({ debts }: { debts: WorkerDebt[] }): ReactNode {
   const { t } = useTranslation();
-  const owingCount = debts.filter(({ outstandingAmount }) => outstandingAmount > 0).length;
+  const debtorCount = debts.filter(({ outstandingAmount }) => outstandingAmount > 0).length;
   const label =
-    owingCount > 0 ? t('advances.list.owedBy', { count: owingCount }) : t('advances.list.nothingOwed');
+    debtorCount > 0 ? t('advances.list.owedBy', { count: debtorCount }) : t('advances.list.nothingOwed');
 
   function renderDebt({ item, index }: { item: WorkerDebt; index: number }): ReactElement {
-    const isOwing = index < owingCount;
-    const groupIndex = isOwing ? index : index - owingCount;
-    const position = getRowPosition(groupIndex, isOwing ? owingCount : debts.length - owingCount);
+    const isDebtor = index < debtorCount;
+    const groupIndex = isDebtor ? index : index - debtorCount;
+    const position = getRowPosition(groupIndex, isDebtor ? debtorCount : debts.length - debtorCount);
     return (
       <>
         {groupIndex === 0 && (
-          <GroupHeader title={t(isOwing ? 'advances.list.owing' : 'advances.list.settled')} />
+          <GroupHeader title={t(isDebtor ? 'advances.list.owing' : 'advances.list.settled')} />
         )}
         <DebtRow debt={item} position={position} />
       </>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { WorkerEntry } from '@/core/labour/advances/worker-entry';
 import { useMasterLabel } from '@/features/masters/master-queries';
+import { getTransactionHref } from '@/features/transactions/transaction-hrefs';
 import { ListCard } from '@/ui/card';
 import { KeyValueRow } from '@/ui/key-value-row';
 import { ListRow } from '@/ui/list-row';
@@ -35,7 +36,7 @@ export function EntryDetails({ entry, children }: EntryDetailsProps): ReactNode 
         <ListRow
           title={t('advances.detail.viewTransaction')}
           hasChevron
-          onPress={() => router.navigate(`/transactions/${transactionId}`)}
+          onPress={() => router.navigate(getTransactionHref(transactionId))}
         />
       )}
     </ListCard>

@@ -14,8 +14,8 @@ type StatusCommand = (context: CoreContext, id: string) => Promise<Result<void>>
 
 type EntryStatusButtonProps = {
   entry: { id: string; status: RecordStatus; transactionId: string | null };
-  voidCommand: StatusCommand;
-  restoreCommand: StatusCommand;
+  voidRecord: StatusCommand;
+  restoreRecord: StatusCommand;
   voidConfirmation: { title: string; message: string };
 };
 
@@ -23,9 +23,9 @@ type EntryStatusButtonProps = {
 export function EntryStatusButton(props: EntryStatusButtonProps): ReactNode {
   const { t } = useTranslation();
   const { confirmVoid } = useReconciledGuard();
-  const { entry, voidCommand, restoreCommand, voidConfirmation } = props;
-  const voiding = useCommand(voidCommand, { successMessage: t('advances.voided') });
-  const restoring = useCommand(restoreCommand, { successMessage: t('advances.restored') });
+  const { entry, voidRecord, restoreRecord, voidConfirmation } = props;
+  const voidCommand = useCommand(voidRecord, { successMessage: t('advances.voided') });
+  const restoreCommand = useCommand(restoreRecord, { successMessage: t('advances.restored') });
 
   async function voidEntry(): Promise<void> {
     const isConfirmed = await confirmVoid(entry.transactionId, {
@@ -33,7 +33,7 @@ export function EntryStatusButton(props: EntryStatusButtonProps): ReactNode {
       confirmLabel: t('transactions.void.action'),
       isDestructive: true,
     });
-    if (isConfirmed) await voiding.run(entry.id);
+    if (isConfirmed) await voidCommand.run(entry.id);
   }
 
   if (entry.status === 'void') {
@@ -41,8 +41,8 @@ export function EntryStatusButton(props: EntryStatusButtonProps): ReactNode {
       <Button
         icon={RotateCcw}
         label={t('transactions.restore.action')}
-        isLoading={restoring.isPending}
-        onPress={() => restoring.run(entry.id)}
+        isLoading={restoreCommand.isPending}
+        onPress={() => restoreCommand.run(entry.id)}
       />
     );
   }
@@ -51,7 +51,7 @@ export function EntryStatusButton(props: EntryStatusButtonProps): ReactNode {
       variant="danger"
       icon={Ban}
       label={t('transactions.void.action')}
-      isLoading={voiding.isPending}
+      isLoading={voidCommand.isPending}
       onPress={voidEntry}
     />
   );

@@ -52,8 +52,8 @@ function SettlementContent({ settlement }: { settlement: Settlement }): ReactNod
       <EntryDetails entry={settlement} />
       <EntryStatusButton
         entry={settlement}
-        voidCommand={voidSettlement}
-        restoreCommand={restoreSettlement}
+        voidRecord={voidSettlement}
+        restoreRecord={restoreSettlement}
         voidConfirmation={{
           title: t(`advances.settlement.voidTitles.${kind}`),
           message: t('advances.settlement.voidMessage', { name, amount }),

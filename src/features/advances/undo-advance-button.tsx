@@ -22,7 +22,7 @@ type UndoAdvanceButtonProps = { advance: AdvanceView; recoveries: RecoveryView[]
 export function UndoAdvanceButton({ advance, recoveries }: UndoAdvanceButtonProps): ReactNode {
   const { t } = useTranslation();
   const { confirmVoid } = useReconciledGuard();
-  const cancellation = useCommand(cancelAdvance, { successMessage: t('advances.detail.cancelled') });
+  const cancelCommand = useCommand(cancelAdvance, { successMessage: t('advances.detail.cancelled') });
 
   async function confirmCancellation(): Promise<void> {
     const isConfirmed = await confirmVoid(advance.transactionId, {
@@ -33,7 +33,7 @@ export function UndoAdvanceButton({ advance, recoveries }: UndoAdvanceButtonProp
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await cancellation.run({
+    await cancelCommand.run({
       id: advance.id,
       reason: t('advances.detail.refundReason', { date: advance.date }),
     });
@@ -43,8 +43,8 @@ export function UndoAdvanceButton({ advance, recoveries }: UndoAdvanceButtonProp
     return (
       <EntryStatusButton
         entry={advance}
-        voidCommand={voidAdvance}
-        restoreCommand={restoreAdvance}
+        voidRecord={voidAdvance}
+        restoreRecord={restoreAdvance}
         voidConfirmation={{
           title: t('advances.detail.voidTitle'),
           message: t('advances.detail.voidMessage'),
@@ -59,7 +59,7 @@ export function UndoAdvanceButton({ advance, recoveries }: UndoAdvanceButtonProp
     <Button
       variant="danger"
       label={t('advances.detail.cancel')}
-      isLoading={cancellation.isPending}
+      isLoading={cancelCommand.isPending}
       onPress={confirmCancellation}
     />
   );

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { addDays, type CalendarDate } from '@/core/common/calendar-date';
 import { useServices } from '@/services/services-context';
-import { useToday } from '@/services/today';
+import { useLatestEntryDate, useToday } from '@/services/today';
 import { useFormatter } from '@/ui/locale';
 import { Stepper } from '@/ui/stepper';
 
@@ -19,7 +19,7 @@ export function DayStepper({ date, onChange }: DayStepperProps): ReactNode {
   const formatDay = useIsNarrow() ? formatDayHeading : formatDayLabel;
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const latestDate = addDays(today, 1);
+  const latestDate = useLatestEntryDate();
   return (
     <View style={{ flex: 3 }}>
       <Stepper

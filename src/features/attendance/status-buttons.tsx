@@ -8,7 +8,7 @@ import { createStyles } from '@/ui/theme/create-styles';
 import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_SIZE } from '@/ui/theme/metrics';
 import { useTheme } from '@/ui/theme/theme';
 
-import { STATUS_TINTS } from './status-style';
+import { ATTENDANCE_TINTS } from './status-style';
 
 type StatusButtonsProps = {
   workerName: string;
@@ -27,7 +27,7 @@ export function StatusButtons({ workerName, value, isReadOnly, onPress }: Status
       {ATTENDANCE_STATUSES.map((status) => {
         const isSelected = status === value;
         const label = t(`attendance.statuses.${status}`);
-        const fill = status === 'present' ? colors.primary : tints[STATUS_TINTS[status]].foreground;
+        const fill = status === 'present' ? colors.primary : tints[ATTENDANCE_TINTS[status]].foreground;
         return (
           <Pressable
             key={status}

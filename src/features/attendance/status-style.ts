@@ -1,7 +1,7 @@
 import type { AttendanceStatus } from '@/db/tables/labour';
 import type { TintName } from '@/ui/theme/colors';
 
-export const STATUS_TINTS: Record<AttendanceStatus, TintName> = {
+export const ATTENDANCE_TINTS: Record<AttendanceStatus, TintName> = {
   present: 'green',
   half: 'amber',
   absent: 'clay',

@@ -26,7 +26,7 @@ export function useBackup(): Backup {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { shareFile, isPending, fraction } = useShareFile();
-  const record = useCommand(recordBackup, { successMessage: t('backup.recorded') });
+  const recordCommand = useCommand(recordBackup, { successMessage: t('backup.recorded') });
 
   async function startBackup(): Promise<void> {
     const startedAt = services.clock.now().toISOString();
@@ -43,7 +43,7 @@ export function useBackup(): Backup {
       confirmLabel: t('backup.question.confirm'),
       cancelLabel: t('common.no'),
     });
-    if (isSaved) await record.run(startedAt);
+    if (isSaved) await recordCommand.run(startedAt);
   }
 
   return { startBackup, isPending, fraction };

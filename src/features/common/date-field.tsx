@@ -2,9 +2,9 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { addDays, type CalendarDate } from '@/core/common/calendar-date';
+import type { CalendarDate } from '@/core/common/calendar-date';
 import { useServices } from '@/services/services-context';
-import { useToday } from '@/services/today';
+import { useLatestEntryDate, useToday } from '@/services/today';
 import { FieldButton, type FieldButtonProps } from '@/ui/field-button';
 import { useFormatter } from '@/ui/locale';
 
@@ -25,6 +25,7 @@ export function DateField({
   ...props
 }: DateFieldProps): ReactNode {
   const { t } = useTranslation();
+  const latestDate = useLatestEntryDate();
   const { DatePicker } = useServices();
   const { formatDayLabel } = useFormatter();
   const today = useToday();
@@ -44,7 +45,7 @@ export function DateField({
           title={props.label}
           value={value || today}
           minimumDate={minimumDate}
-          maximumDate={maximumDate === null ? undefined : (maximumDate ?? addDays(today, 1))}
+          maximumDate={maximumDate === null ? undefined : (maximumDate ?? latestDate)}
           onCancel={() => setIsOpen(false)}
           onConfirm={(date) => {
             setIsOpen(false);

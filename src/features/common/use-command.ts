@@ -1,5 +1,4 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type AppError, createFailure, InvalidInputError, type Result } from '@/core/common/result';
@@ -7,6 +6,8 @@ import { translateErrors } from '@/i18n/translate-error';
 import type { Services } from '@/services/services';
 import { useServices } from '@/services/services-context';
 import { type Toast, useToast } from '@/ui/toast';
+
+import { useExclusiveTask } from './use-exclusive-task';
 
 export type CommandOptions<Input, Value> = {
   successMessage?: string | ((value: Value, input: Input) => string | Toast | undefined);
@@ -38,8 +39,6 @@ export function useCommand<Value, Input = void>(
   const queryClient = useQueryClient();
   const { t } = useTranslation();
   const { showToast } = useToast();
-  // `isPending` changes only with the next render, which a second tap can precede.
-  const isRunningRef = useRef(false);
 
   function reportFailure(errors: AppError[], input: Input): void {
     services.haptics.notifyError();
@@ -68,15 +67,5 @@ export function useCommand<Value, Input = void>(
     },
   });
 
-  async function run(input: Input): Promise<Result<Value> | undefined> {
-    if (isRunningRef.current) return undefined;
-    isRunningRef.current = true;
-    try {
-      return await mutateAsync(input);
-    } finally {
-      isRunningRef.current = false;
-    }
-  }
-
-  return { run, isPending };
+  return { run: useExclusiveTask((input: Input) => mutateAsync(input)), isPending };
 }

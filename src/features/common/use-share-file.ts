@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getToday } from '@/core/common/calendar-date';
@@ -8,6 +8,7 @@ import { translateError } from '@/i18n/translate-error';
 import { useServices } from '@/services/services-context';
 import { useToast } from '@/ui/toast';
 
+import { useExclusiveTask } from './use-exclusive-task';
 import { useProgress } from './use-progress';
 
 export type ShareRequest = {
@@ -20,8 +21,8 @@ export type ShareRequest = {
 );
 
 export type FileSharing = {
-  /** Resolves to true once the share sheet has closed, and to false after an error toast or a second tap. */
-  shareFile: (request: ShareRequest) => Promise<boolean>;
+  /** Resolves to true once the share sheet has closed, to false after an error, and to undefined for a second tap. */
+  shareFile: (request: ShareRequest) => Promise<boolean | undefined>;
   isPending: boolean;
   /** The progress of `write`, from 0 to 1. */
   fraction: number;
@@ -34,8 +35,6 @@ export function useShareFile(): FileSharing {
   const { showToast } = useToast();
   const { fraction, onProgress, resetProgress } = useProgress();
   const [isPending, setIsPending] = useState(false);
-  // `isPending` changes only with the next render, which a second tap can precede.
-  const isRunningRef = useRef(false);
 
   async function createFile(request: ShareRequest): Promise<string> {
     const fileName = `${request.baseName}-${getToday(clock)}.${request.extension}`;
@@ -46,8 +45,6 @@ export function useShareFile(): FileSharing {
   }
 
   async function shareFile(request: ShareRequest): Promise<boolean> {
-    if (isRunningRef.current) return false;
-    isRunningRef.current = true;
     resetProgress();
     setIsPending(true);
     try {
@@ -60,10 +57,9 @@ export function useShareFile(): FileSharing {
       showToast({ tone: 'error', message: translateError(t, { code }) });
       return false;
     } finally {
-      isRunningRef.current = false;
       setIsPending(false);
     }
   }
 
-  return { shareFile, isPending, fraction };
+  return { shareFile: useExclusiveTask(shareFile), isPending, fraction };
 }

@@ -29,7 +29,7 @@ type ReviewFooterProps = { step: ReviewStep; onMove: (position: ReviewPosition) 
 
 function ReviewFooter({ step: { index, pairCount, suspect }, onMove }: ReviewFooterProps): ReactNode {
   const { t } = useTranslation();
-  const clearFlag = useCommand(clearDuplicateFlag, { successMessage: t('duplicates.cleared') });
+  const clearFlagCommand = useCommand(clearDuplicateFlag, { successMessage: t('duplicates.cleared') });
   return (
     <Row>
       {pairCount > 1 && (
@@ -42,8 +42,8 @@ function ReviewFooter({ step: { index, pairCount, suspect }, onMove }: ReviewFoo
       )}
       <Button
         label={t('duplicates.notDuplicate')}
-        isLoading={clearFlag.isPending}
-        onPress={() => clearFlag.run(suspect.id)}
+        isLoading={clearFlagCommand.isPending}
+        onPress={() => clearFlagCommand.run(suspect.id)}
         style={{ flex: 1 }}
       />
       {pairCount > 1 && (

@@ -33,7 +33,7 @@ export function useTransactionExport(filter: TransactionFilter): TransactionExpo
   const [parts, setParts] = useState<ExportPart[] | null>(null);
   const [sharedIndexes, setSharedIndexes] = useState<number[]>([]);
 
-  function shareRows(baseName: string, range?: ExportPart): Promise<boolean> {
+  function shareRows(baseName: string, range?: ExportPart): Promise<boolean | undefined> {
     return shareFile({
       baseName,
       extension: 'csv',
@@ -56,7 +56,7 @@ export function useTransactionExport(filter: TransactionFilter): TransactionExpo
     setParts(newParts);
   }
 
-  const split = useCommand(
+  const listPartsCommand = useCommand(
     async (context) => createSuccess(await listExportParts(context, filter, MAX_IMPORT_ROW_COUNT)),
     {
       isSaved: () => false,
@@ -66,7 +66,7 @@ export function useTransactionExport(filter: TransactionFilter): TransactionExpo
   );
 
   return {
-    startExport: () => void split.run(),
+    startExport: () => void listPartsCommand.run(),
     parts,
     sharedIndexes,
     shareAllRows: () => void shareRows(BASE_NAME),

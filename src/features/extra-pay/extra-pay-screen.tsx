@@ -7,10 +7,10 @@ import { View } from 'react-native';
 
 import { getMonthRange } from '@/core/common/date-range';
 import { listExtraPayViews, sumActiveExtraPay } from '@/core/labour/extra-pay-views';
+import { MonthStepper } from '@/features/common/month-stepper';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { getExtraPayEditorHref } from '@/features/labour/labour-href';
-import { MonthStepper } from '@/features/labour/month-stepper';
-import { useToday } from '@/services/today';
+import { useLatestEntryDate, useToday } from '@/services/today';
 import { Button } from '@/ui/button';
 import { getRowPosition } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
@@ -24,6 +24,7 @@ import { ExtraPayRow } from './extra-pay-row';
 
 export function ExtraPayScreen(): ReactNode {
   const { t } = useTranslation();
+  const latestDate = useLatestEntryDate();
   const [month, setMonth] = useState(getMonthRange(useToday()));
   const query = useCoreQuery(['extraPayList', month], async (context) => {
     const records = await listExtraPayViews(context, { range: month });
@@ -33,7 +34,7 @@ export function ExtraPayScreen(): ReactNode {
     <Screen
       title={t('extraPay.title')}
       isScrollable={false}
-      toolbar={<MonthStepper month={month} onChange={setMonth} />}
+      toolbar={<MonthStepper latestDate={latestDate} month={month} onChange={setMonth} />}
       footer={
         <Button
           icon={Plus}

@@ -22,14 +22,17 @@ type ReadOnlyExtraPayProps = { record: ExtraPay; finalisedRun?: PayrollRun | nul
 export function ReadOnlyExtraPay({ record, finalisedRun, isRefund }: ReadOnlyExtraPayProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatter();
-  const restore = useCommand(restoreExtraPay, { successMessage: t('extraPay.restored'), onSuccess: goBack });
+  const restoreCommand = useCommand(restoreExtraPay, {
+    successMessage: t('extraPay.restored'),
+    onSuccess: goBack,
+  });
   const { quantityThousandths, unit, unitRate } = record;
   const restoreButton = record.status === 'void' && !finalisedRun && (
     <Button
       icon={RotateCcw}
       label={t('transactions.restore.action')}
-      isLoading={restore.isPending}
-      onPress={() => restore.run(record.id)}
+      isLoading={restoreCommand.isPending}
+      onPress={() => restoreCommand.run(record.id)}
     />
   );
   return (

@@ -2,11 +2,10 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { clearImportFlags, type FlaggedImport, findFlaggedImport } from '@/core/import/import-flags';
-import { useCommand } from '@/features/common/use-command';
+import { clearImportFlags, findFlaggedImport, type FlaggedImport } from '@/core/import/import-flags';
 import { useConfirm } from '@/features/common/use-confirm';
 import { useCoreQuery } from '@/features/common/use-core-query';
-import { useProgress } from '@/features/common/use-progress';
+import { useProgressCommand } from '@/features/common/use-progress-command';
 import { Banner } from '@/ui/banner';
 import { ProgressBar } from '@/ui/progress-bar';
 
@@ -17,8 +16,7 @@ export function ImportFlagsBanner({ batchId }: { batchId: string }): ReactNode {
   const { data: flaggedImport } = useCoreQuery(['flaggedImport', batchId], (context) =>
     findFlaggedImport(context, batchId),
   );
-  const { fraction, onProgress, resetProgress } = useProgress();
-  const clear = useCommand((context) => clearImportFlags(context, batchId, onProgress), {
+  const clearCommand = useProgressCommand(clearImportFlags, {
     successMessage: (count) => t('import.flags.cleared', { count }),
   });
 
@@ -28,12 +26,11 @@ export function ImportFlagsBanner({ batchId }: { batchId: string }): ReactNode {
       message: t('import.flags.clearMessage', { fileName }),
       confirmLabel: t('import.flags.clearConfirm'),
     });
-    if (!isConfirmed) return;
-    resetProgress();
-    await clear.run();
+    if (isConfirmed) await clearCommand.run(batchId);
   }
 
-  if (clear.isPending) return <ProgressBar label={t('import.flags.clearing')} fraction={fraction} />;
+  if (clearCommand.isPending)
+    return <ProgressBar label={t('import.flags.clearing')} fraction={clearCommand.fraction} />;
   if (!flaggedImport || flaggedImport.suspectedCount < 2) return null;
   return (
     <Banner

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { listImportBatches, undoImport } from '@/core/import/import-batches';
 import { IMPORT_TARGETS, type ImportBatch } from '@/db/tables/import';
-import { useCommand } from '@/features/common/use-command';
 import { useConfirm } from '@/features/common/use-confirm';
 import { useCoreQuery } from '@/features/common/use-core-query';
-import { useProgress } from '@/features/common/use-progress';
+import { useProgressCommand } from '@/features/common/use-progress-command';
 import { ImportStatementCard } from '@/features/reconciliation/import-statement-card';
 import { ListCard } from '@/ui/card';
 import { IconBadge } from '@/ui/icon-badge';
@@ -52,8 +51,7 @@ export function ImportScreen(): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const query = useCoreQuery(['importBatches'], listImportBatches);
-  const { fraction, onProgress, resetProgress } = useProgress();
-  const undo = useCommand((context, batchId: string) => undoImport(context, batchId, onProgress), {
+  const undoCommand = useProgressCommand(undoImport, {
     successMessage: (count) => (count > 0 ? t('import.batches.voided', { count }) : t('statement.undone')),
   });
 
@@ -64,16 +62,18 @@ export function ImportScreen(): ReactNode {
       confirmLabel: t('import.batches.undo'),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    resetProgress();
-    await undo.run(id);
+    if (isConfirmed) await undoCommand.run(id);
   }
 
   return (
     <Screen
       title={t('import.title')}
       isScrollable={false}
-      footer={undo.isPending && <ProgressBar label={t('import.batches.undoing')} fraction={fraction} />}
+      footer={
+        undoCommand.isPending && (
+          <ProgressBar label={t('import.batches.undoing')} fraction={undoCommand.fraction} />
+        )
+      }
     >
       <QueryView query={query}>
         {(batches) => (

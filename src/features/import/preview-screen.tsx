@@ -38,7 +38,7 @@ export function PreviewScreen({ fileId, file, onPickFile, onImported }: PreviewS
   const [keptRowNumbers, setKeptRowNumbers] = useState<ReadonlySet<number>>(new Set());
   const { fraction, onProgress, resetProgress } = useProgress();
 
-  const commit = useCommand(
+  const commitCommand = useCommand(
     (context, request: CommitRequest) => {
       resetProgress();
       return commitImport(context, request, onProgress);
@@ -55,10 +55,10 @@ export function PreviewScreen({ fileId, file, onPickFile, onImported }: PreviewS
     ['importPreview', fileId, answers, createsMissingParties],
     (context) => previewImport(context, file, { answers, createsMissingParties }, onProgress),
     // The commit invalidates every query, and this one must not then check the whole file again.
-    { keepsPreviousData: true, isEnabled: !commit.isPending },
+    { keepsPreviousData: true, isEnabled: !commitCommand.isPending },
   );
   // Other screens would wait for the database until the commit ends.
-  usePreventRemove(commit.isPending, () => showToast({ message: t('import.preview.importing') }));
+  usePreventRemove(commitCommand.isPending, () => showToast({ message: t('import.preview.importing') }));
 
   const preview = query.data?.status === 'ready' && !query.error ? query.data.preview : null;
   const request = useMemo(
@@ -68,19 +68,20 @@ export function PreviewScreen({ fileId, file, onPickFile, onImported }: PreviewS
   const rowsToImport = useMemo(() => (request ? listRowsToImport(request) : []), [request]);
 
   function renderFooter(): ReactNode {
-    if (commit.isPending) return <ProgressBar label={t('import.preview.importing')} fraction={fraction} />;
+    if (commitCommand.isPending)
+      return <ProgressBar label={t('import.preview.importing')} fraction={fraction} />;
     if (query.isFetching) return <ProgressBar label={t('import.preview.checking')} fraction={fraction} />;
     if (!request) return null;
     const count = rowsToImport.length;
     const label = count > 0 ? t(`import.commit.${file.target}`, { count }) : t('import.preview.nothing');
-    return <Button label={label} isDisabled={count === 0} onPress={() => commit.run(request)} />;
+    return <Button label={label} isDisabled={count === 0} onPress={() => commitCommand.run(request)} />;
   }
 
   const fileCard = (
     <FileCard
       fileName={file.name}
       subtitle={`${t('import.preview.rowCount', { count: file.rows.length })} · ${t(`import.targets.${file.target}.name`)}`}
-      onChange={commit.isPending ? undefined : onPickFile}
+      onChange={commitCommand.isPending ? undefined : onPickFile}
     />
   );
   return (
@@ -99,7 +100,7 @@ export function PreviewScreen({ fileId, file, onPickFile, onImported }: PreviewS
               fileCard={fileCard}
               keptRowNumbers={keptRowNumbers}
               onChangeKeptRows={setKeptRowNumbers}
-              isReadOnly={commit.isPending}
+              isReadOnly={commitCommand.isPending}
               options={
                 <>
                   <FormatAnswers answers={answers} onReset={() => setAnswers({})} />
@@ -108,7 +109,7 @@ export function PreviewScreen({ fileId, file, onPickFile, onImported }: PreviewS
                     rowsToImport={rowsToImport}
                     value={createsMissingParties}
                     onChange={setCreatesMissingParties}
-                    isDisabled={commit.isPending || query.isFetching}
+                    isDisabled={commitCommand.isPending || query.isFetching}
                   />
                 </>
               }

@@ -1,8 +1,9 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { FileError, type ReadableFile } from '@/core/common/devices/files';
 import { createFailure, type Result } from '@/core/common/result';
 import { checkFileSize } from '@/core/import/table/decode-file';
+import { useExclusiveTask } from '@/features/common/use-exclusive-task';
 import { useServices } from '@/services/services-context';
 
 type PickedFile<Content> = {
@@ -32,8 +33,6 @@ export function useTableFile<Content>(
   const { documentPicker, generateId, haptics } = useServices();
   const [pickedFile, setPickedFile] = useState<PickedFile<Content> | null>(null);
   const [isReading, setIsReading] = useState(false);
-  // The native picker rejects a second call while it is open.
-  const isRunningRef = useRef(false);
 
   async function readFile(file: ReadableFile): Promise<Result<Content>> {
     const sizeResult = checkFileSize(file.byteCount);
@@ -46,8 +45,6 @@ export function useTableFile<Content>(
   }
 
   async function pickFile(): Promise<void> {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
     try {
       const file = await documentPicker.pickFile('table');
       if (!file) return;
@@ -56,10 +53,15 @@ export function useTableFile<Content>(
     } catch (error) {
       showResult('', convertFileError(error));
     } finally {
-      isRunningRef.current = false;
       setIsReading(false);
     }
   }
 
-  return { pickedFile, isReading, pickFile, clearFile: () => setPickedFile(null) };
+  // The native picker rejects a second call while it is open.
+  return {
+    pickedFile,
+    isReading,
+    pickFile: useExclusiveTask(pickFile),
+    clearFile: () => setPickedFile(null),
+  };
 }

@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type Action, Button } from '@/ui/button';
@@ -9,8 +9,7 @@ import { Icon, type IconComponent } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { createStyles } from '@/ui/theme/create-styles';
 import { MIN_TOUCH_SIZE } from '@/ui/theme/metrics';
-
-const MIN_TALL_WINDOW_HEIGHT = 760;
+import { useIsWindowTall } from '@/ui/use-is-window-tall';
 
 export type LockLayoutProps = {
   icon?: IconComponent;
@@ -35,7 +34,7 @@ export function LockLayout({
 }: LockLayoutProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isTall = useIsWindowTall();
   const logoSize = isTall || !keypad ? 80 : 56;
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>

@@ -32,9 +32,9 @@ import {
 import { MasterList } from './master-list';
 import { getMasterDetailHref, getMasterEditorHref, LISTED_TABLES, useMasterParams } from './master-routes';
 
-type HubData = { records: AnyMaster[]; subcategories: Subcategory[] };
+type MasterListData = { records: AnyMaster[]; subcategories: Subcategory[] };
 
-async function loadHubData(context: CoreContext, table: ListedTable): Promise<HubData> {
+async function loadMasterListData(context: CoreContext, table: ListedTable): Promise<MasterListData> {
   return {
     records: table === 'accounts' ? await listAccountBalances(context) : await listMasters(context, table),
     subcategories: table === 'categories' ? await listMasters(context, 'subcategories') : [],
@@ -45,7 +45,7 @@ async function loadHubData(context: CoreContext, table: ListedTable): Promise<Hu
 function createSections(
   t: TFunction,
   table: ListedTable,
-  data: HubData,
+  data: MasterListData,
   searchText: string,
 ): MasterSection[] {
   const activeRecords = data.records.filter((record) => !record.isArchived);
@@ -68,7 +68,7 @@ export function MastersScreen(): ReactNode {
   const params = useMasterParams();
   const [table, setTable] = useState(params.table === 'subcategories' ? 'categories' : params.table);
   const [searchText, setSearchText] = useState('');
-  const query = useCoreQuery(['mastersHub', table], (context) => loadHubData(context, table));
+  const query = useCoreQuery(['masterList', table], (context) => loadMasterListData(context, table));
 
   function selectTable(newTable: ListedTable): void {
     setTable(newTable);

@@ -26,8 +26,8 @@ export function DraftActions({ details }: { details: RunDetails }): ReactNode {
   const { showToast } = useToast();
   const confirm = useConfirm();
   const { run, totals, unmarkedDays, finalisationError } = details;
-  const finalisation = useCommand(finalisePayrollRun, { successMessage: t('payroll.run.finalised') });
-  const deletion = useCommand(deletePayrollRun, {
+  const finaliseCommand = useCommand(finalisePayrollRun, { successMessage: t('payroll.run.finalised') });
+  const deleteCommand = useCommand(deletePayrollRun, {
     successMessage: t('payroll.run.deleted'),
     onSuccess: goBack,
   });
@@ -45,7 +45,7 @@ export function DraftActions({ details }: { details: RunDetails }): ReactNode {
       message: paragraphs.join('\n\n'),
       confirmLabel: t('payroll.run.finalise'),
     });
-    if (isConfirmed) await finalisation.run(run.id);
+    if (isConfirmed) await finaliseCommand.run(run.id);
   }
 
   async function deleteRun(): Promise<void> {
@@ -55,7 +55,7 @@ export function DraftActions({ details }: { details: RunDetails }): ReactNode {
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) await deletion.run(run.id);
+    if (isConfirmed) await deleteCommand.run(run.id);
   }
 
   return (
@@ -69,7 +69,7 @@ export function DraftActions({ details }: { details: RunDetails }): ReactNode {
         />
         <Button variant="secondary" icon={Trash} label={t('payroll.run.delete')} onPress={deleteRun} />
       </EqualColumns>
-      <Button label={t('payroll.run.finalise')} isLoading={finalisation.isPending} onPress={finaliseRun} />
+      <Button label={t('payroll.run.finalise')} isLoading={finaliseCommand.isPending} onPress={finaliseRun} />
     </>
   );
 }

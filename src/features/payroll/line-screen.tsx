@@ -12,6 +12,7 @@ import { useCoreQuery } from '@/features/common/use-core-query';
 import { getWorkerHref } from '@/features/labour/labour-href';
 import { getMasterEditorHref } from '@/features/masters/master-routes';
 import { useReconciledGuard } from '@/features/reconciliation/use-reconciled-guard';
+import { getTransactionHref } from '@/features/transactions/transaction-hrefs';
 import { useServices } from '@/services/services-context';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -45,6 +46,7 @@ function LineContent({ details }: { details: LineDetails }): ReactNode {
   const getRunTitle = useRunTitle();
   const [isPaying, setIsPaying] = useState(false);
   const { run, line } = details;
+  const { transactionId } = line;
   const isPaymentVoid = run.status === 'paid' && isLineUnpaid(line);
   return (
     <Screen
@@ -68,11 +70,11 @@ function LineContent({ details }: { details: LineDetails }): ReactNode {
       <LineEarnings details={details} />
       <LineDeductions details={details} />
       <ListCard>
-        {line.transactionId && (
+        {transactionId && (
           <ListRow
             title={t('payroll.line.paidFrom', { account: line.accountName ?? '' })}
             actionLabel={t('payroll.line.viewPayment')}
-            onPress={() => router.navigate(`/transactions/${line.transactionId}`)}
+            onPress={() => router.navigate(getTransactionHref(transactionId))}
           />
         )}
         <ListRow

@@ -24,7 +24,7 @@ import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/theme/metrics';
 import { VirtualisedList } from '@/ui/virtualised-list';
 
-import { AccountNeeds } from './account-needs';
+import { AccountPayouts } from './account-payouts';
 import { PaymentFields } from './payment-fields';
 import { useRunTitle } from './run-queries';
 import { usePaymentForm } from './use-payment-form';
@@ -73,7 +73,7 @@ function PaymentForm({
   const header = (
     <Column style={{ paddingBottom: SPACING.md }}>
       <PaymentFields form={form} run={run} />
-      <AccountNeeds accounts={accounts} linesByAccountId={groupBy(payableLines, getAccountId)} />
+      <AccountPayouts accounts={accounts} linesByAccountId={groupBy(payableLines, getAccountId)} />
       {payableLines.length > 0 && (
         <>
           <SectionHeader title={t('payroll.run.workers')} />

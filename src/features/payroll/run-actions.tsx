@@ -22,7 +22,7 @@ export function RunActions({ details }: { details: RunDetails }): ReactNode {
   const confirm = useConfirm();
   const { data: account } = useCoreQuery(['defaultAccount'], findDefaultAccount);
   const { run, totals, canReopen } = details;
-  const reopening = useCommand(reopenPayrollRun, { successMessage: t('payroll.run.reopened') });
+  const reopenCommand = useCommand(reopenPayrollRun, { successMessage: t('payroll.run.reopened') });
 
   async function reopenRun(): Promise<void> {
     const isConfirmed = await confirm({
@@ -30,7 +30,7 @@ export function RunActions({ details }: { details: RunDetails }): ReactNode {
       message: t('payroll.run.reopenMessage'),
       confirmLabel: t('payroll.run.reopen'),
     });
-    if (isConfirmed) await reopening.run(run.id);
+    if (isConfirmed) await reopenCommand.run(run.id);
   }
 
   function getPayLabel(): string {

@@ -23,7 +23,7 @@ import { VirtualisedList } from '@/ui/virtualised-list';
 
 import { getPeriodEditorHref, getRunHref } from './payroll-hrefs';
 import { useRunTitle } from './run-queries';
-import { RunStatusBadge, STATUS_TINTS } from './run-status-badge';
+import { RUN_STATUS_TINTS, RunStatusBadge } from './run-status-badge';
 
 const STATUS_ICONS = { draft: CalendarClock, finalised: Lock, paid: CalendarCheck };
 
@@ -75,7 +75,7 @@ function RunRow({ run, position }: { run: RunSummary; position: RowPosition }): 
   return (
     <ListRow
       position={position}
-      leading={<IconBadge icon={STATUS_ICONS[status]} tint={STATUS_TINTS[status]} />}
+      leading={<IconBadge icon={STATUS_ICONS[status]} tint={RUN_STATUS_TINTS[status]} />}
       title={getRunTitle(run)}
       subtitle={
         isDraft ? t('payroll.list.draftSubtitle') : t('payroll.workerCount', { count: run.workerCount })

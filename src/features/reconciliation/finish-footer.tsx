@@ -22,7 +22,7 @@ export function FinishFooter({ account, draft, onFinished }: FinishFooterProps):
   const amount = Math.abs(difference);
   const isBalanced = difference === 0;
   const comparison = difference > 0 ? 'more' : 'less';
-  const finish = useCommand(
+  const finishCommand = useCommand(
     (context) => finishReconciliation(context, { accountId: account.id, adjustment: difference }),
     {
       onSuccess: () => onFinished(draft),
@@ -41,7 +41,7 @@ export function FinishFooter({ account, draft, onFinished }: FinishFooterProps):
   }
 
   async function confirmAndFinish(): Promise<void> {
-    if (isBalanced || (await confirmAdjustment())) await finish.run();
+    if (isBalanced || (await confirmAdjustment())) await finishCommand.run();
   }
 
   return (
@@ -58,7 +58,7 @@ export function FinishFooter({ account, draft, onFinished }: FinishFooterProps):
       <Button
         variant={isBalanced ? 'primary' : 'secondary'}
         label={t(isBalanced ? 'reconciliation.finish.action' : 'reconciliation.finish.withAdjustment')}
-        isLoading={finish.isPending}
+        isLoading={finishCommand.isPending}
         onPress={confirmAndFinish}
       />
     </>

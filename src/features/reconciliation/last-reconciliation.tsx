@@ -35,7 +35,7 @@ export function LastReconciliationSection({ reconciliation }: { reconciliation: 
   const { formatDate } = useFormatter();
   const confirm = useConfirm();
   const { accountId, date, balance } = reconciliation;
-  const undo = useCommand((context) => undoLastReconciliation(context, accountId), {
+  const undoCommand = useCommand((context) => undoLastReconciliation(context, accountId), {
     successMessage: t('reconciliation.last.undone'),
   });
 
@@ -46,7 +46,7 @@ export function LastReconciliationSection({ reconciliation }: { reconciliation: 
       confirmLabel: t('common.undo'),
       isDestructive: true,
     });
-    if (isConfirmed) await undo.run();
+    if (isConfirmed) await undoCommand.run();
   }
 
   return (
@@ -59,7 +59,7 @@ export function LastReconciliationSection({ reconciliation }: { reconciliation: 
           variant="danger"
           icon={Undo2}
           label={t('reconciliation.last.undo')}
-          isLoading={undo.isPending}
+          isLoading={undoCommand.isPending}
           onPress={confirmAndUndo}
         />
       </Card>

@@ -65,7 +65,9 @@ export function StatedBalanceSheet({ account, draft, onClose }: StatedBalanceShe
   const { t } = useTranslation();
   const confirm = useConfirm();
   const form = useStatedBalanceForm(account, draft, onClose);
-  const discard = useCommand((context) => discardReconciliation(context, account.id), { onSuccess: onClose });
+  const discardCommand = useCommand((context) => discardReconciliation(context, account.id), {
+    onSuccess: onClose,
+  });
 
   async function confirmAndDiscard(): Promise<void> {
     const isConfirmed = await confirm({
@@ -75,7 +77,7 @@ export function StatedBalanceSheet({ account, draft, onClose }: StatedBalanceShe
       cancelLabel: t('reconciliation.start.discardCancel'),
       isDestructive: true,
     });
-    if (isConfirmed) await discard.run();
+    if (isConfirmed) await discardCommand.run();
   }
 
   return (
@@ -84,7 +86,7 @@ export function StatedBalanceSheet({ account, draft, onClose }: StatedBalanceShe
       <Button
         variant="danger"
         label={t('reconciliation.start.discard')}
-        isLoading={discard.isPending}
+        isLoading={discardCommand.isPending}
         onPress={confirmAndDiscard}
       />
     </FormSheet>

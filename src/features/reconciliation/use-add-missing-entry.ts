@@ -4,6 +4,7 @@ import { useEffect, useRef } from 'react';
 import { tickLaterEntries } from '@/core/reconciliation/clearances';
 import type { DraftSummary } from '@/core/reconciliation/reconciliation-summary';
 import { useCommand } from '@/features/common/use-command';
+import { getTransactionEditorHref } from '@/features/transactions/transaction-hrefs';
 
 /** Returns a function that opens the editor for the difference. What the user saves there comes back ticked. */
 export function useAddMissingEntry(draft: DraftSummary): () => void {
@@ -33,8 +34,8 @@ export function useAddMissingEntry(draft: DraftSummary): () => void {
     const isDifferenceKnown = difference !== 0 && (clearedCount > 0 || unclearedCount === 0);
     const prefill = isDifferenceKnown && {
       type: difference > 0 ? 'income' : 'expense',
-      amount: String(Math.abs(difference)),
+      amount: Math.abs(difference),
     };
-    router.navigate({ pathname: '/transactions/edit', params: { accountId, date, ...prefill } });
+    router.navigate(getTransactionEditorHref({ accountId, date, ...prefill }));
   };
 }

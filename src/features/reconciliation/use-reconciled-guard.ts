@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { listReconciliationStatuses } from '@/core/reconciliation/reconciliation-status';
-import { useConfirm } from '@/features/common/use-confirm';
+import { type ConfirmOptions, useConfirm } from '@/features/common/use-confirm';
 import { useServices } from '@/services/services-context';
-
-type VoidRequest = Parameters<ReturnType<typeof useConfirm>>[0];
 
 type ReconciledGuard = {
   /** Resolves to true without asking unless the transaction is reconciled. */
   confirmEdit: (transactionId: string | null) => Promise<boolean>;
   /** Asks `request`, with a further warning if the transaction is reconciled. */
-  confirmVoid: (transactionId: string | null, request: VoidRequest) => Promise<boolean>;
+  confirmVoid: (transactionId: string | null, request: ConfirmOptions) => Promise<boolean>;
 };
 
 /** The questions that precede a change to a transaction. A null id is a record without a transaction. */

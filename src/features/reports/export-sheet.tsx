@@ -34,7 +34,7 @@ export function ExportSheet({ report, onClose }: { report: Report; onClose: () =
   const { shareFile, isPending, fraction } = useShareFile();
   const baseName = convertToKebabCase(report.kind);
 
-  async function share(request: ShareRequest): Promise<void> {
+  async function shareReport(request: ShareRequest): Promise<void> {
     if (await shareFile(request)) onClose();
   }
 
@@ -63,7 +63,7 @@ export function ExportSheet({ report, onClose }: { report: Report; onClose: () =
             leading={<IconBadge icon={FileText} tint="clay" />}
             title={t('reports.export.pdf')}
             subtitle={t('reports.export.pdfDescription')}
-            onPress={() => share({ baseName, extension: 'pdf', print: printReport })}
+            onPress={() => shareReport({ baseName, extension: 'pdf', print: printReport })}
           />
         )}
         <ListRow
@@ -71,7 +71,7 @@ export function ExportSheet({ report, onClose }: { report: Report; onClose: () =
           title={t('reports.export.csv')}
           subtitle={t('reports.export.csvDescription')}
           onPress={() =>
-            share({
+            shareReport({
               baseName,
               extension: 'csv',
               write: (file, onProgress) => writeReportCsv(report, locale, file, onProgress),

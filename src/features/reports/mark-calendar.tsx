@@ -3,19 +3,19 @@ import { View } from 'react-native';
 
 import type { ReportCells, ReportColumn } from '@/core/reports/report';
 import type { AttendanceStatus } from '@/db/tables/labour';
+import { ATTENDANCE_TINTS } from '@/features/attendance/status-style';
 import { Text } from '@/ui/text';
-import type { TintName } from '@/ui/theme/colors';
 import { createStyles } from '@/ui/theme/create-styles';
 import { useTheme } from '@/ui/theme/theme';
 
 import { useReportLocale } from './use-report-locale';
 
-const STATUS_STYLES = {
-  present: { tint: 'green', field: 'presentDays' },
-  half: { tint: 'amber', field: 'halfDays' },
-  absent: { tint: 'clay', field: 'absentDays' },
-  leave: { tint: 'blue', field: 'leaveDays' },
-} as const satisfies Record<AttendanceStatus, { tint: TintName; field: string }>;
+const STATUS_FIELDS = {
+  present: 'presentDays',
+  half: 'halfDays',
+  absent: 'absentDays',
+  leave: 'leaveDays',
+} as const;
 
 /** One worker's line of a muster roll, wrapped into weeks. */
 export function MarkCalendar({ columns, cells }: { columns: ReportColumn[]; cells: ReportCells }): ReactNode {
@@ -29,14 +29,14 @@ export function MarkCalendar({ columns, cells }: { columns: ReportColumn[]; cell
   }));
   const description = days
     .flatMap(({ label, status }) =>
-      status ? `${label} ${translate(`fields.${STATUS_STYLES[status].field}`)}` : [],
+      status ? `${label} ${translate(`fields.${STATUS_FIELDS[status]}`)}` : [],
     )
     .join(', ');
   return (
     <View accessible aria-label={description} style={styles.calendar}>
       {days.map(({ key, label, status }) => {
         const { foreground, background } = status
-          ? tints[STATUS_STYLES[status].tint]
+          ? tints[ATTENDANCE_TINTS[status]]
           : { foreground: colors.textSecondary, background: colors.background };
         return (
           <View key={key} style={[styles.day, { backgroundColor: background }]}>

@@ -5,6 +5,7 @@ import { getHistoryHref } from '@/features/history/history-href';
 import { getWorkerHref } from '@/features/labour/labour-href';
 import { getMasterDetailHref } from '@/features/masters/master-routes';
 import { getLineHref, getRunHref } from '@/features/payroll/payroll-hrefs';
+import { getTransactionHref } from '@/features/transactions/transaction-hrefs';
 import { pushScreen } from '@/ui/screen';
 
 import { getReportHref } from './report-href';
@@ -16,7 +17,7 @@ function getTargetHref(target: ReportTarget, title: string): Href {
     case 'report':
       return getReportHref(target.request);
     case 'transaction':
-      return `/transactions/${target.id}`;
+      return getTransactionHref(target.id);
     case 'asset':
       return getMasterDetailHref('assets', target.id);
     case 'worker':

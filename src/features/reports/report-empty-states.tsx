@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { REPORT_OPTIONS, type ReportKind } from '@/core/reports/report-request';
 import { getMasterEditorHref, getMastersHref } from '@/features/masters/master-routes';
 import { MasterPicker } from '@/features/masters/pickers/master-picker';
+import { getTransactionEditorHref } from '@/features/transactions/transaction-hrefs';
 import { EmptyState } from '@/ui/empty-state';
 
 import { REPORT_STYLES } from './report-styles';
@@ -13,7 +14,7 @@ import type { RequestProps } from './report-toolbar';
 
 const ACTIONS = {
   addAsset: () => router.navigate(getMasterEditorHref('assets')),
-  addTransaction: () => router.navigate('/transactions/edit'),
+  addTransaction: () => router.navigate(getTransactionEditorHref()),
   openCategories: () => router.navigate(getMastersHref('categories')),
   // `navigate` would put a second set of tabs above the report.
   openLabour: () => router.dismissTo('/labour'),

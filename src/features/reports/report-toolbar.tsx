@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type DateRange, shiftRange } from '@/core/common/date-range';
 import { getRunPeriod } from '@/core/labour/payroll/run-commands';
 import {
   FILTER_TABLES,
@@ -10,6 +9,7 @@ import {
   type ReportRequest,
 } from '@/core/reports/report-request';
 import type { PayrollRun } from '@/db/tables/labour';
+import { MonthStepper } from '@/features/common/month-stepper';
 import { PeriodStepper } from '@/features/common/period-stepper';
 import { MasterField } from '@/features/masters/pickers/master-picker';
 import { useToday } from '@/services/today';
@@ -18,26 +18,6 @@ import { OptionSheet } from '@/ui/select-field';
 import { Stepper } from '@/ui/stepper';
 
 export type RequestProps = { request: ReportRequest; onChange: (changes: Partial<ReportRequest>) => void };
-
-function MonthStepper({
-  value,
-  onChange,
-}: {
-  value: DateRange;
-  onChange: (range: DateRange) => void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const today = useToday();
-  return (
-    <Stepper
-      label={useFormatter().formatMonth(value.start)}
-      previousLabel={t('common.period.previous')}
-      nextLabel={t('common.period.next')}
-      onPrevious={() => onChange(shiftRange(value, -1))}
-      onNext={value.end < today ? () => onChange(shiftRange(value, 1)) : undefined}
-    />
-  );
-}
 
 type RunStepperProps = { runs: PayrollRun[]; value?: string; onChange: (payrollRunId: string) => void };
 
@@ -74,6 +54,7 @@ function RunStepper({ runs, value, onChange }: RunStepperProps): ReactNode {
 /** The controls that stay above the report: its subject and its period. */
 export function ReportToolbar({ request, runs, onChange }: RequestProps & { runs: PayrollRun[] }): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   const { kind, range, filters, payrollRunId } = request;
   const { period, subject } = REPORT_OPTIONS[kind];
   return (
@@ -90,7 +71,9 @@ export function ReportToolbar({ request, runs, onChange }: RequestProps & { runs
         />
       )}
       {period === 'range' && <PeriodStepper value={range} onChange={(value) => onChange({ range: value })} />}
-      {period === 'month' && <MonthStepper value={range} onChange={(value) => onChange({ range: value })} />}
+      {period === 'month' && (
+        <MonthStepper month={range} latestDate={today} onChange={(value) => onChange({ range: value })} />
+      )}
       {period === 'payrollRun' && (
         <RunStepper runs={runs} value={payrollRunId} onChange={(id) => onChange({ payrollRunId: id })} />
       )}

@@ -85,7 +85,7 @@ export function FarmSettings(): ReactNode {
   const { t } = useTranslation();
   const organisation = useOrganisation();
   const monthOptions = useMonthOptions();
-  const { run: update } = useCommand(updateOrganisation, { successMessage: t('common.saved') });
+  const { run: saveSettings } = useCommand(updateOrganisation, { successMessage: t('common.saved') });
   return (
     <ListCard>
       <SettingRow
@@ -95,16 +95,16 @@ export function FarmSettings(): ReactNode {
         currentValue={organisation.name}
         onPress={() => router.navigate('/settings/organisation/edit')}
       />
-      <CurrencyRow onChange={(currencyCode) => update({ currencyCode })} />
+      <CurrencyRow onChange={(currencyCode) => saveSettings({ currencyCode })} />
       <OptionRow
         title={t('common.organisation.fyStartMonth')}
         icon={CalendarRange}
         tint="blue"
         options={monthOptions}
         value={organisation.fyStartMonth}
-        onChange={(fyStartMonth) => update({ fyStartMonth })}
+        onChange={(fyStartMonth) => saveSettings({ fyStartMonth })}
       />
-      <DefaultAccountRow onChange={(defaultAccountId) => update({ defaultAccountId })} />
+      <DefaultAccountRow onChange={(defaultAccountId) => saveSettings({ defaultAccountId })} />
       <SettingRow
         title={t('settings.overtime.title')}
         icon={Clock}

@@ -15,12 +15,12 @@ import { LocaleProvider } from '@/ui/locale';
 
 import { FailureScreen } from './failure-screen';
 
-export interface DatabaseProviderProps {
+export type DatabaseProviderProps = {
   services: DeviceServices;
   /** Called at launch, and again each time the user retries after it failed. */
   openDatabase: () => Promise<Database>;
   children: ReactNode;
-}
+};
 
 type Startup =
   | { status: 'ready'; services: Services; queryClient: QueryClient }

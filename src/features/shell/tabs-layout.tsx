@@ -8,6 +8,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getTransactionEditorHref } from '@/features/transactions/transaction-hrefs';
 import { TabBar, type TabBarItem } from '@/ui/tab-bar';
 import { useTheme } from '@/ui/theme/theme';
 
@@ -33,7 +34,7 @@ function AppTabBar({ state, navigateToTab }: BottomTabBarProps): ReactNode {
     label: t('shell.tabs.add'),
     icon: Plus,
     isAction: true,
-    onPress: () => router.navigate('/transactions/edit'),
+    onPress: () => router.navigate(getTransactionEditorHref()),
   });
   return <TabBar items={items} />;
 }

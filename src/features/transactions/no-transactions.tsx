@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/ui/empty-state';
 
+import { getTransactionEditorHref } from './transaction-hrefs';
+
 export function NoTransactions(): ReactNode {
   const { t } = useTranslation();
   return (
@@ -14,7 +16,7 @@ export function NoTransactions(): ReactNode {
       action={{
         label: t('dashboard.empty.action'),
         icon: Plus,
-        onPress: () => router.navigate('/transactions/edit'),
+        onPress: () => router.navigate(getTransactionEditorHref()),
       }}
       secondaryAction={{ label: t('import.fromFile'), onPress: () => router.navigate('/import') }}
     />

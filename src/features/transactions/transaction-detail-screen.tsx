@@ -25,6 +25,7 @@ import { Text } from '@/ui/text';
 import { AuditTrail } from './audit-trail';
 import { MissingTransaction } from './missing-transaction';
 import { listDisplayFields } from './transaction-fields';
+import { getTransactionEditorHref } from './transaction-hrefs';
 import { getTransactionTitle, TransactionAmount, TransactionBadge } from './transaction-row';
 import { useTransactionActions } from './use-transaction-actions';
 
@@ -88,7 +89,7 @@ function DetailFooter({ transaction }: DetailProps): ReactNode {
   const { t } = useTranslation();
   const { openEditor, restore, isPending } = useTransactionActions();
   const repeatTransaction = (): void =>
-    router.navigate({ pathname: '/transactions/edit', params: { repeatId: transaction.id } });
+    router.navigate(getTransactionEditorHref({ repeatId: transaction.id }));
   if (transaction.status === 'void') {
     return (
       <Button

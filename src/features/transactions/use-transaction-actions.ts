@@ -9,6 +9,7 @@ import type { TransactionView } from '@/core/ledger/transaction-views';
 import { useCommand } from '@/features/common/use-command';
 import { useReconciledGuard } from '@/features/reconciliation/use-reconciled-guard';
 
+import { getTransactionEditorHref, getTransactionHref } from './transaction-hrefs';
 import { getTransactionTitle } from './transaction-row';
 
 type TransactionActions = {
@@ -19,7 +20,7 @@ type TransactionActions = {
 };
 
 export function openTransaction(id: string): void {
-  router.navigate({ pathname: '/transactions/[id]', params: { id } });
+  router.navigate(getTransactionHref(id));
 }
 
 function voidBySource(context: CoreContext, transaction: TransactionView): Promise<Result<void>> {
@@ -44,7 +45,7 @@ export function useTransactionActions(): TransactionActions {
   });
 
   async function openEditor({ id }: TransactionView): Promise<void> {
-    if (await confirmEdit(id)) router.navigate({ pathname: '/transactions/edit', params: { id } });
+    if (await confirmEdit(id)) router.navigate(getTransactionEditorHref({ id }));
   }
 
   async function confirmAndVoid(transaction: TransactionView): Promise<void> {

@@ -8,9 +8,9 @@ import { type DateRange, listDates } from '@/core/common/date-range';
 import { formatHours } from '@/core/labour/format-work';
 import type { WorkerStatement } from '@/core/labour/worker-statement';
 import { ATTENDANCE_STATUSES } from '@/db/tables/labour';
-import { STATUS_TINTS } from '@/features/attendance/status-style';
+import { ATTENDANCE_TINTS } from '@/features/attendance/status-style';
 import { getLabourHref } from '@/features/labour/labour-href';
-import { useToday } from '@/services/today';
+import { useLatestEntryDate, useToday } from '@/services/today';
 import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { useFormatter } from '@/ui/locale';
@@ -53,7 +53,7 @@ export function AttendanceCalendar({ month, marks }: { month: DateRange; marks: 
         {ATTENDANCE_STATUSES.map((status) => (
           <Badge
             key={status}
-            tint={STATUS_TINTS[status]}
+            tint={ATTENDANCE_TINTS[status]}
             label={`${t(`attendance.statuses.${status}`)} ${marks.filter((mark) => mark.status === status).length}`}
           />
         ))}
@@ -65,11 +65,12 @@ export function AttendanceCalendar({ month, marks }: { month: DateRange; marks: 
 /** Opens the attendance sheet of `date`. */
 function CalendarDay({ date, mark }: { date: CalendarDate; mark: Mark | undefined }): ReactNode {
   const { t } = useTranslation();
+  const latestDate = useLatestEntryDate();
   const styles = useStyles();
   const { colors, tints } = useTheme();
   const { formatShortDate } = useFormatter();
   const today = useToday();
-  const tint = mark && tints[STATUS_TINTS[mark.status]];
+  const tint = mark && tints[ATTENDANCE_TINTS[mark.status]];
   const hours = mark?.overtimeMinutes ? formatHours(mark.overtimeMinutes) : null;
   const description = [
     mark ? t(`attendance.statuses.${mark.status}`) : t('workers.unmarked'),
@@ -83,7 +84,7 @@ function CalendarDay({ date, mark }: { date: CalendarDate; mark: Mark | undefine
     <Pressable
       role="button"
       aria-label={`${formatShortDate(date)}: ${description.filter(Boolean).join(', ')}`}
-      disabled={date > addDays(today, 1)}
+      disabled={date > latestDate}
       onPress={() => router.dismissTo(getLabourHref({ segment: 'attendance', date }))}
       style={({ pressed }) => [
         styles.day,

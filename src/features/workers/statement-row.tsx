@@ -10,6 +10,7 @@ import type { StatementEntry } from '@/core/labour/worker-statement';
 import { getAdvanceHref, getSettlementHref } from '@/features/advances/advance-hrefs';
 import { RECOVERY_STYLES } from '@/features/advances/entry-rows';
 import { getLineHref } from '@/features/payroll/payroll-hrefs';
+import { getTransactionHref } from '@/features/transactions/transaction-hrefs';
 import { useToday } from '@/services/today';
 import { Amount } from '@/ui/amount';
 import { Badge } from '@/ui/badge';
@@ -23,11 +24,7 @@ type EntryStyle = { icon: IconComponent; tint: TintName; getHref: (id: string) =
 
 const ADVANCE_STYLE: EntryStyle = { icon: HandCoins, tint: 'violet', getHref: getAdvanceHref };
 const ENTRY_STYLES: Record<Exclude<StatementEntry['kind'], 'payroll'>, EntryStyle> = {
-  payment: {
-    icon: Banknote,
-    tint: 'green',
-    getHref: (id) => ({ pathname: '/transactions/[id]', params: { id } }),
-  },
+  payment: { icon: Banknote, tint: 'green', getHref: getTransactionHref },
   cash: ADVANCE_STYLE,
   opening: ADVANCE_STYLE,
   overpayment: ADVANCE_STYLE,

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { getMonthRange } from '@/core/common/date-range';
 import { getWorkerStatement } from '@/core/labour/worker-statement';
+import { MonthStepper } from '@/features/common/month-stepper';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { ExtraPayRow } from '@/features/extra-pay/extra-pay-row';
-import { MonthStepper } from '@/features/labour/month-stepper';
 import { RatedWorkRows } from '@/features/payroll/line-breakdown';
-import { useToday } from '@/services/today';
+import { useLatestEntryDate, useToday } from '@/services/today';
 import { Amount } from '@/ui/amount';
 import { Card, ListCard } from '@/ui/card';
 import { QueryView } from '@/ui/query-view';
@@ -23,6 +23,7 @@ const CALENDAR_HEIGHT = 330;
 /** One month of a worker: the calendar, what they earned, and their payroll, advances and payments. */
 export function WorkerMonth({ personId }: { personId: string }): ReactNode {
   const { t } = useTranslation();
+  const latestDate = useLatestEntryDate();
   const [selectedMonth, setSelectedMonth] = useState(getMonthRange(useToday()));
   const query = useCoreQuery(
     ['workerMonth', personId, selectedMonth],
@@ -34,7 +35,7 @@ export function WorkerMonth({ personId }: { personId: string }): ReactNode {
   );
   return (
     <>
-      <MonthStepper month={selectedMonth} onChange={setSelectedMonth} />
+      <MonthStepper latestDate={latestDate} month={selectedMonth} onChange={setSelectedMonth} />
       <QueryView query={query} skeleton={<Skeleton height={CALENDAR_HEIGHT} />}>
         {({ month, marks, work, extraPay, earnedAmount, entries }) => (
           <>

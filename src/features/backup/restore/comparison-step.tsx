@@ -19,7 +19,7 @@ import type { RestoreFlow } from './use-restore-flow';
 
 const CONFIRMATION_WORD = 'RESTORE';
 
-function Warning({ document, phone }: Comparison): ReactNode {
+function OverwriteWarning({ document, phone }: Comparison): ReactNode {
   const { t } = useTranslation();
   const { formatTimestamp } = useFormatter();
   if (!phone) return null;
@@ -85,7 +85,7 @@ export function ComparisonStep({ flow, comparison, Frame, frameProps }: Comparis
           {...changeProps}
         />
       </ListCard>
-      <Warning {...comparison} />
+      <OverwriteWarning {...comparison} />
       <ComparisonTable kind={kind} {...comparison} />
       {phone && <Text variant="secondary">{t('restore.consequence')}</Text>}
       {kind === 'configuration' && <Text variant="secondary">{t('restore.configuration.consequence')}</Text>}

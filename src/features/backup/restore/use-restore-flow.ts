@@ -34,7 +34,7 @@ export function useRestoreFlow(
   const { fraction, onProgress, resetProgress } = useProgress();
   const onFailure = (errors: AppError[]): void => setSettledState({ step: 'failed', errors });
 
-  const check = useCommand(
+  const inspectCommand = useCommand(
     (services) => {
       resetProgress();
       return prepareComparison(services, kind, onProgress);
@@ -45,7 +45,7 @@ export function useRestoreFlow(
       onFailure,
     },
   );
-  const restore = useCommand(
+  const restoreCommand = useCommand(
     (services, document: InspectedDocument) => {
       resetProgress();
       return apply(services, kind, document, onProgress);
@@ -61,15 +61,17 @@ export function useRestoreFlow(
   );
 
   function getState(): RestoreFlow['state'] {
-    if (check.isPending) return { step: 'checking' };
-    return restore.isPending && settledState.step !== 'restored' ? { step: 'restoring' } : settledState;
+    if (inspectCommand.isPending) return { step: 'checking' };
+    return restoreCommand.isPending && settledState.step !== 'restored'
+      ? { step: 'restoring' }
+      : settledState;
   }
 
   return {
     kind,
     state: getState(),
     fraction,
-    chooseSource: () => void check.run(),
-    startRestore: (document) => void restore.run(document),
+    chooseSource: () => void inspectCommand.run(),
+    startRestore: (document) => void restoreCommand.run(document),
   };
 }

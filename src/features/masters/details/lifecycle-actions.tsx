@@ -21,9 +21,13 @@ type LifecycleActionsProps = { master: MasterReference; name: string; isArchived
 export function LifecycleActions({ master, name, isArchived, isInUse }: LifecycleActionsProps): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const unarchive = useCommand(unarchiveMaster, { successMessage: t('masters.detail.unarchived', { name }) });
-  const archive = useCommand(archiveMaster, { successMessage: t('masters.detail.archived', { name }) });
-  const remove = useCommand(deleteMaster, {
+  const unarchiveCommand = useCommand(unarchiveMaster, {
+    successMessage: t('masters.detail.unarchived', { name }),
+  });
+  const archiveCommand = useCommand(archiveMaster, {
+    successMessage: t('masters.detail.archived', { name }),
+  });
+  const deleteCommand = useCommand(deleteMaster, {
     successMessage: t('masters.detail.deleted', { name }),
     onSuccess: goBack,
   });
@@ -34,7 +38,7 @@ export function LifecycleActions({ master, name, isArchived, isInUse }: Lifecycl
       message: t('masters.detail.inUseMessage'),
       confirmLabel: t('masters.detail.archive'),
     });
-    if (isAccepted) await archive.run(master);
+    if (isAccepted) await archiveCommand.run(master);
   }
 
   async function confirmDelete(): Promise<void> {
@@ -44,25 +48,25 @@ export function LifecycleActions({ master, name, isArchived, isInUse }: Lifecycl
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) await remove.run(master);
+    if (isConfirmed) await deleteCommand.run(master);
   }
 
-  const toggle = isArchived ? unarchive : archive;
+  const toggleCommand = isArchived ? unarchiveCommand : archiveCommand;
   return (
     <EqualColumns>
       <Button
         variant="secondary"
         icon={isArchived ? ArchiveRestore : Archive}
         label={t(isArchived ? 'masters.detail.unarchive' : 'masters.detail.archive')}
-        isLoading={toggle.isPending}
-        onPress={() => toggle.run(master)}
+        isLoading={toggleCommand.isPending}
+        onPress={() => toggleCommand.run(master)}
       />
       {!(isArchived && isInUse) && (
         <Button
           variant="danger"
           icon={Trash}
           label={t('common.delete')}
-          isLoading={remove.isPending}
+          isLoading={deleteCommand.isPending}
           onPress={isInUse ? offerArchive : confirmDelete}
         />
       )}

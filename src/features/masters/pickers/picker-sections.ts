@@ -39,7 +39,7 @@ export async function loadPickerData(
   };
 }
 
-function isOffered(
+function isSelectable(
   record: AnyMaster,
   { showsArchived, excludedIds, categoryType, role }: PickerFilter,
 ): boolean {
@@ -56,8 +56,8 @@ export function createPickerSections(
   filter: PickerFilter,
   searchText: string,
 ): MasterSection[] {
-  const records = data.records.filter((record) => isOffered(record, filter));
-  const subcategories = data.subcategories.filter((record) => isOffered(record, filter));
+  const records = data.records.filter((record) => isSelectable(record, filter));
+  const subcategories = data.subcategories.filter((record) => isSelectable(record, filter));
   const recordsById = new Map(records.map((record) => [record.id, record]));
   const recentRecords = data.recentIds.flatMap((id) => recordsById.get(id) ?? []).slice(0, MAX_RECENT_COUNT);
   const otherRecords = records.filter((record) => !recentRecords.includes(record));

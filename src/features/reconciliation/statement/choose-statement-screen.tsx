@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Account } from '@/db/tables/masters';
 import { AccountBadge } from '@/features/masters/master-badge';
+import { getMasterEditorHref } from '@/features/masters/master-routes';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { ListCard } from '@/ui/card';
@@ -44,7 +45,7 @@ export function ChooseStatementScreen({
           message={t('statement.guide.noAccountMessage')}
           action={{
             label: t('statement.guide.addAccount'),
-            onPress: () => router.navigate({ pathname: '/masters/edit', params: { table: 'accounts' } }),
+            onPress: () => router.navigate(getMasterEditorHref('accounts')),
           }}
         />
       </Screen>

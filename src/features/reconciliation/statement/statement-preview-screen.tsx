@@ -14,10 +14,9 @@ import {
 } from '@/core/import/statement/preview-statement';
 import type { FileFormat } from '@/core/import/table/file-format';
 import type { Account } from '@/db/tables/masters';
-import { useCommand } from '@/features/common/use-command';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { useDiscardGuard } from '@/features/common/use-discard-guard';
-import { useProgress } from '@/features/common/use-progress';
+import { useProgressCommand } from '@/features/common/use-progress-command';
 import { FileCard } from '@/features/import/preview/file-card';
 import { FormatAnswers, FormatQuestionView } from '@/features/import/preview/format-question';
 import { Button } from '@/ui/button';
@@ -56,17 +55,14 @@ export function StatementPreviewScreen(props: StatementPreviewScreenProps): Reac
   const { t } = useTranslation();
   const { formatDateRange } = useFormatter();
   const { showToast } = useToast();
-  const { fraction, onProgress, resetProgress } = useProgress();
   const [file, setFile] = useState(initialFile);
   const [answers, setAnswers] = useState<Partial<FileFormat>>({});
   const [edits, setEdits] = useState<RowEdits>(new Map());
   const [isChoosingColumns, setIsChoosingColumns] = useState(false);
 
-  const commit = useCommand(
-    (context, statement: ReadyStatement) => {
-      resetProgress();
-      return commitStatement(context, { fileName, file, statement }, onProgress);
-    },
+  const commitCommand = useProgressCommand(
+    (context, statement: ReadyStatement, onProgress) =>
+      commitStatement(context, { fileName, file, statement }, onProgress),
     {
       onSuccess: onImported,
       onFailure(errors) {
@@ -82,11 +78,13 @@ export function StatementPreviewScreen(props: StatementPreviewScreenProps): Reac
     ['statementPreview', fileId, file.columns, answers],
     (context) => previewStatement(context, file, answers),
     // The commit invalidates every query, and this one must not then read the whole file again.
-    { isEnabled: !commit.isPending },
+    { isEnabled: !commitCommand.isPending },
   );
   // Other screens would wait for the database until the commit ends.
-  usePreventRemove(commit.isPending, () => showToast({ message: t('import.preview.importing') }));
-  const { confirmDiscard } = useDiscardGuard(edits.size > 0 && !commit.isPending, () => setEdits(new Map()));
+  usePreventRemove(commitCommand.isPending, () => showToast({ message: t('import.preview.importing') }));
+  const { confirmDiscard } = useDiscardGuard(edits.size > 0 && !commitCommand.isPending, () =>
+    setEdits(new Map()),
+  );
 
   const preview = query.error ? undefined : query.data;
   const statement = useMemo(
@@ -105,12 +103,12 @@ export function StatementPreviewScreen(props: StatementPreviewScreenProps): Reac
     if (haveAmountsMoved) setEdits(new Map());
   }
 
-  function renderObstacle(obstacle: StatementPreview): ReactNode {
-    switch (obstacle.status) {
+  function renderUnreadyPreview(unreadyPreview: StatementPreview): ReactNode {
+    switch (unreadyPreview.status) {
       case 'question':
         return (
           <FormatQuestionView
-            question={obstacle.question}
+            question={unreadyPreview.question}
             onAnswer={(answer) => setAnswers({ ...answers, ...answer })}
           />
         );
@@ -129,7 +127,7 @@ export function StatementPreviewScreen(props: StatementPreviewScreenProps): Reac
             tone="warning"
             icon={FileX}
             title={t('import.refused.title')}
-            message={describeStatementError(t, obstacle.error)}
+            message={describeStatementError(t, unreadyPreview.error)}
             action={{ label: t('import.refused.action'), onPress: onPickFile }}
             secondaryAction={{ label: t('statement.columns.check'), onPress: openColumns }}
           />
@@ -140,13 +138,14 @@ export function StatementPreviewScreen(props: StatementPreviewScreenProps): Reac
   }
 
   function renderFooter(): ReactNode {
-    if (commit.isPending) return <ProgressBar label={t('import.preview.importing')} fraction={fraction} />;
+    if (commitCommand.isPending)
+      return <ProgressBar label={t('import.preview.importing')} fraction={commitCommand.fraction} />;
     return (
       statement && (
         <Button
           label={getCommitLabel(t, statement)}
           isLoading={query.isFetching}
-          onPress={() => commit.run(statement)}
+          onPress={() => commitCommand.run(statement)}
         />
       )
     );
@@ -161,7 +160,7 @@ export function StatementPreviewScreen(props: StatementPreviewScreenProps): Reac
       <FileCard
         fileName={fileName}
         subtitle={statement ? `${account.name} · ${formatDateRange(statement.range)}` : account.name}
-        onChange={commit.isPending ? undefined : changeFile}
+        onChange={commitCommand.isPending ? undefined : changeFile}
       />
       <FormatAnswers answers={answers} onReset={() => setAnswers({})} />
     </>
@@ -176,12 +175,12 @@ export function StatementPreviewScreen(props: StatementPreviewScreenProps): Reac
           edits={edits}
           onChangeEdits={setEdits}
           onChangeColumns={openColumns}
-          isReadOnly={commit.isPending}
+          isReadOnly={commitCommand.isPending}
         />
       ) : (
         <>
           {header}
-          <QueryView query={query}>{renderObstacle}</QueryView>
+          <QueryView query={query}>{renderUnreadyPreview}</QueryView>
         </>
       )}
       {isChoosingColumns && (

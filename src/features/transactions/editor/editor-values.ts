@@ -4,13 +4,13 @@ import { type Currency, getCurrency } from '@/core/common/currency';
 import { findDefaultAccount } from '@/core/ledger/default-account';
 import { formatQuantity } from '@/core/ledger/quantity';
 import { findTransactionDetail } from '@/core/ledger/transaction-detail';
-import type { ReferenceField } from '@/core/ledger/transaction-references';
 import { findMaster } from '@/core/masters/master-records';
 import { requireOrganisation } from '@/core/settings/organisation';
 import { type Transaction, TRANSACTION_TYPES, type TransactionFields } from '@/db/tables/ledger';
 import { parseAmountParam } from '@/features/common/amount-param';
 import { formatMoneyInput } from '@/features/common/form/form-text-fields';
 import type { FormHandle } from '@/features/common/form/use-command-form';
+import type { TransactionEditorParams } from '@/features/transactions/transaction-hrefs';
 
 export type EditorValues = Omit<TransactionFields, 'amount' | 'accountId' | 'quantityThousandths'> & {
   amount: string;
@@ -20,10 +20,8 @@ export type EditorValues = Omit<TransactionFields, 'amount' | 'accountId' | 'qua
 
 export type EditorProps = { form: FormHandle<EditorValues> };
 
-/** `id` edits a record and `repeatId` copies one. The others prefill a new one; `amount` is in minor units. */
-export type EditorParameters = Partial<
-  Record<'id' | 'repeatId' | 'type' | 'amount' | 'date' | ReferenceField, string>
->;
+/** `TransactionEditorParams` as a route delivers them. */
+export type EditorRouteParams = Partial<Record<keyof TransactionEditorParams, string>>;
 
 export type EditorState = { defaultValues: EditorValues; editedTransaction: Transaction | null };
 
@@ -50,18 +48,15 @@ export function createEditorValues(
   };
 }
 
-async function loadPrefilledValues(
-  context: CoreContext,
-  parameters: EditorParameters,
-): Promise<EditorValues> {
+async function loadPrefilledValues(context: CoreContext, params: EditorRouteParams): Promise<EditorValues> {
   const { currencyCode } = await requireOrganisation(context);
   const defaultAccount = await findDefaultAccount(context);
-  const zone = parameters.zoneId ? await findMaster(context, 'zones', parameters.zoneId) : null;
-  const { type, amount, date = '' } = parameters;
+  const zone = params.zoneId ? await findMaster(context, 'zones', params.zoneId) : null;
+  const { type, amount, date = '' } = params;
   const fields = {
     accountId: defaultAccount?.id,
     costCentreId: zone?.currentCostCentreId,
-    ...parameters,
+    ...params,
     type: TRANSACTION_TYPES.find((candidate) => candidate === type),
     amount: parseAmountParam(amount),
     date: isCalendarDate(date) ? date : getToday(context.clock),
@@ -72,17 +67,16 @@ async function loadPrefilledValues(
 /** Returns null when `id` or `repeatId` names no record. */
 export async function loadEditorState(
   context: CoreContext,
-  parameters: EditorParameters,
+  params: EditorRouteParams,
   currency: Currency,
 ): Promise<EditorState | null> {
-  const sourceId = parameters.id ?? parameters.repeatId;
+  const sourceId = params.id ?? params.repeatId;
   if (!sourceId)
-    return { defaultValues: await loadPrefilledValues(context, parameters), editedTransaction: null };
+    return { defaultValues: await loadPrefilledValues(context, params), editedTransaction: null };
 
   const source = await findTransactionDetail(context, sourceId);
   if (!source) return null;
-  if (parameters.id)
-    return { defaultValues: createEditorValues(source, currency), editedTransaction: source };
+  if (params.id) return { defaultValues: createEditorValues(source, currency), editedTransaction: source };
   const copy = { ...source, date: getToday(context.clock), reference: null };
   return { defaultValues: createEditorValues(copy, currency), editedTransaction: null };
 }

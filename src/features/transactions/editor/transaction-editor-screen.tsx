@@ -2,7 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { isOwnedByLabour } from '@/core/ledger/transaction-commands';
 import { TRANSACTION_TYPES, type TransactionType } from '@/db/tables/ledger';
@@ -15,17 +14,16 @@ import { useCurrency } from '@/ui/locale';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { SegmentedControl } from '@/ui/segmented-control';
+import { useIsWindowTall } from '@/ui/use-is-window-tall';
 
 import { MissingTransaction } from '../missing-transaction';
 import { AmountDisplay } from './amount-display';
 import { DuplicatePrompt } from './duplicate-prompt';
 import { EditorFields } from './editor-fields';
 import { EditorKeypad } from './editor-keypad';
-import { type EditorParameters, type EditorProps, type EditorState, loadEditorState } from './editor-values';
+import { type EditorProps, type EditorRouteParams, type EditorState, loadEditorState } from './editor-values';
 import { type LabourEntry, useLabourCategory } from './use-labour-category';
 import { useTransactionForm } from './use-transaction-form';
-
-const MIN_REGULAR_WINDOW_HEIGHT = 760;
 
 function TypeControl({ form }: EditorProps): ReactNode {
   const { t } = useTranslation();
@@ -59,7 +57,7 @@ function TransactionEditor({ title, state, onChooseLabourCategory }: Transaction
   const { form, duplicatePrompt } = useTransactionForm(state);
   const { editedTransaction } = state;
   useLabourCategory({ form }, editedTransaction ? undefined : onChooseLabourCategory);
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const isCompact = !useIsWindowTall();
   const toolbar = (
     <>
       <TypeControl form={form} />
@@ -86,11 +84,11 @@ function TransactionEditor({ title, state, onChooseLabourCategory }: Transaction
 export function TransactionEditorScreen(): ReactNode {
   const { t } = useTranslation();
   const currency = useCurrency();
-  const parameters = useLocalSearchParams<EditorParameters>();
-  const query = useCoreQuery(['transactionEditor', parameters], (context) =>
-    loadEditorState(context, parameters, currency),
+  const params = useLocalSearchParams<EditorRouteParams>();
+  const query = useCoreQuery(['transactionEditor', params], (context) =>
+    loadEditorState(context, params, currency),
   );
-  const title = t(parameters.id ? 'transactions.editor.editTitle' : 'transactions.editor.newTitle');
+  const title = t(params.id ? 'transactions.editor.editTitle' : 'transactions.editor.newTitle');
   const [labourEntry, setLabourEntry] = useState<LabourEntry | null>(null);
   const editedTransaction = query.data?.editedTransaction;
   if (labourEntry?.kind === 'advance') return <AdvanceEditor params={labourEntry.params} />;

@@ -11,13 +11,13 @@ import { ListCard } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { SectionHeader } from '@/ui/section-header';
 
-type AccountNeedsProps = {
+type AccountPayoutsProps = {
   accounts: AccountWithBalance[];
   linesByAccountId: Map<string | null, RunLine[]>;
 };
 
 /** The amount that each account pays, beside its balance. */
-export function AccountNeeds({ accounts, linesByAccountId }: AccountNeedsProps): ReactNode {
+export function AccountPayouts({ accounts, linesByAccountId }: AccountPayoutsProps): ReactNode {
   const { t } = useTranslation();
   const payingAccounts = accounts.filter(({ id }) => linesByAccountId.has(id));
   if (payingAccounts.length === 0) return null;
