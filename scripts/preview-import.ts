@@ -59,7 +59,7 @@ async function previewRows(target: ImportTarget, fileName: string, bytes: Uint8A
   });
 }
 
-/** Reads `bytes` as a statement of Bank. The books are empty, so a row is new unless it precedes the account. */
+/** Reads `bytes` as a statement of Bank. The ledger is empty, so a row is new unless it precedes the account. */
 async function previewStatementRows(bytes: Uint8Array): Promise<object[]> {
   const context = await createAprilMasters();
   context.clock.setTime(new Date().toISOString());

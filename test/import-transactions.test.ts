@@ -3,6 +3,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { sql } from 'kysely';
 
 import { listAuditEntries } from '@/core/common/audit';
+import { commitImport } from '@/core/import/commit-import';
+import { listImportBatches } from '@/core/import/import-batches';
 import { archiveMaster } from '@/core/masters/master-lifecycle';
 import { listMasters } from '@/core/masters/master-records';
 import { describeRowError } from '@/features/import/describe-row';
@@ -10,9 +12,6 @@ import { createI18n } from '@/i18n/create-i18n';
 import { createAprilFarm, createAprilMasters } from '@test/support/april-farm';
 import { insertAccount, insertCostCentre, insertPerson } from '@test/support/factories';
 import { importCsv, listStoredTransactions, previewCsv } from '@test/support/import-factories';
-
-import { commitImport } from '@/core/import/commit-import';
-import { listImportBatches } from '@/core/import/import-batches';
 
 const CASH_BOOK_PATHS = [
   'april-cash-book.csv',
@@ -37,9 +36,9 @@ function createLines(...rows) {
 
 test.each(CASH_BOOK_PATHS)('reads %s as the transactions of the April cash book', async (path) => {
   const farm = await createAprilFarm();
-  const keptRowNumbers = Array.from({ length: 20 }, (_, index) => index);
+  const includedRowNumbers = Array.from({ length: 20 }, (_, index) => index);
 
-  await importCsv(farm, readFileSync(`test/fixtures/${path}`), { keptRowNumbers });
+  await importCsv(farm, readFileSync(`test/fixtures/${path}`), { includedRowNumbers });
 
   const fields = (await listStoredTransactions(farm)).map(
     ({ id, sequence, source, sourceRef, duplicateFlag, ...rest }) => rest,
@@ -128,7 +127,7 @@ test('needs the label of a name that two people share', async () => {
   ]);
 });
 
-test('sums up unknown names, the most frequent first', async () => {
+test('aggregates unknown names, the most frequent first', async () => {
   const { unknownNames } = await previewCsv(
     await createAprilMasters(),
     createLines({ zone: 'Hill' }, { account: 'HDFC' }, { account: 'hdfc' }),

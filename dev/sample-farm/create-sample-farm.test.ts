@@ -7,7 +7,7 @@ test.each([
   ['2026-04-28', true],
   ['2027-01-01', false],
   ['2028-02-29', false],
-])('creates books with duplicates and a void record on %s (isStress: %s)', async (today, isStress) => {
+])('creates a ledger with duplicates and a void record on %s (isStress: %s)', async (today, isStress) => {
   const context = await createEmptyContext();
   context.clock.setTime(`${today}T10:00`);
 

@@ -58,7 +58,7 @@ async function listEarlyWages(context: SampleContext, masters: SampleMasters): P
   return inputs;
 }
 
-/** Six months of books with two suspected duplicates, one void record and one edited record. */
+/** Six months of transactions with two suspected duplicates, one void record and one edited record. */
 export async function createSampleLedger(context: SampleContext, masters: SampleMasters): Promise<void> {
   const { accounts, categories, parties, zones } = masters;
   await insertInBulk(context, [

@@ -35,8 +35,8 @@ export function getTintForText(text: string): TintName {
 }
 
 function getInitials(name: string): string {
-  const words = name.split(/\s+/).filter((word) => !word.startsWith('('));
-  return words
+  const nameParts = name.split(/\s+/).filter((part) => !part.startsWith('('));
+  return nameParts
     .slice(0, 2)
     .map(([firstCharacter]) => firstCharacter)
     .join('')

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressControl } from '@test/support/editor-steps';
 import { pickDate } from '@test/support/fake-date-picker';
 import { insertAttendance, insertWorker } from '@test/support/labour-factories';
 import { insertFinalisedRun } from '@test/support/payroll-factories';
@@ -13,7 +14,7 @@ test('check 8: the attendance of a date in a finalised payroll is read-only', as
   await insertFinalisedRun(context, { start: '2026-04-20', end: '2026-04-26' });
   const { user } = await renderApp(context, { url: '/labour' });
 
-  await user.press(await screen.findByRole('button', { name: 'Today, 30 Apr' }));
+  await pressControl(user, 'Today, 30 Apr');
   await pickDate('2026-04-22');
 
   expect(await screen.findByText(/the payroll for 20 – 26 April is finalised/)).toBeOnTheScreen();

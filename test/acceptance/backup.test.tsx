@@ -6,7 +6,7 @@ import { insertCategory, insertExpense } from '@test/support/factories';
 import { navigateTo, renderApp } from '@test/support/render-app';
 import { createTestContext } from '@test/support/test-context';
 
-test('check 10: restoring a backup brings back a voided transaction and every count', async () => {
+test('check 10: restoring a backup reinstates a voided transaction and every count', async () => {
   const context = await createTestContext({ openingBalance: 5_000_00 });
   const fuel = await insertCategory(context, { name: 'Fuel' });
   const expense = await insertExpense(context, { amount: 1_200_00, categoryId: fuel.id });

@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { listImportBatches } from '@/core/import/import-batches';
+import { pressControl } from '@test/support/editor-steps';
 
 import { insertCategory, insertExpense } from '../support/factories';
 import { listStoredTransactions } from '../support/import-factories';
 import { renderApp } from '../support/render-app';
 import { createTestContext } from '../support/test-context';
 
-test('9. previews 7 valid, 2 invalid and 1 duplicate row, and commits the 7 with a batch record', async () => {
+test('check 9: previews 7 valid, 2 invalid and 1 duplicate row, and commits the 7 with a batch record', async () => {
   const context = await createTestContext();
   const fuel = await insertCategory(context, { name: 'Fuel' });
   await insertExpense(context, { date: '2026-04-01', amount: 100_00, categoryId: fuel.id, reference: 'B-1' });
@@ -21,15 +22,15 @@ test('9. previews 7 valid, 2 invalid and 1 duplicate row, and commits the 7 with
     'april.csv',
   );
 
-  await user.press(await screen.findByRole('button', { name: 'Import transactions' }));
-  await user.press(await screen.findByRole('button', { name: 'Choose a file' }));
+  await pressControl(user, 'Import transactions');
+  await pressControl(user, 'Choose a file');
 
   expect(await screen.findByRole('tab', { name: '7 Valid' })).toBeOnTheScreen();
   expect(screen.getByRole('tab', { name: '2 Invalid' })).toBeOnTheScreen();
   expect(screen.getByRole('tab', { name: '1 Duplicate' })).toBeOnTheScreen();
   expect(screen.getAllByText('There is no account named “HDFC”.')).toHaveLength(2);
 
-  await user.press(await screen.findByRole('button', { name: 'Import 7 transactions' }));
+  await pressControl(user, 'Import 7 transactions');
 
   expect(await screen.findByText('7 rows imported')).toBeOnTheScreen();
   expect(await listStoredTransactions(context)).toHaveLength(8);

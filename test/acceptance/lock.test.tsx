@@ -57,7 +57,7 @@ function isHiddenWithin(element, containerType: string) {
   return false;
 }
 
-describe('acceptance check 11: lock on return', () => {
+describe('check 11: lock on return', () => {
   test('hides the data after 6 minutes in the background until authentication succeeds', async () => {
     const services = await launchUnlocked();
     await screen.findByText(FARM_NAME);
@@ -70,7 +70,7 @@ describe('acceptance check 11: lock on return', () => {
   });
 });
 
-describe('acceptance check 12: no network needed', () => {
+describe('check 12: no network needed', () => {
   afterEach(() => onlineManager.setOnline(true));
 
   // Every other screen test runs under the same network guard.

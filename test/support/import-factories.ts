@@ -7,7 +7,7 @@ import type { ImportTarget } from '@/db/tables/import';
 
 interface CsvOptions extends PreviewOptions {
   target?: ImportTarget;
-  keptRowNumbers?: number[];
+  includedRowNumbers?: number[];
 }
 
 type CsvContent = string[] | string | Uint8Array;
@@ -28,7 +28,10 @@ export async function previewCsv(context: CoreContext, content: CsvContent, opti
 export async function importCsv(context: CoreContext, content: CsvContent, options: CsvOptions = {}) {
   const preview = await previewCsv(context, content, options);
   return unwrapResult(
-    await commitImport(context, { preview, keptDuplicateRowNumbers: new Set(options.keptRowNumbers) }),
+    await commitImport(context, {
+      preview,
+      includedDuplicateRowNumbers: new Set(options.includedRowNumbers),
+    }),
   );
 }
 

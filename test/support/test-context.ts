@@ -6,6 +6,7 @@ import { completeFirstRun } from '@/core/ledger/complete-first-run';
 import type { AccountInput } from '@/core/masters/accounts';
 import { openDatabase } from '@/db/open-database';
 import type { Account } from '@/db/tables/masters';
+import { firstRun } from '@/i18n/en/first-run';
 
 import { createFakeClock, type FakeClock } from './fake-clock';
 import { openNodeSqliteConnection } from './node-sqlite-connection';
@@ -19,15 +20,7 @@ export async function createEmptyContext(connection = openNodeSqliteConnection()
   return { database: await openDatabase(connection), clock: createFakeClock(), generateId: createUuid };
 }
 
-export const SYSTEM_CATEGORY_NAMES = {
-  wages: 'Wages',
-  labourAdvance: 'Labour advance',
-  advanceRepaid: 'Advance repaid',
-  uncategorisedIncome: 'Uncategorised',
-  uncategorisedExpense: 'Uncategorised',
-  adjustmentIncome: 'Reconciliation adjustment',
-  adjustmentExpense: 'Reconciliation adjustment',
-};
+export const SYSTEM_CATEGORY_NAMES = firstRun.systemCategories;
 
 export interface FarmContext extends TestContext {
   /** The default account. Factories use it unless they are given another. */

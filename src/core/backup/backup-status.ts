@@ -1,12 +1,16 @@
 import { listAuditEntries } from '@/core/common/audit';
-import { convertToCalendarDate, countDaysBetween, getToday } from '@/core/common/calendar-date';
+import {
+  convertToCalendarDate,
+  countDaysBetween,
+  getToday,
+  MILLISECONDS_PER_DAY,
+} from '@/core/common/calendar-date';
 import type { CoreContext } from '@/core/common/context';
 import type { KeyValueStorage } from '@/core/common/devices/key-value-storage';
 import { requireOrganisation } from '@/core/settings/organisation';
 
 const REMINDER_DAY_COUNT = 7;
 
-const MILLISECONDS_PER_DAY = 86_400_000;
 const STORAGE_KEY = 'lastBackupAt';
 
 export interface BackupContext extends CoreContext {

@@ -25,7 +25,7 @@ import { MAX_BACKUP_BYTE_COUNT } from './limits';
 import { getLastChunkSequence } from './replaced-data';
 
 /** What the user compares before a restore. */
-export interface DataSummary {
+interface DataSummary {
   organisationId: string;
   organisationName: string;
   rowCounts: Record<string, number>;
@@ -37,7 +37,7 @@ export interface InspectedDocument extends DataSummary {
   exportedAt: string;
 }
 
-export interface PhoneSummary extends DataSummary {
+export interface DeviceSummary extends DataSummary {
   /** The time of the latest audit entry. */
   changedAt: string | null;
 }
@@ -112,7 +112,7 @@ export async function inspectReplacedData(
 }
 
 /** Returns null before first run. */
-export async function getPhoneSummary(context: CoreContext): Promise<PhoneSummary | null> {
+export async function getDeviceSummary(context: CoreContext): Promise<DeviceSummary | null> {
   const { database } = context;
   const organisation = await getOrganisation(context);
   if (!organisation) return null;

@@ -39,7 +39,7 @@ test('sets up a new phone with the masters and no entries', async () => {
   }
 });
 
-test('starts new books with the settings of the organisation', async () => {
+test('creates a new organisation with the settings of the file', async () => {
   const context = await createEmptyContext();
   context.clock.setTime('2027-04-01T09:00');
   const { id, ...settings } = await requireOrganisation(farm);

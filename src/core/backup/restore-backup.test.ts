@@ -17,7 +17,7 @@ import { createReadableFile } from '@test/support/fake-files';
 import { openNodeSqliteConnection } from '@test/support/node-sqlite-connection';
 import { createEmptyContext, createTestContext } from '@test/support/test-context';
 
-import { getPhoneSummary, inspectBackup, inspectReplacedData } from './inspect-backup';
+import { getDeviceSummary, inspectBackup, inspectReplacedData } from './inspect-backup';
 import { getLastRestoreTime } from './replaced-data';
 import { restoreBackup } from './restore-backup';
 
@@ -50,7 +50,7 @@ test('summarises the file and the phone for the comparison', async () => {
     exportedAt,
     rowCounts: { transactions: 1 },
   });
-  expect(await getPhoneSummary(context)).toMatchObject({
+  expect(await getDeviceSummary(context)).toMatchObject({
     changedAt: context.clock.now().toISOString(),
     rowCounts: { transactions: 2 },
   });
@@ -81,7 +81,7 @@ test.each([
 });
 
 describe('undo', () => {
-  test('brings back the data that the last restore replaced', async () => {
+  test('restores the data that the last restore replaced', async () => {
     const { context, backupText } = await createRestoredPhone();
     const tablesBefore = await readDataTables(context);
     unwrapResult(await restoreContent(context, backupText));
@@ -132,7 +132,7 @@ describe('interruption', () => {
     expect(await readAllTables(context)).toEqual(tablesBefore);
   });
 
-  test('keeps the data and the kept copy when the app is killed before any write of an undo', async () => {
+  test('keeps the data and the replaced data when the app is killed before any write of an undo', async () => {
     const directory = mkdtempSync(join(tmpdir(), 'restore-'));
     const [path, copyPath] = [join(directory, 'live.db'), join(directory, 'copy.db')];
     const { context, beforeWrite } = await createRestoredPhone(path);

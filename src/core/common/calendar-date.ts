@@ -3,7 +3,7 @@ import type { Clock } from './context';
 /** A local calendar date as `YYYY-MM-DD`. Text order equals date order. */
 export type CalendarDate = string;
 
-const MILLISECONDS_PER_DAY = 86_400_000;
+export const MILLISECONDS_PER_DAY = 86_400_000;
 
 // Arithmetic reads a date as UTC midnight, where no offset change can skip or repeat a day.
 
@@ -56,6 +56,11 @@ export function getMonthStart(date: CalendarDate, monthOffset = 0): CalendarDate
 /** Negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
+}
+
+/** The number of days since 1970-01-01. */
+export function getEpochDay(date: CalendarDate): number {
+  return Date.parse(date) / MILLISECONDS_PER_DAY;
 }
 
 /** 0 is Sunday. */

@@ -24,6 +24,10 @@ export function sumMoney(amounts: readonly Money[]): Money {
   return amounts.reduce((total, amount) => requireSafeTotal(total + requireSafeTotal(amount)), 0);
 }
 
+export function sumAmounts(items: readonly { amount: Money }[]): Money {
+  return sumMoney(items.map(({ amount }) => amount));
+}
+
 export function parseMoney(text: string, currency: Currency): Result<Money> {
   return parseDecimal(text, currency.decimals);
 }

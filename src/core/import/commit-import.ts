@@ -12,19 +12,19 @@ import type { PreviewRow } from './preview-row';
 export interface CommitRequest {
   preview: ImportPreview;
   /** The duplicates for which the user chose "Import anyway". */
-  keptDuplicateRowNumbers?: ReadonlySet<number>;
+  includedDuplicateRowNumbers?: ReadonlySet<number>;
 }
 
 /** A duplicate master is never imported, because that would overwrite or repeat a record. */
-export function canKeepDuplicates({ file }: ImportPreview): boolean {
+export function canIncludeDuplicates({ file }: ImportPreview): boolean {
   return file.target === 'transactions';
 }
 
-export function listRowsToImport({ preview, keptDuplicateRowNumbers }: CommitRequest): PreviewRow[] {
+export function listRowsToImport({ preview, includedDuplicateRowNumbers }: CommitRequest): PreviewRow[] {
   return preview.rows.filter(({ status, rowNumber }) => {
-    const isKeptDuplicate =
-      status === 'duplicate' && canKeepDuplicates(preview) && keptDuplicateRowNumbers?.has(rowNumber);
-    return status === 'valid' || isKeptDuplicate;
+    const isIncludedDuplicate =
+      status === 'duplicate' && canIncludeDuplicates(preview) && includedDuplicateRowNumbers?.has(rowNumber);
+    return status === 'valid' || isIncludedDuplicate;
   });
 }
 

@@ -1,8 +1,7 @@
 import type { CoreContext } from '@/core/common/context';
-import { getCurrency } from '@/core/common/currency';
 import { groupBy } from '@/core/common/group-by';
 import { type ProgressListener, yieldToEventLoop } from '@/core/common/progress';
-import { requireOrganisation } from '@/core/settings/organisation';
+import { getBaseCurrency } from '@/core/settings/organisation';
 import type { ImportTarget } from '@/db/tables/import';
 
 import { AMOUNT_COLUMNS, DATE_COLUMNS, type ImportColumn, QUANTITY_COLUMNS } from './columns';
@@ -84,7 +83,7 @@ export async function planImport(
   { file, format, createsMissingParties }: ImportSource,
   onProgress?: ProgressListener,
 ): Promise<ImportPlan> {
-  const currency = getCurrency((await requireOrganisation(context)).currencyCode);
+  const currency = await getBaseCurrency(context);
   const request = { rows: file.rows, format: { ...format, currency }, createsMissingParties, onProgress };
   return PLANNERS[file.target](context, request);
 }
@@ -101,7 +100,7 @@ export async function previewImport(
     amounts: listSamples(file.rows, AMOUNT_COLUMNS),
     quantities: listSamples(file.rows, QUANTITY_COLUMNS),
   };
-  const currency = getCurrency((await requireOrganisation(context)).currencyCode);
+  const currency = await getBaseCurrency(context);
   await yieldToEventLoop();
   const decision = decideFileFormat(samples, currency, answers);
   if (decision.status === 'question') return decision;

@@ -23,7 +23,7 @@ export function getMark(worker: SheetWorker, draftMark: AttendanceMark | undefin
   return draftMark ?? worker.savedMark ?? { status: null, overtimeMinutes: 0, zoneId: worker.homeZoneId };
 }
 
-export function isMarkedElsewhere(mark: AttendanceMark, zoneId: SheetZoneId): boolean {
+export function isMarkedInOtherZone(mark: AttendanceMark, zoneId: SheetZoneId): boolean {
   return zoneId !== null && mark.status !== null && mark.zoneId !== zoneId;
 }
 
@@ -100,7 +100,7 @@ export function summariseSheet(
 ): SheetSummary {
   const rows = sheetWorkers.map((worker) => ({ worker, mark: getMark(worker, draft.get(worker.personId)) }));
   const workList = rows
-    .filter(({ mark }) => !isMarkedElsewhere(mark, zoneId))
+    .filter(({ mark }) => !isMarkedInOtherZone(mark, zoneId))
     .map(({ worker, mark }) => ({
       rate: worker.rate,
       presentDayCount: Number(mark.status === 'present'),

@@ -1,5 +1,5 @@
 import type { CoreContext } from '@/core/common/context';
-import { type Money, sumMoney } from '@/core/common/money';
+import { type Money, sumAmounts } from '@/core/common/money';
 import { selectPersonLabel } from '@/core/masters/person-label-sql';
 import type { ExtraPay } from '@/db/tables/labour';
 
@@ -27,5 +27,5 @@ export function listExtraPayViews(
 }
 
 export function sumActiveExtraPay(records: readonly ExtraPay[]): Money {
-  return sumMoney(records.filter(({ status }) => status === 'active').map(({ amount }) => amount));
+  return sumAmounts(records.filter(({ status }) => status === 'active'));
 }

@@ -51,7 +51,7 @@ describe('the transaction of an advance of 1,000', () => {
     id = (await insertAdvance(farm, { personId, date: '2026-04-06' })).transactionId;
   });
 
-  test('passes a new amount on to the advance', async () => {
+  test('propagates a new amount to the advance', async () => {
     unwrapResult(await updateLabourTransaction(farm, { id, amount: 700_00 }));
 
     expect([await farm.getAmountOwed(), await farm.getCashBalance()]).toEqual([700_00, 49_300_00]);
@@ -94,7 +94,7 @@ describe('the transaction of a repayment of 400 on 1,000', () => {
     id = (await insertSettlement(farm, { personId, amount: 400_00 })).transactionId;
   });
 
-  test('passes a new amount on to the repayment', async () => {
+  test('propagates a new amount to the repayment', async () => {
     unwrapResult(await updateLabourTransaction(farm, { id, amount: 900_00 }));
 
     expect(await farm.getAmountOwed()).toBe(100_00);

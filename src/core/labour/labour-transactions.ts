@@ -72,7 +72,7 @@ export function updateLabourTransaction(
   });
 }
 
-/** The line's recoveries stand: the worker is still owed the same net pay. */
+/** The line's recoveries stay active: the worker is still owed the same net pay. */
 async function writePaymentStatus(
   context: WriteContext,
   payment: LabourTransaction,

@@ -37,7 +37,7 @@ async function findFirstAttendanceDate(context: CoreContext, personId: string): 
  * only while it is first, so it moves before `newRate`. With the same date and no earlier attendance,
  * `newRate` is a correction of it instead.
  */
-async function keepEarlierRate(
+async function preserveEarlierRate(
   context: CoreContext,
   rates: WageRate[],
   newRate: WageRate,
@@ -65,9 +65,9 @@ export async function writeWage(context: WriteContext, person: Person, input: Wa
   const currentRate = findRateOnDate(oldRates, rate.effectiveFrom);
   if (currentRate?.dailyWage === rate.dailyWage && currentRate.overtimeRate === rate.overtimeRate) return;
 
-  const keptRates = await keepEarlierRate(context, oldRates, rate);
-  const replacedRate = keptRates.find(({ effectiveFrom }) => effectiveFrom === rate.effectiveFrom);
-  const otherRates = keptRates.filter((keptRate) => keptRate !== replacedRate);
+  const existingRates = await preserveEarlierRate(context, oldRates, rate);
+  const replacedRate = existingRates.find(({ effectiveFrom }) => effectiveFrom === rate.effectiveFrom);
+  const otherRates = existingRates.filter((existingRate) => existingRate !== replacedRate);
   const newRates = [...otherRates, { ...rate, id: replacedRate?.id ?? rate.id }];
   await replaceWageRates(context, person.id, oldRates, newRates);
 }

@@ -5,6 +5,7 @@ import type { DateRange } from '@/core/common/date-range';
 import { type Money, requireSafeTotal, sumMoney } from '@/core/common/money';
 import type { Category } from '@/db/tables/masters';
 
+import type { TransactionFilter } from './transaction-filter';
 import { IS_ACTIVE, TOTAL_AMOUNT } from './transaction-sql';
 
 export interface CategoryTotal extends Pick<
@@ -23,6 +24,15 @@ export interface CashFlow {
   otherIncome: Money;
   otherExpense: Money;
 }
+
+/** The filter that selects the transactions of each figure, in the order that reports show them. */
+export const CASH_FLOW_FILTERS: Record<keyof CashFlow, TransactionFilter> = {
+  expense: { type: 'expense', isOperating: true },
+  income: { type: 'income', isOperating: true },
+  investment: { type: 'investment' },
+  otherIncome: { type: 'income', isOperating: false },
+  otherExpense: { type: 'expense', isOperating: false },
+};
 
 /** Returns the categories that have active transactions in `range`, largest total first. */
 export async function listCategoryTotals(context: CoreContext, range: DateRange): Promise<CategoryTotal[]> {

@@ -166,7 +166,7 @@ test.each([
   const emptyContext = await createTestContext();
   const lines = ['date,type,amount,account,note', '2026-04-10,expense,50,Cash,Tea'];
   await importCsv(emptyContext, lines);
-  await importCsv(emptyContext, lines, { keptRowNumbers: [2] });
+  await importCsv(emptyContext, lines, { includedRowNumbers: [2] });
   const { id } = (await listStoredTransactions(emptyContext))[index];
 
   await updateTransaction(emptyContext, { id, note: 'Evening tea' });

@@ -63,7 +63,7 @@ async function markClearancesReconciled(
     await insertClearances(context, account, date, buildEntryConditions(account, date).isCleared);
   }
   // This reconciliation balanced without the ticks that no longer apply. Deleting them makes a transaction that
-  // is later restored appear as unreconciled, instead of changing the reconciled balance unseen.
+  // is later restored appear as unreconciled, instead of changing the reconciled balance silently.
   await sql`
     delete from clearances where accountId = ${account.id} and transactionSequence not in (
       select entries.sequence from ${selectAccountEntries(account)} where clearances.netAmount is not null

@@ -25,7 +25,7 @@ export interface DraftSummary extends ReconciliationDraft {
 export interface ReconciliationSummary {
   account: Account;
   lastReconciliation: Reconciliation | null;
-  /** How far edits, voids and a new opening balance have moved the books from `lastReconciliation.balance`. */
+  /** How far edits, voids and a new opening balance have moved the balance from `lastReconciliation.balance`. */
   changeSinceReconciliation: Money;
   draft: DraftSummary | null;
 }

@@ -76,7 +76,7 @@ describe('an unfinished reconciliation', () => {
     expect((await listDraftRows(context)).map(({ isCleared }) => isCleared)).toEqual([false, true]);
   });
 
-  test('leaves reconciled transactions alone when all are unticked', async () => {
+  test('does not change reconciled transactions when all are unticked', async () => {
     const context = await createBankContext();
     await insertExpense(context, { accountId: context.accountId, amount: 200_00 });
     await reconcileAll(context, 9_800_00);

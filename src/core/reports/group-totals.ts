@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import type { CoreContext } from '@/core/common/context';
 import type { DateRange } from '@/core/common/date-range';
-import { type Money, requireSafeTotal, sumMoney } from '@/core/common/money';
+import { type Money, requireSafeTotal, sumAmounts, sumMoney } from '@/core/common/money';
 import { buildFilterCondition, type TransactionFilter } from '@/core/ledger/transaction-filter';
 import { TOTAL_AMOUNT } from '@/core/ledger/transaction-sql';
 import type { Category, Subcategory } from '@/db/tables/masters';
@@ -40,7 +40,7 @@ const TOTALS = [TOTAL_AMOUNT.as('amount'), sql<number>`count(*)`.as('transaction
 
 export function sumTotals(totalsList: Totals[]): Totals {
   return {
-    amount: sumMoney(totalsList.map(({ amount }) => amount)),
+    amount: sumAmounts(totalsList),
     transactionCount: totalsList.reduce((count, { transactionCount }) => count + transactionCount, 0),
   };
 }

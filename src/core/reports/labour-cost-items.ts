@@ -5,7 +5,7 @@ import type { CoreContext } from '@/core/common/context';
 import type { DateRange } from '@/core/common/date-range';
 import { divideRounded } from '@/core/common/decimal';
 import { groupBy } from '@/core/common/group-by';
-import { type Money, requireSafeTotal, sumMoney } from '@/core/common/money';
+import { type Money, requireSafeTotal } from '@/core/common/money';
 import { processInChunks } from '@/core/common/progress';
 import { calculateExactPay, EXACT_PAY_SCALE } from '@/core/labour/calculate-pay';
 import { type AllocatedEarnings, listAllocatedEarnings } from '@/core/labour/earnings';
@@ -23,14 +23,14 @@ interface CostItem extends CostAllocation {
 }
 
 /** One worker's attendance at one rate, in one zone and cost centre. */
-export interface AttendanceCost extends CostItem {
+interface AttendanceCost extends CostItem {
   kind: 'earnings';
   daysWorked: number;
   overtimeMinutes: number;
   dailyWage: Money | null;
 }
 
-export interface AdjustmentCost extends CostItem {
+interface AdjustmentCost extends CostItem {
   kind: 'extraPay' | 'overpayments' | 'writeOffs';
   date: CalendarDate;
   note: string | null;
@@ -63,7 +63,7 @@ function priceEarnings(earningsList: AllocatedEarnings[]): AttendanceCost[] {
   });
 }
 
-/** An `opening` advance predates the books, so writing it off is no cost of any period in them. */
+/** An `opening` advance predates the ledger, so its write-off is not a cost of any period. */
 async function listAdjustments(context: CoreContext, { start, end }: DateRange): Promise<AdjustmentCost[]> {
   const columns = sql`personId, zoneId, costCentreId, date`;
   const isCounted = sql`status = 'active' and date between ${start} and ${end}`;
@@ -97,10 +97,6 @@ export async function listLabourCostItems(
   return [...attendanceCosts, ...(await listAdjustments(context, range))].filter((item) =>
     filterKeys.every((key) => item[key] === filters[key]),
   );
-}
-
-export function sumAmounts(items: { amount: Money }[]): Money {
-  return sumMoney(items.map(({ amount }) => amount));
 }
 
 /** The workers whose attendance is priced at 0 because they have no wage rate. */

@@ -193,7 +193,7 @@ test('the payroll register lists a run in the month in which it ends', async () 
   });
 });
 
-test('the wage sheet of a draft says that it can change', async () => {
+test('the wage sheet of a draft has a draft warning', async () => {
   const { context, personId } = await createWorkerContext();
   await insertAttendance(context, personId, '2026-04-06');
   const { run } = await insertDraftRun(context, { start: '2026-04-06', end: '2026-04-12' });

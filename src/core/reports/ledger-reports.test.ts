@@ -24,7 +24,7 @@ const RANGE_KINDS = (Object.keys(REPORT_OPTIONS) as ReportKind[]).filter(
   (kind) => REPORT_OPTIONS[kind].period !== 'payrollRun',
 );
 
-test.each(RANGE_KINDS)('%s has no sections before the books begin', async (kind) => {
+test.each(RANGE_KINDS)('%s has no sections before the first record', async (kind) => {
   const context = await createTestContext({ openingDate: '2026-04-01' });
   const subjects = { accountId: context.cash.id, personId: (await insertPerson(context)).id };
   const { subject } = REPORT_OPTIONS[kind];
@@ -238,7 +238,7 @@ test('the party statement counts an investment as paid', async () => {
   });
 });
 
-test('the asset register shows the assets as they stood in the period', async () => {
+test('the asset register shows the assets with their status in the period', async () => {
   const context = await createTestContext();
   await insertAsset(context, { name: 'Sold earlier', status: 'disposed', disposedDate: '2026-02-28' });
   await insertAsset(context, { name: 'Sold in March', status: 'disposed', disposedDate: '2026-03-31' });
@@ -253,7 +253,7 @@ test('the asset register shows the assets as they stood in the period', async ()
   expect(listCells(report, 'Disposed of in this period', 'asset')).toEqual([['Sold in March']]);
 });
 
-test('the monthly summary folds the categories after the fifth into one row', async () => {
+test('the monthly summary merges the categories after the fifth into one row', async () => {
   const context = await createTestContext();
   for (const amount of [7, 6, 5, 4, 3, 2, 1]) await insertExpense(context, { amount });
 

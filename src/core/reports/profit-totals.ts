@@ -1,19 +1,19 @@
 import type { CoreContext } from '@/core/common/context';
 import type { DateRange } from '@/core/common/date-range';
 import { groupBy } from '@/core/common/group-by';
-import { type Money, sumMoney } from '@/core/common/money';
+import { type Money, sumAmounts, sumMoney } from '@/core/common/money';
 import { getCashFlowKey } from '@/core/ledger/category-totals';
 import type { TransactionFilter } from '@/core/ledger/transaction-filter';
 import { getSystemCategory } from '@/core/masters/system-categories';
 
 import { listGroupTotals } from './group-totals';
-import { countWorkersWithoutWage, listLabourCostItems, sumAmounts } from './labour-cost-items';
+import { countWorkersWithoutWage, listLabourCostItems } from './labour-cost-items';
 import type { ReportTarget } from './report';
 import { createHistoryTarget, createReportTarget, createTransactionFilter } from './report-parts';
 import type { ReportFilters } from './report-request';
 
 export const PROFIT_PARTS = ['income', 'expense', 'labourCost'] as const;
-export type ProfitPart = (typeof PROFIT_PARTS)[number];
+type ProfitPart = (typeof PROFIT_PARTS)[number];
 export type ProfitAmounts = Record<ProfitPart | 'profit', Money>;
 
 export interface ProfitTotals {

@@ -74,7 +74,7 @@ export type ReportLabel =
   | 'transferTo' // account
   | 'wagesEarned';
 
-export type ReportNote =
+type ReportNote =
   | 'draftRun'
   | 'filteredStatement'
   | 'labourCost'

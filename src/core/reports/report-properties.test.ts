@@ -168,10 +168,10 @@ test('income and expense have the same totals in every grouping', async () => {
 test('the bars of the chart add up to the totals of its legend', async () => {
   for (const { context, zoneIds } of farms) {
     const { chart } = await buildTestReport(context, 'incomeExpense', { filters: { zoneId: zoneIds[0] } });
-    const sums = chart?.series.map((_, index) =>
+    const totals = chart?.series.map((_, index) =>
       chart.groups.reduce((sum, { amounts }) => sum + amounts[index]!, 0),
     );
-    expect(sums).toEqual(chart?.series.map(({ total }) => total));
+    expect(totals).toEqual(chart?.series.map(({ total }) => total));
   }
 });
 
@@ -179,8 +179,8 @@ test('the rows of profit by zone and by crop add up to one profit', async () => 
   for (const { context, range } of farms) {
     const byZone = await buildTestReport(context, 'profit', { range, grouping: 'zone' });
     const byCrop = await buildTestReport(context, 'profit', { range, grouping: 'costCentre' });
-    const sums = [byZone, byCrop].map(({ sections }) => sumColumn(sections[0]!.rows, 'profit'));
-    expect(sums).toEqual([byZone.headline.value, byZone.headline.value]);
+    const totals = [byZone, byCrop].map(({ sections }) => sumColumn(sections[0]!.rows, 'profit'));
+    expect(totals).toEqual([byZone.headline.value, byZone.headline.value]);
   }
 });
 

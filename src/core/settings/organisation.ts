@@ -2,7 +2,7 @@ import { type InferType, object } from 'yup';
 
 import { writeAuditEntries } from '@/core/common/audit';
 import type { CoreContext } from '@/core/common/context';
-import { CURRENCIES, DEFAULT_CURRENCY, getCurrency } from '@/core/common/currency';
+import { CURRENCIES, type Currency, DEFAULT_CURRENCY, getCurrency } from '@/core/common/currency';
 import { rejectInput, type Result } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
 import {
@@ -49,6 +49,10 @@ export async function getOrganisation(context: CoreContext): Promise<Organisatio
 /** For code that runs only after first run. */
 export function requireOrganisation(context: CoreContext): Promise<Organisation> {
   return context.database.selectFrom('organisation').selectAll().executeTakeFirstOrThrow();
+}
+
+export async function getBaseCurrency(context: CoreContext): Promise<Currency> {
+  return getCurrency((await requireOrganisation(context)).currencyCode);
 }
 
 /** True once any amount is stored, after which the currency's decimals are fixed. */

@@ -9,7 +9,7 @@ import type { EntryValues } from './entry-values';
 
 type EntryFormScreenProps = CheckedForm<EntryValues> & { title: string; children: ReactNode };
 
-/** A FormScreen whose Save button gives way to the duplicate prompt. */
+/** A FormScreen whose Save button is replaced by the duplicate prompt. */
 export function EntryFormScreen({ form, duplicatePrompt, ...props }: EntryFormScreenProps): ReactNode {
   const footer = duplicatePrompt ? (
     <>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { SheetWorker } from '@/core/labour/attendance-day';
-import { applyStatus, isMarkedElsewhere } from '@/core/labour/attendance-sheet';
+import { applyStatus, isMarkedInOtherZone } from '@/core/labour/attendance-sheet';
 import { formatHours } from '@/core/labour/format-work';
 import { getWorkerHref } from '@/features/labour/labour-href';
 import { Badge } from '@/ui/badge';
@@ -37,7 +37,7 @@ export const AttendanceRow = memo(function AttendanceRow(props: AttendanceRowPro
   const [mark, setMark] = useWorkerMark(worker, scope);
   const { label: name, rate } = worker;
   const { zoneId, isReadOnly } = scope;
-  const isElsewhere = isMarkedElsewhere(mark, zoneId);
+  const isInOtherZone = isMarkedInOtherZone(mark, zoneId);
   const zoneName = zoneId === null && scope.getZoneName(mark.zoneId);
   const wageKey = zoneName ? 'wages.amount' : 'wages.perDay';
   const wageText = rate ? t(wageKey, { amount: rate.dailyWage }) : t('wages.none');
@@ -60,7 +60,7 @@ export const AttendanceRow = memo(function AttendanceRow(props: AttendanceRowPro
           </View>
         </Touchable>
         {isReadOnly && hoursText && <Badge tint="green" label={`+${hoursText}`} />}
-        {!isReadOnly && !isElsewhere && (
+        {!isReadOnly && !isInOtherZone && (
           <Chip
             icon={Clock}
             variant={hoursText ? 'tinted' : 'outlined'}
@@ -70,8 +70,8 @@ export const AttendanceRow = memo(function AttendanceRow(props: AttendanceRowPro
           />
         )}
       </Row>
-      {isElsewhere ? (
-        <Row style={styles.elsewhere}>
+      {isInOtherZone ? (
+        <Row style={styles.otherZone}>
           <Text variant="secondaryStrong" style={styles.fill}>
             {describeMark(t, mark, scope)}
           </Text>
@@ -108,7 +108,7 @@ const useStyles = createStyles(({ colors, spacing, radius }) => ({
     gap: spacing.md,
   },
   fill: { flex: 1 },
-  elsewhere: {
+  otherZone: {
     minHeight: MIN_TOUCH_SIZE,
     paddingLeft: spacing.md,
     borderRadius: radius.icon,

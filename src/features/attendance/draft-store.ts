@@ -35,8 +35,8 @@ export function createDraftStore(): DraftStore {
     },
     changeMarks: (date, changes) => setDraft(date, applyMarkChanges(draft.marks, changes)),
     removeMarks: (marks) => {
-      const keptEntries = [...draft.marks].filter(([personId, mark]) => marks.get(personId) !== mark);
-      setDraft(draft.date, new Map(keptEntries));
+      const remainingEntries = [...draft.marks].filter(([personId, mark]) => marks.get(personId) !== mark);
+      setDraft(draft.date, new Map(remainingEntries));
     },
   };
 }

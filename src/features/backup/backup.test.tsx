@@ -125,7 +125,7 @@ describe('export', () => {
     expect(text.trim().split('\r\n').slice(1)).toEqual([expect.stringContaining(income.id)]);
   });
 
-  test('says when there is nothing to export', async () => {
+  test('shows an error when there is nothing to export', async () => {
     const { user } = await renderApp(await createTestContext(), { url: '/backup' });
 
     await pressControl(user, /^All transactions/);

@@ -15,7 +15,7 @@ export function useDiscardGuard(hasChanges: boolean, discard: () => void): Disca
   const confirm = useConfirm();
   const { t } = useTranslation();
 
-  function askToDiscard(): Promise<boolean> {
+  function showDiscardDialog(): Promise<boolean> {
     return confirm({
       title: t('common.discard.title'),
       message: t('common.discard.message'),
@@ -26,13 +26,13 @@ export function useDiscardGuard(hasChanges: boolean, discard: () => void): Disca
   }
 
   const allowLeaving = usePreventRemove(hasChanges, async ({ repeat }) => {
-    if (!(await askToDiscard())) return;
+    if (!(await showDiscardDialog())) return;
     discard();
     repeat();
   });
 
   async function confirmDiscard(): Promise<boolean> {
-    if (hasChanges && !(await askToDiscard())) return false;
+    if (hasChanges && !(await showDiscardDialog())) return false;
     discard();
     return true;
   }

@@ -5,6 +5,7 @@ import Settings2 from 'lucide-react-native/icons/settings-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CASH_FLOW_FILTERS } from '@/core/ledger/category-totals';
 import type { Dashboard } from '@/core/ledger/dashboard';
 import { useOrganisation } from '@/features/settings/use-organisation';
 import { Chip } from '@/ui/chip';
@@ -14,7 +15,7 @@ import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
 
-import { CASH_FLOW_FILTERS, openBalanceHistory, openPeriodHistory } from './open-history';
+import { openBalanceHistory, openPeriodHistory } from './open-history';
 
 export function ManageButton({ variant }: { variant?: 'header' }): ReactNode {
   const { t } = useTranslation();

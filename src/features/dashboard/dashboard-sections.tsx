@@ -6,6 +6,7 @@ import Tractor from 'lucide-react-native/icons/tractor';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CASH_FLOW_FILTERS } from '@/core/ledger/category-totals';
 import type { Dashboard } from '@/core/ledger/dashboard';
 import { AccountBadge } from '@/features/masters/master-badge';
 import { Amount } from '@/ui/amount';
@@ -18,7 +19,7 @@ import { RankedRow } from '@/ui/ranked-row';
 import { SectionHeader } from '@/ui/section-header';
 import { Text } from '@/ui/text';
 
-import { CASH_FLOW_FILTERS, openBalanceHistory, openPeriodHistory } from './open-history';
+import { openBalanceHistory, openPeriodHistory } from './open-history';
 
 type SectionProps = { dashboard: Dashboard };
 

@@ -1,19 +1,10 @@
 import { router } from 'expo-router';
 
 import type { DateRange } from '@/core/common/date-range';
-import type { CashFlow } from '@/core/ledger/category-totals';
 import type { TransactionFilter } from '@/core/ledger/transaction-filter';
 import { getHistoryHref } from '@/features/history/history-href';
 
 // Each function opens the History whose total equals one Dashboard figure.
-
-export const CASH_FLOW_FILTERS: Record<keyof CashFlow, TransactionFilter> = {
-  income: { type: 'income', isOperating: true },
-  expense: { type: 'expense', isOperating: true },
-  investment: { type: 'investment' },
-  otherIncome: { type: 'income', isOperating: false },
-  otherExpense: { type: 'expense', isOperating: false },
-};
 
 export function openBalanceHistory(accounts: { id: string }[], title: string): void {
   router.navigate(getHistoryHref({ accountIds: accounts.map(({ id }) => id), isBalance: true }, title));

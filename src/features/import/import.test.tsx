@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { countSuspectedDuplicates } from '@/core/ledger/duplicate-review';
+import { pressControl } from '@test/support/editor-steps';
 import { importCsv, listStoredTransactions } from '@test/support/import-factories';
 import { renderApp } from '@test/support/render-app';
 import { createTestContext } from '@test/support/test-context';
@@ -10,7 +11,7 @@ const HEADER = 'date,type,amount,account,party';
 async function pickFile(context, lines, target = 'transactions') {
   const app = await renderApp(context, { url: `/import/file?target=${target}` });
   app.services.documentPicker.setNextFile(lines.join('\n'), 'book.csv');
-  await app.user.press(await screen.findByRole('button', { name: 'Choose a file' }));
+  await app.pressControl(user, 'Choose a file');
   return app;
 }
 
@@ -19,7 +20,7 @@ test('shares the template of a target', async () => {
     url: '/import/file?target=costCentres',
   });
 
-  await user.press(await screen.findByRole('button', { name: 'Get a template' }));
+  await pressControl(user, 'Get a template');
 
   expect(services.shareSheet.sharedFiles).toEqual([
     { name: 'cost-centres-template-2026-04-30.csv', text: '\uFEFFcode,name\r\n' },
@@ -53,8 +54,8 @@ test('makes a row with an unknown party valid once parties may be created', asyn
 test('checks the file again after an unknown account is added', async () => {
   const { user } = await pickFile(await createTestContext(), [HEADER, '2026-04-30,expense,50,HDFC']);
 
-  await user.press(await screen.findByRole('button', { name: 'Add HDFC' }));
-  await user.press(await screen.findByRole('button', { name: 'Save' }));
+  await pressControl(user, 'Add HDFC');
+  await pressControl(user, 'Save');
 
   expect(await screen.findByRole('tab', { name: '1 Valid' })).toBeOnTheScreen();
 });
@@ -65,8 +66,8 @@ test('saves a duplicate as suspected with "Import anyway"', async () => {
   await importCsv(context, lines);
   const { user } = await pickFile(context, lines);
 
-  await user.press(await screen.findByRole('switch', { name: 'Import anyway' }));
-  await user.press(await screen.findByRole('button', { name: 'Import 1 transaction' }));
+  await pressControl(user, 'Import anyway', 'switch');
+  await pressControl(user, 'Import 1 transaction');
 
   await screen.findByText('1 row imported');
   expect(await countSuspectedDuplicates(context)).toBe(1);
@@ -77,7 +78,7 @@ test('undoes a past import', async () => {
   await importCsv(context, [HEADER, '2026-04-02,expense,50,Cash']);
   const { user } = await renderApp(context, { url: '/import' });
 
-  await user.press(await screen.findByRole('button', { name: 'Undo import' }));
+  await pressControl(user, 'Undo import');
 
   expect(await screen.findByText('Undone')).toBeOnTheScreen();
   expect(await listStoredTransactions(context)).toMatchObject([{ status: 'void' }]);
@@ -89,7 +90,7 @@ test('clears the flags of one import from Duplicates review', async () => {
   await importCsv(context, [HEADER, ...rows], { createsMissingParties: true });
   const { user } = await renderApp(context, { url: '/duplicates' });
 
-  await user.press(await screen.findByRole('button', { name: 'None of them is a duplicate' }));
+  await pressControl(user, 'None of them is a duplicate');
 
   expect(await screen.findByText('2 transactions kept')).toBeOnTheScreen();
   expect(await countSuspectedDuplicates(context)).toBe(0);

@@ -35,7 +35,7 @@ export function PreviewScreen({ fileId, file, onPickFile, onImported }: PreviewS
   const { showToast } = useToast();
   const [answers, setAnswers] = useState<Partial<FileFormat>>({});
   const [createsMissingParties, setCreatesMissingParties] = useState(false);
-  const [keptRowNumbers, setKeptRowNumbers] = useState<ReadonlySet<number>>(new Set());
+  const [includedRowNumbers, setIncludedRowNumbers] = useState<ReadonlySet<number>>(new Set());
   const { fraction, onProgress, resetProgress } = useProgress();
 
   const commitCommand = useCommand(
@@ -62,8 +62,8 @@ export function PreviewScreen({ fileId, file, onPickFile, onImported }: PreviewS
 
   const preview = query.data?.status === 'ready' && !query.error ? query.data.preview : null;
   const request = useMemo(
-    () => preview && { preview, keptDuplicateRowNumbers: keptRowNumbers },
-    [preview, keptRowNumbers],
+    () => preview && { preview, includedDuplicateRowNumbers: includedRowNumbers },
+    [preview, includedRowNumbers],
   );
   const rowsToImport = useMemo(() => (request ? listRowsToImport(request) : []), [request]);
 
@@ -98,8 +98,8 @@ export function PreviewScreen({ fileId, file, onPickFile, onImported }: PreviewS
             <PreviewList
               preview={outcome.preview}
               fileCard={fileCard}
-              keptRowNumbers={keptRowNumbers}
-              onChangeKeptRows={setKeptRowNumbers}
+              includedRowNumbers={includedRowNumbers}
+              onChangeIncludedRows={setIncludedRowNumbers}
               isReadOnly={commitCommand.isPending}
               options={
                 <>

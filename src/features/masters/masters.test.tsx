@@ -1,3 +1,9 @@
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { sql } from 'kysely';
+
+import { getHistoryPage } from '@/core/ledger/history';
+import { archiveMaster } from '@/core/masters/master-lifecycle';
+import { listMasters } from '@/core/masters/master-records';
 import {
   insertAccount,
   insertAsset,
@@ -8,30 +14,24 @@ import {
 } from '@test/support/factories';
 import { navigateTo, renderApp } from '@test/support/render-app';
 import { createTestContext } from '@test/support/test-context';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { sql } from 'kysely';
 
-import { getHistoryPage } from '@/core/ledger/history';
-import { archiveMaster } from '@/core/masters/master-lifecycle';
-import { listMasters } from '@/core/masters/master-records';
-
-async function press(name, role = 'button') {
+async function pressByName(name, role = 'button') {
   await userEvent.press(await screen.findByRole(role, { name }));
 }
 
-async function fill(label, text) {
+async function fillField(label, text) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
-describe('hub', () => {
+describe('master list', () => {
   test('lists a new account after it is saved', async () => {
     await renderApp(await createTestContext(), { url: '/masters?table=accounts' });
-    await press('Add account');
-    await fill('Name', 'Kisan card');
-    await fill('Opening balance', '2500.50');
-    await press('Switch between plus and minus');
+    await pressByName('Add account');
+    await fillField('Name', 'Kisan card');
+    await fillField('Opening balance', '2500.50');
+    await pressByName('Switch between plus and minus');
 
-    await press('Save');
+    await pressByName('Save');
 
     expect(await screen.findByRole('button', { name: /Kisan card.*−₹2,500\.50/ })).toBeOnTheScreen();
   });
@@ -43,7 +43,7 @@ describe('hub', () => {
     await renderApp(context, { url: '/masters?table=categories' });
     await screen.findByText('Fuel');
 
-    await fill('Search categories', 'DIES');
+    await fillField('Search categories', 'DIES');
 
     expect(screen.getAllByTestId('master-row')).toHaveLength(2);
     expect(screen.getByText('Diesel')).toBeOnTheScreen();
@@ -53,9 +53,9 @@ describe('hub', () => {
     const context = await createTestContext();
     await insertZone(context, { name: 'North field' });
     await renderApp(context, { url: '/masters?table=zones' });
-    await press('North field');
+    await pressByName('North field');
 
-    await press('Delete');
+    await pressByName('Delete');
 
     expect(await screen.findByText('No zones yet')).toBeOnTheScreen();
   });
@@ -66,7 +66,7 @@ describe('hub', () => {
     await archiveMaster(context, { table: 'accounts', id });
     await renderApp(context, { url: `/masters/detail?table=accounts&id=${id}` });
 
-    await press('Unarchive');
+    await pressByName('Unarchive');
 
     expect(await screen.findByRole('button', { name: 'Archive' })).toBeOnTheScreen();
   });
@@ -78,9 +78,9 @@ describe('form', () => {
     ['Opening balance', '1.234', /at most 2 digits/],
   ])('shows an error and keeps the text when %s is "%s"', async (label, text, expectedMessage) => {
     await renderApp(await createTestContext(), { url: '/masters/edit?table=accounts' });
-    await fill(label, text);
+    await fillField(label, text);
 
-    await press('Save');
+    await pressByName('Save');
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
     expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
@@ -89,10 +89,10 @@ describe('form', () => {
   test('reports a storage failure and keeps the text', async () => {
     const context = await createTestContext();
     await renderApp(context, { url: '/masters/edit?table=zones' });
-    await fill('Name', 'North field');
+    await fillField('Name', 'North field');
     await sql`pragma query_only = on`.execute(context.database);
 
-    await press('Save');
+    await pressByName('Save');
 
     expect(await screen.findByText(/Could not save; nothing was changed/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('North field');
@@ -102,7 +102,7 @@ describe('form', () => {
     const context = await createTestContext();
     await renderApp(context, { url: '/masters?table=people' });
     await navigateTo('/masters/edit?table=people&role=isSupplier');
-    await fill('Name', 'Patil Fuels');
+    await fillField('Name', 'Patil Fuels');
     const { onClick } = screen.getByRole('button', { name: 'Save' }).props;
 
     await act(async () => [onClick({ nativeEvent: {} }), onClick({ nativeEvent: {} })]);
@@ -113,11 +113,11 @@ describe('form', () => {
 
   test('stays open when the user declines to discard changes', async () => {
     const { services } = await renderApp(await createTestContext(), { url: '/masters?table=zones' });
-    await press('Add zone');
-    await fill('Name', 'North field');
+    await pressByName('Add zone');
+    await fillField('Name', 'North field');
     services.confirm.mockResolvedValueOnce(false);
 
-    await press('Close');
+    await pressByName('Close');
 
     await waitFor(() => expect(services.confirm).toHaveBeenCalledTimes(1));
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('North field');
@@ -125,10 +125,10 @@ describe('form', () => {
 
   test('closes when the user discards changes', async () => {
     await renderApp(await createTestContext(), { url: '/masters?table=zones' });
-    await press('Add zone');
-    await fill('Name', 'North field');
+    await pressByName('Add zone');
+    await fillField('Name', 'North field');
 
-    await press('Close');
+    await pressByName('Close');
 
     expect(await screen.findByText('No zones yet')).toBeOnTheScreen();
   });
@@ -139,14 +139,14 @@ describe('asset', () => {
     const context = await createTestContext();
     await insertCategory(context, { name: 'Equipment', appliesTo: 'investment' });
     await renderApp(context, { url: '/masters?table=assets' });
-    await press('Add asset');
-    await fill('Name', 'Power tiller');
-    await fill('Tag', 'T-01');
-    await fill('Cost', '1,65,000');
+    await pressByName('Add asset');
+    await fillField('Name', 'Power tiller');
+    await fillField('Tag', 'T-01');
+    await fillField('Cost', '1,65,000');
 
-    await press('Save');
-    await press('Equipment', 'radio');
-    await press('Save investment');
+    await pressByName('Save');
+    await pressByName('Equipment', 'radio');
+    await pressByName('Save investment');
 
     await screen.findByRole('button', { name: /Power tiller/ });
     const [asset] = await listMasters(context, 'assets');
@@ -158,12 +158,12 @@ describe('asset', () => {
     const context = await createTestContext();
     const { id } = await insertAsset(context);
     await renderApp(context, { url: `/masters/detail?table=assets&id=${id}` });
-    await press('Edit');
-    await press('Disposed', 'radio');
+    await pressByName('Edit');
+    await pressByName('Disposed', 'radio');
 
-    await press('Save');
-    await press('9');
-    await press('Save income');
+    await pressByName('Save');
+    await pressByName('9');
+    await pressByName('Save income');
 
     await screen.findByText('Disposal date');
     const { rows } = await getHistoryPage(context, { assetId: id, isOperating: false });
@@ -174,12 +174,12 @@ describe('asset', () => {
 describe('picker', () => {
   test('adds and selects a record without leaving the form', async () => {
     await renderApp(await createTestContext(), { url: '/masters/edit?table=zones' });
-    await press(/^Current cost centre/);
-    await fill('Search cost centres', 'Tomato');
-    await press('Add “Tomato”');
-    await fill('Code', 'TOM');
+    await pressByName(/^Current cost centre/);
+    await fillField('Search cost centres', 'Tomato');
+    await pressByName('Add “Tomato”');
+    await fillField('Code', 'TOM');
 
-    await press('Add and choose');
+    await pressByName('Add and choose');
 
     expect(await screen.findByRole('button', { name: 'Current cost centre: Tomato' })).toBeOnTheScreen();
   });
@@ -192,7 +192,7 @@ describe('picker', () => {
     await archiveMaster(context, { table: 'costCentres', id: tomato.id });
     await renderApp(context, { url: `/masters/edit?table=zones&id=${zone.id}` });
 
-    await press('Current cost centre: Tomato');
+    await pressByName('Current cost centre: Tomato');
 
     expect(await screen.findByRole('radio', { name: /Onion/ })).toBeOnTheScreen();
     expect(screen.queryByRole('radio', { name: /Tomato/ })).not.toBeOnTheScreen();

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getAccountBalance } from '@/core/ledger/balances';
 import { voidTransaction } from '@/core/ledger/transaction-commands';
+import { pressControl } from '@test/support/editor-steps';
 import { insertCategory, insertExpense } from '@test/support/factories';
 import {
   type BankContext,
@@ -31,9 +32,8 @@ async function insertFuelPayment() {
 
 async function renderRoute(url: string) {
   const app = await renderApp(context, { url });
-  const press = async (name: string | RegExp, role = 'button') =>
-    app.user.press(await screen.findByRole(role, { name }));
-  return { ...app, press };
+  const pressByName = (name: string | RegExp, role?: string) => pressControl(app.user, name, role);
+  return { ...app, pressByName };
 }
 
 function renderAccount(accountId = context.accountId) {
@@ -47,28 +47,28 @@ async function renderStatement(text: string) {
   return app;
 }
 
-test('reconciles an account by ticking until the difference is gone', async () => {
+test('reconciles an account by ticking until the difference is zero', async () => {
   await insertFuelPayment();
-  const { user, press } = await renderAccount();
+  const { user, pressByName } = await renderAccount();
 
   await user.type(await screen.findByLabelText('Passbook balance'), '9500');
-  await press('Start ticking');
+  await pressByName('Start ticking');
   await screen.findByText('The passbook shows ₹500.00 less than your ticks.');
-  await press(/Fuel/, 'checkbox');
-  await press('Finish');
+  await pressByName(/Fuel/, 'checkbox');
+  await pressByName('Finish');
 
   expect(await screen.findByText('Bank is reconciled')).toBeOnTheScreen();
 });
 
 test('records a cash difference only after it is confirmed', async () => {
   await startDraft({ ...context, accountId: context.cash.id }, 40_00);
-  const { press, services } = await renderAccount(context.cash.id);
+  const { pressByName, services } = await renderAccount(context.cash.id);
   services.confirm.mockResolvedValueOnce(false);
 
-  await press('Finish with an adjustment');
+  await pressByName('Finish with an adjustment');
   expect(await getAccountBalance(context, context.cash.id)).toBe(0);
 
-  await press('Finish with an adjustment');
+  await pressByName('Finish with an adjustment');
   await screen.findByText('Cash is reconciled');
   expect(await getAccountBalance(context, context.cash.id)).toBe(40_00);
 });
@@ -76,16 +76,16 @@ test('records a cash difference only after it is confirmed', async () => {
 test('ticks a missing entry that is added in place', async () => {
   await insertCategory(context, { name: 'Bank charges' });
   await startDraft(context, 9_882_00);
-  const { user, press } = await renderAccount();
+  const { user, pressByName } = await renderAccount();
 
   await user.press((await screen.findAllByRole('button', { name: 'Add a missing transaction' }))[0]);
-  await press('Bank charges', 'radio');
-  await press('Save expense');
+  await pressByName('Bank charges', 'radio');
+  await pressByName('Save expense');
 
   expect(await screen.findByText('The passbook and your ticks agree.')).toBeOnTheScreen();
 });
 
-test('points out a change since the last reconciliation', async () => {
+test('warns of a change since the last reconciliation', async () => {
   const payment = await insertFuelPayment();
   await reconcileAll(context, 9_500_00);
   await voidTransaction(context, payment.id);
@@ -97,9 +97,9 @@ test('points out a change since the last reconciliation', async () => {
 
 test('reopens the last reconciliation', async () => {
   await reconcileAll(context, 10_000_00);
-  const { press } = await renderAccount();
+  const { pressByName } = await renderAccount();
 
-  await press('Undo this reconciliation');
+  await pressByName('Undo this reconciliation');
 
   expect(await screen.findByText('Passbook on 30 Apr 2026')).toBeOnTheScreen();
 });
@@ -107,27 +107,27 @@ test('reopens the last reconciliation', async () => {
 test.each(['Edit', 'Void'])('asks before %s of a reconciled transaction', async (action) => {
   const payment = await insertFuelPayment();
   await reconcileAll(context, 9_500_00);
-  const { press, services } = await renderRoute(`/transactions/${payment.id}`);
+  const { pressByName, services } = await renderRoute(`/transactions/${payment.id}`);
   services.confirm.mockResolvedValueOnce(false);
 
-  await press(action);
+  await pressByName(action);
 
   expect(services.confirm.mock.lastCall[0].message).toContain('reconciled in Bank up to 30 Apr 2026');
   expect(await screen.findByText('Reconciled')).toBeOnTheScreen();
 });
 
 test('adds a statement row as a transfer, with its similar rows', async () => {
-  const { user, press } = await renderStatement(
+  const { user, pressByName } = await renderStatement(
     createStatementText('2026-04-15,ATM WDL 11,-500', '2026-04-16,ATM WDL 12,-200'),
   );
   const [firstRow] = await screen.findAllByRole('button', { name: /Uncategorised/ });
 
   await user.press(firstRow);
-  await press('Transfer', 'tab');
-  await press(/^To account/);
-  await press(/Cash/, 'radio');
-  await press('Apply');
-  await press('Add 2 transactions');
+  await pressByName('Transfer', 'tab');
+  await pressByName(/^To account/);
+  await pressByName(/Cash/, 'radio');
+  await pressByName('Apply');
+  await pressByName('Add 2 transactions');
 
   await screen.findByText('Statement imported');
   expect(await getAccountBalance(context, context.cash.id)).toBe(700_00);
@@ -135,28 +135,28 @@ test('adds a statement row as a transfer, with its similar rows', async () => {
 
 test('adds a statement row after its match is undone', async () => {
   await insertFuelPayment();
-  const { press } = await renderStatement(createStatementText('2026-04-15,UPI,-500,9500'));
+  const { pressByName } = await renderStatement(createStatementText('2026-04-15,UPI,-500,9500'));
 
-  await press('Not the same');
-  await press('Add 1 transaction');
+  await pressByName('Not the same');
+  await pressByName('Add 1 transaction');
 
   await screen.findByText('Statement imported');
   expect((await getSummary(context)).draft).toMatchObject({ clearedCount: 1, unclearedCount: 1 });
 });
 
-test('names the row at which the running balance breaks', async () => {
+test('names the row at which the running balance differs', async () => {
   await renderStatement(createStatementText('2026-04-15,A,-500,9500', '2026-04-16,B,-100,9300'));
 
   expect(await screen.findByText(/^Row 3: The balance after this row should be ₹9,400.00/)).toBeOnTheScreen();
 });
 
-test('reads a statement after the user points out a column', async () => {
-  const { press } = await renderStatement('Din,Narration,Debit,Credit\n15/04/2026,FEE,5,');
+test('reads a statement after the user selects a column', async () => {
+  const { pressByName } = await renderStatement('Din,Narration,Debit,Credit\n15/04/2026,FEE,5,');
 
-  await press('Choose the columns');
-  await press(/^Date/);
-  await press(/Din/, 'radio');
-  await press('Apply');
+  await pressByName('Choose the columns');
+  await pressByName(/^Date/);
+  await pressByName(/Din/, 'radio');
+  await pressByName('Apply');
 
   expect(await screen.findByRole('button', { name: 'Add 1 transaction' })).toBeOnTheScreen();
 });

@@ -54,7 +54,7 @@ test('a filter that matches nothing can be cleared', async () => {
   expect(await findButton('Total sales ₹30,640.00')).toBeOnTheScreen();
 });
 
-test('a period with no records says so and cannot be exported', async () => {
+test('a period with no records shows the empty state and cannot be exported', async () => {
   const { user } = await renderReport(await createAprilFarm(), { kind: 'incomeExpense' });
 
   await pressControl(user, 'Previous period');
@@ -63,7 +63,7 @@ test('a period with no records says so and cannot be exported', async () => {
   expect(screen.getByRole('button', { name: 'Export' })).toBeDisabled();
 });
 
-test('the party statement asks whose it is', async () => {
+test('the party statement prompts for the party', async () => {
   const { user } = await renderReport(await createAprilFarm(), { kind: 'partyStatement' });
 
   await pressControl(user, 'Choose a party');
@@ -72,7 +72,7 @@ test('the party statement asks whose it is', async () => {
   expect(await findButton('Received ₹30,000.00')).toBeOnTheScreen();
 });
 
-test('the wage sheet says that it needs a payroll run', async () => {
+test('the wage sheet shows an empty state without a payroll run', async () => {
   await renderReport(await createTestContext(), { kind: 'wageSheet' });
 
   expect(await screen.findByText('No payroll yet')).toBeOnTheScreen();

@@ -18,7 +18,7 @@ const TABLES_BY_TITLE_KEY: Partial<Record<ColumnKey, MasterTable>> = {
   zone: 'zones',
 };
 
-/** The table of the records that the rows of `section` stand for. */
+/** The table of the records that the rows of `section` represent. */
 function getRowTable({ columns }: ReportSection): MasterTable | undefined {
   const titleColumn = columns.find(({ role }) => role === 'title');
   return titleColumn && TABLES_BY_TITLE_KEY[titleColumn.key];

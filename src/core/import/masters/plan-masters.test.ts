@@ -28,7 +28,7 @@ test('never overwrites a stored master', async () => {
 
   await importCsv(context, ['name,kind,opening_balance', 'Cash,bank,900', 'HDFC,bank,'], {
     target: 'accounts',
-    keptRowNumbers: [2],
+    includedRowNumbers: [2],
   });
 
   expect(await listMasters(context, 'accounts')).toMatchObject([

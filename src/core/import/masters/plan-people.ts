@@ -1,7 +1,7 @@
+import { writeAuditEntries } from '@/core/common/audit';
 import { getToday } from '@/core/common/calendar-date';
 import type { CoreContext, WriteContext } from '@/core/common/context';
 import { validateInput } from '@/core/common/validation';
-import { writeAuditEntries } from '@/core/common/audit';
 import { calculateOvertimeRate } from '@/core/labour/calculate-pay';
 import { wageRateSchema } from '@/core/labour/wage-rates';
 import { insertMasters, listMasters, type MasterValues } from '@/core/masters/master-records';
@@ -55,8 +55,10 @@ function readWage(reader: RowReader, organisation: Organisation): Wage | null {
 }
 
 function readRoles(reader: RowReader, hasWage: boolean): Record<RoleColumn, boolean> {
-  const words = reader.readText('roles')?.split(ROLE_SEPARATOR_PATTERN) ?? [hasWage ? 'worker' : 'other'];
-  const roles = words.filter(Boolean).map((word) => reader.readChoice('roles', ROLE_CHOICES, word));
+  const roleNames = reader.readText('roles')?.split(ROLE_SEPARATOR_PATTERN) ?? [hasWage ? 'worker' : 'other'];
+  const roles = roleNames
+    .filter(Boolean)
+    .map((roleName) => reader.readChoice('roles', ROLE_CHOICES, roleName));
   reader.setValue('roles', roles.filter(Boolean).join(', '));
   if (hasWage && !roles.includes('worker')) reader.addError('roles', { code: 'wageWithoutWorkerRole' });
   return {

@@ -160,7 +160,7 @@ describe('importing', () => {
     expect(await getSummary(context)).toMatchObject({ draft: null, changeSinceReconciliation: 0 });
   });
 
-  test('refuses a preview that the books have overtaken', async () => {
+  test('refuses a preview that is outdated by a later write', async () => {
     const file = await readStatementText(context, PAYMENT);
     const statement = await requireReadyStatement(context, PAYMENT);
     await insertPayment();
@@ -196,7 +196,7 @@ describe('importing again', () => {
     expect(await importLines('2026-04-15,ATM,-50,9900')).toMatchObject({ newCount: 1 });
   });
 
-  test('does not bring back a transaction that the user voided', async () => {
+  test('does not re-create a transaction that the user voided', async () => {
     await importStatementText(context, PAYMENT);
     await voidTransaction(context, (await listTransactions())[0]!.id);
 
@@ -283,7 +283,7 @@ describe('Undo import', () => {
     expect(await importStatementText(context, PAYMENT)).toMatchObject({ newCount: 1 });
   });
 
-  test('frees a statement row whose match came from the undone import', async () => {
+  test('allows re-importing a statement row whose match came from the undone import', async () => {
     const { name } = await requireMaster(context, 'accounts', context.accountId);
     const batch = await importCsv(context, ['date,type,amount,account', `2026-04-15,expense,500,${name}`]);
     await importStatementText(context, PAYMENT);

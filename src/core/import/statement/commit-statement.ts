@@ -104,7 +104,7 @@ async function insertLines(
         buildTransaction(context, result.value, { source: 'import', sourceRef: importBatchId }),
       );
   }
-  // No duplicate check: matching has compared each row with the books, and the bank's rows are all real.
+  // No duplicate check: matching has compared each row with the ledger, and equal bank rows are distinct payments.
   await insertFlaggedTransactions(context, [...records.values()], 'import');
 
   const keys = await context.database
@@ -137,7 +137,7 @@ async function insertLineClearances(context: WriteContext, importBatchId: string
   `.execute(context.database);
 }
 
-async function rememberColumns(
+async function writeColumnMapping(
   context: WriteContext,
   { accountId, table, columns }: StatementFile,
 ): Promise<void> {
@@ -185,7 +185,7 @@ export function commitStatement(
       await processInChunks(rows, CHUNK_SIZE, (chunk) => insertLines(writeContext, batch, chunk), onProgress);
       await insertLineClearances(writeContext, importBatchId);
     }
-    await rememberColumns(writeContext, file);
+    await writeColumnMapping(writeContext, file);
 
     const newCount = rows.filter(({ status }) => status === 'new').length;
     const hasDraft = await startClosingReconciliation(writeContext, account, statement, importBatchId);

@@ -1,4 +1,4 @@
-import { type CalendarDate, countDaysBetween } from '@/core/common/calendar-date';
+import { type CalendarDate, getEpochDay } from '@/core/common/calendar-date';
 import { groupBy } from '@/core/common/group-by';
 import type { Money } from '@/core/common/money';
 import { createNameKey } from '@/core/common/name-key';
@@ -9,11 +9,11 @@ import type { Movement } from './read-movements';
 /** A transaction may be entered this many days after the bank's date. */
 export const LATE_ENTRY_DAYS = 7;
 /** The bank's date may follow the transaction's by this many days. */
-export const CLEARING_DAYS = 30;
+const CLEARING_DAYS = 30;
 /** An Indian cheque is valid for three months. */
 export const CHEQUE_CLEARING_DAYS = 92;
 
-/** A transaction that no statement row has claimed. */
+/** A transaction that no statement row has matched. */
 export interface MatchCandidate {
   sequence: number;
   date: CalendarDate;
@@ -49,7 +49,7 @@ function createComparable(date: CalendarDate, text: string, referenceText: strin
     .filter((digits) => digits.length >= MIN_REFERENCE_NUMBER_LENGTH)
     .map((digits) => digits.replace(/^0+/, ''))
     .filter((digits) => digits !== '');
-  return { dayIndex: countDaysBetween('1970-01-01', date), text, referenceNumbers };
+  return { dayIndex: getEpochDay(date), text, referenceNumbers };
 }
 
 function prepareMovement(movement: Movement): ComparedMovement {
@@ -70,7 +70,7 @@ function hasSharedNumber(row: ComparedMovement, entry: ComparedCandidate): boole
 }
 
 /** True when the row names the entry's party or has a number of its reference. */
-function isNamedBy(row: ComparedMovement, entry: ComparedCandidate): boolean {
+function isIdentifiedBy(row: ComparedMovement, entry: ComparedCandidate): boolean {
   const { personKey } = entry.candidate;
   return (personKey !== null && row.text.includes(personKey)) || hasSharedNumber(row, entry);
 }
@@ -96,9 +96,11 @@ async function pairByDate(
     (chunk) => void rows.push(...chunk.map(prepareMovement)),
   );
 
-  function pairRow(row: ComparedMovement, dayGap: number, mustBeNamed: boolean): void {
+  function pairRow(row: ComparedMovement, dayGap: number, mustBeIdentified: boolean): void {
     const entries = entriesByDay.get(row.dayIndex - dayGap) ?? [];
-    const entry = entries.find((other) => (!mustBeNamed || isNamedBy(row, other)) && canMatch(row, other));
+    const entry = entries.find(
+      (other) => (!mustBeIdentified || isIdentifiedBy(row, other)) && canMatch(row, other),
+    );
     if (!entry) return;
     matches.set(row.movement, entry.candidate);
     entries.splice(entries.indexOf(entry), 1);
@@ -107,11 +109,11 @@ async function pairByDate(
 
   for (const dayGap of DAY_GAPS) {
     // Among equally close transactions, one that the row names goes first.
-    for (const mustBeNamed of [true, false]) {
+    for (const mustBeIdentified of [true, false]) {
       const pairableRows = rows.filter(({ dayIndex }) => entriesByDay.has(dayIndex - dayGap));
       if (pairableRows.length === 0) break;
       await processInChunks(pairableRows, CHUNK_SIZE, (chunk) =>
-        chunk.forEach((row) => pairRow(row, dayGap, mustBeNamed)),
+        chunk.forEach((row) => pairRow(row, dayGap, mustBeIdentified)),
       );
       rows = rows.filter(({ movement }) => !matches.has(movement));
     }

@@ -1,6 +1,6 @@
 import { addDays } from '@/core/common/calendar-date';
-import type { TransactionInput } from '@/core/ledger/transaction-schema';
 import { voidTransaction } from '@/core/ledger/transaction-commands';
+import type { TransactionInput } from '@/core/ledger/transaction-schema';
 import { insertExpense, insertIncome, insertPerson, insertTransfer } from '@test/support/factories';
 import { type BankContext, createBankContext, reconcileAll } from '@test/support/reconciliation-factories';
 import {
@@ -31,13 +31,13 @@ test('matches the transaction with the closest date', async () => {
   expect(await listMatchedIds('2026-04-15,UPI,-500')).toEqual([closest.id]);
 });
 
-test('gives a transaction to the closest row, not to the first', async () => {
+test('matches a transaction to the closest row, not to the first', async () => {
   const payment = await insertPayment('2026-04-14');
 
   expect(await listMatchedIds('2026-04-11,UPI,-500', '2026-04-15,UPI,-500')).toEqual([null, payment.id]);
 });
 
-test('gives a transaction to the row that names its party, among rows of one day', async () => {
+test('matches a transaction to the row that names its party, among rows of one day', async () => {
   const payment = await insertPayment('2026-04-15', {
     personId: (await insertPerson(context, { name: 'Sita' })).id,
   });

@@ -17,7 +17,7 @@ import {
 import type { Movement } from './read-movements';
 
 /** `beforeOpening` rows are part of the account's opening balance. They and `imported` rows are left out. */
-export type MovementStatus = 'matched' | 'new' | 'imported' | 'beforeOpening';
+type MovementStatus = 'matched' | 'new' | 'imported' | 'beforeOpening';
 
 export interface PlannedMovement extends Movement {
   status: MovementStatus;

@@ -1,6 +1,5 @@
 import { getLatestEntryDate } from '@/core/common/calendar-date';
 import type { CoreContext } from '@/core/common/context';
-import { getCurrency } from '@/core/common/currency';
 import type { DateRange } from '@/core/common/date-range';
 import type { Money } from '@/core/common/money';
 import {
@@ -12,7 +11,7 @@ import {
 } from '@/core/common/result';
 import { listTransactionViews, type TransactionView } from '@/core/ledger/transaction-views';
 import { requireMaster } from '@/core/masters/master-records';
-import { requireOrganisation } from '@/core/settings/organisation';
+import { getBaseCurrency } from '@/core/settings/organisation';
 import type { Account } from '@/db/tables/masters';
 
 import { decideFileFormat, type FileFormat, type FormatQuestion } from '../table/file-format';
@@ -104,7 +103,7 @@ async function createStatementRows(
   }));
 }
 
-/** The running balance vouches for a row without an amount, except for the oldest, which no balance precedes. */
+/** The running balance verifies a row without an amount, except for the oldest, which no balance precedes. */
 function requireOldestAmount(rows: MovementRow[], [oldest]: Movement[]): void {
   const row = rows.find(({ rowNumber }) => rowNumber === oldest?.rowNumber);
   if (row && AMOUNT_FIELDS.every((field) => row[field] === ''))
@@ -117,7 +116,7 @@ async function createPreview(
   answers: Partial<FileFormat>,
 ): Promise<StatementPreview> {
   const account = await requireMaster(context, 'accounts', accountId);
-  const currency = getCurrency((await requireOrganisation(context)).currencyCode);
+  const currency = await getBaseCurrency(context);
   const movementRows = await listMovementRows(table, columns, currency);
   if (movementRows.length === 0) rejectInput({ code: 'statementHasNoMovements' });
   const decision = decideFileFormat(listFormatSamples(movementRows), currency, answers);

@@ -130,7 +130,7 @@ test('stops at an unmarked amount when both markers occur', async () => {
   });
 });
 
-test('asks for the date order when the file does not settle it', async () => {
+test('asks for the date order when the file is ambiguous', async () => {
   const preview = await previewStatementText(context, `${HEADER}\n03/04/2026,A,50,,950`);
 
   expect(preview).toMatchObject({ status: 'question', question: { kind: 'dateOrder' } });
@@ -165,7 +165,7 @@ describe('a header with unknown words', () => {
     expect(await previewStatementText(otherContext, TEXT)).toEqual({ status: 'columnsMissing' });
   });
 
-  test('does not impose its columns on another layout', async () => {
+  test('does not apply its columns to another layout', async () => {
     await importWithColumns();
 
     expect(await readMovements('Date,Details,Credit,Debit', '20/04/2026,FEE,,5')).toEqual([

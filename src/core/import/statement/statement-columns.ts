@@ -54,7 +54,7 @@ const HEADER_RULES: { field: StatementField; pattern: RegExp; rank?: number }[] 
 
 const MIN_UNKNOWN_HEADER_WIDTH = 3;
 const COMPLETE_HEADER_SCORE = 100;
-const REMEMBERED_HEADER_SCORE = 1000;
+const SAVED_HEADER_SCORE = 1000;
 
 /** `Chq/RefNo.` becomes `chq ref no`. */
 function splitHeaderWords(header: string): string {
@@ -66,8 +66,8 @@ function splitHeaderWords(header: string): string {
 /** Returns the indexes of the columns whose header names `field`, the best first. */
 function listFieldIndexes(headers: string[]): Map<StatementField, number[]> {
   const matches = headers.flatMap((header, index) => {
-    const words = splitHeaderWords(header);
-    const rule = words && HEADER_RULES.find(({ pattern }) => pattern.test(words));
+    const headerWords = splitHeaderWords(header);
+    const rule = headerWords && HEADER_RULES.find(({ pattern }) => pattern.test(headerWords));
     return rule ? { field: rule.field, rank: rule.rank ?? 0, index } : [];
   });
   matches.sort((first, second) => first.rank - second.rank || first.index - second.index);
@@ -88,11 +88,10 @@ export function createHeaderSignature(headers: string[]): string {
 }
 
 /** Prefers the remembered header, then one with a date and an amount, then the widest row without digits. */
-export function scoreStatementHeader(cells: string[], rememberedSignature?: string): number {
+export function scoreStatementHeader(cells: string[], savedSignature?: string): number {
   const filledCells = cells.filter((cell) => cell !== '');
   if (filledCells.length < 2) return 0;
-  if (rememberedSignature && createHeaderSignature(cells) === rememberedSignature)
-    return REMEMBERED_HEADER_SCORE;
+  if (savedSignature && createHeaderSignature(cells) === savedSignature) return SAVED_HEADER_SCORE;
   const fields = [...listFieldIndexes(cells)].filter(([, indexes]) => indexes.length > 0);
   const columns = Object.fromEntries(fields.map(([field, indexes]) => [field, indexes[0]]));
   if (hasRequiredColumns(columns)) return COMPLETE_HEADER_SCORE + fields.length;
@@ -102,7 +101,7 @@ export function scoreStatementHeader(cells: string[], rememberedSignature?: stri
 }
 
 /** True when the column holds Dr/Cr markers. Under a header such as `Type`, another bank writes `NEFT`. */
-export function isDirectionColumn({ rows }: Table, index: number): boolean {
+function isDirectionColumn({ rows }: Table, index: number): boolean {
   return rows.some(({ cells }) => parseDirection(cells[index] ?? '') !== null);
 }
 

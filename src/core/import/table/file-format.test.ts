@@ -9,9 +9,9 @@ function decideFormat({
   currency = DEFAULT_CURRENCY,
   answers = {},
 }) {
-  const toSamples = (texts) => texts.map((text, index) => ({ rowNumber: index + 2, text }));
+  const createSamples = (texts) => texts.map((text, index) => ({ rowNumber: index + 2, text }));
   return decideFileFormat(
-    { dates: toSamples(dates), amounts: toSamples(amounts), quantities: toSamples(quantities) },
+    { dates: createSamples(dates), amounts: createSamples(amounts), quantities: createSamples(quantities) },
     currency,
     answers,
   );

@@ -22,7 +22,7 @@ export interface FormatSamples {
 }
 
 /** One possible answer, with a cell of the file and its value under that answer. */
-export interface FormatOption<Answer> extends CellSample {
+interface FormatOption<Answer> extends CellSample {
   answer: Answer;
   /** A `CalendarDate`, or ungrouped digits with a decimal point. */
   reading: string;

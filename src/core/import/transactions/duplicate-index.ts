@@ -1,4 +1,4 @@
-import { countDaysBetween } from '@/core/common/calendar-date';
+import { getEpochDay } from '@/core/common/calendar-date';
 import {
   DUPLICATE_WINDOW_DAYS,
   type DuplicateSubject,
@@ -20,20 +20,16 @@ function listKeyPrefixes(transaction: DuplicateSubject): string[] {
   return prefixes;
 }
 
-function getDayNumber({ date }: DuplicateSubject): number {
-  return countDaysBetween('1970-01-01', date);
-}
-
 export function createDuplicateIndex(): DuplicateIndex {
   const transactionsByKey = new Map<string, DuplicateSubject>();
   return {
     addTransaction(transaction) {
-      const dayNumber = getDayNumber(transaction);
+      const dayNumber = getEpochDay(transaction.date);
       for (const prefix of listKeyPrefixes(transaction))
         transactionsByKey.set(`${prefix} ${dayNumber}`, transaction);
     },
     findDuplicate(subject) {
-      const dayNumber = getDayNumber(subject);
+      const dayNumber = getEpochDay(subject.date);
       for (const prefix of listKeyPrefixes(subject)) {
         for (let offset = -DUPLICATE_WINDOW_DAYS; offset <= DUPLICATE_WINDOW_DAYS; offset += 1) {
           const candidate = transactionsByKey.get(`${prefix} ${dayNumber + offset}`);

@@ -91,7 +91,7 @@ test('imports 30 daily milk sales although the sale of 31 March exists', async (
 describe('an exact copy that is imported anyway', () => {
   async function importCopy() {
     const context = await createLedger(['2026-04-10']);
-    await importCsv(context, createLines(['2026-04-10']), { keptRowNumbers: [2] });
+    await importCsv(context, createLines(['2026-04-10']), { includedRowNumbers: [2] });
     const [original, copy] = await listStoredTransactions(context);
     return { context, original, copy };
   }

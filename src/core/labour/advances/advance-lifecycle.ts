@@ -1,6 +1,6 @@
 import { addDays, type CalendarDate, getToday } from '@/core/common/calendar-date';
 import type { CoreContext, WriteContext } from '@/core/common/context';
-import { sumMoney } from '@/core/common/money';
+import { sumAmounts } from '@/core/common/money';
 import { type AppError, rejectInput, type Result } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
 import type { ExtraPay } from '@/db/tables/labour';
@@ -70,7 +70,7 @@ export function cancelAdvance(
     if (error) rejectInput(error);
 
     const { personId, zoneId, costCentreId } = advance;
-    const amount = sumMoney(recoveries.map((recovery) => recovery.amount));
+    const amount = sumAmounts(recoveries);
     const date = await findOpenDate(writeContext, getToday(writeContext.clock));
     const refund = await insertExtraPayRecord(writeContext, {
       personId,

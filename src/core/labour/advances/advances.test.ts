@@ -96,7 +96,7 @@ describe('an advance with no recovery', () => {
     advance = await insertAdvance(farm, createInput());
   });
 
-  test('passes an edit on to its transaction', async () => {
+  test('propagates an edit to its transaction', async () => {
     const changes = {
       personId: (await insertWorker(farm)).id,
       accountId: (await insertAccount(farm)).id,

@@ -66,16 +66,18 @@ test('accepts a repayment from a worker who has left', async () => {
 });
 
 describe.each(['repayment', 'writeOff'])('a %s', (kind) => {
-  const save = (input) =>
+  const submitSettlement = (input) =>
     saveSettlement(farm, { kind, personId, date: '2026-04-30', accountId: farm.cash.id, ...input });
 
   test('can equal the outstanding amount and not exceed it', async () => {
-    expect(await save({ amount: 3_000_01 })).toMatchObject(createRefusal('exceedsOutstanding', 'amount'));
-    expect(await save({ amount: 3_000_00 })).toMatchObject({ ok: true });
+    expect(await submitSettlement({ amount: 3_000_01 })).toMatchObject(
+      createRefusal('exceedsOutstanding', 'amount'),
+    );
+    expect(await submitSettlement({ amount: 3_000_00 })).toMatchObject({ ok: true });
   });
 
   test('cannot reduce an advance with a later date', async () => {
-    expect(await save({ amount: 1_000_01, date: '2026-04-09' })).toMatchObject(
+    expect(await submitSettlement({ amount: 1_000_01, date: '2026-04-09' })).toMatchObject(
       createRefusal('exceedsOutstanding'),
     );
   });
@@ -83,8 +85,10 @@ describe.each(['repayment', 'writeOff'])('a %s', (kind) => {
   test('can be edited up to the amount that was outstanding without it', async () => {
     const { id } = await insertSettlement(farm, { kind, personId, amount: 500_00 });
 
-    expect(await save({ id, amount: 3_000_01 })).toMatchObject(createRefusal('exceedsOutstanding'));
-    unwrapResult(await save({ id, amount: 3_000_00 }));
+    expect(await submitSettlement({ id, amount: 3_000_01 })).toMatchObject(
+      createRefusal('exceedsOutstanding'),
+    );
+    unwrapResult(await submitSettlement({ id, amount: 3_000_00 }));
     expect(await farm.getAmountOwed()).toBe(0);
   });
 

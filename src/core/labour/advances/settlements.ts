@@ -1,6 +1,6 @@
 import type { CoreContext } from '@/core/common/context';
 import { groupBy } from '@/core/common/group-by';
-import { sumMoney } from '@/core/common/money';
+import { sumAmounts } from '@/core/common/money';
 import { rejectInput } from '@/core/common/result';
 import type { AdvanceRecovery } from '@/db/tables/labour';
 
@@ -30,7 +30,7 @@ async function querySettlements(
     .execute();
   return [...groupBy(rows, (row) => row.settlementId).values()].map((parts) => {
     const { settlementId: id, advanceId: _advanceId, ...fields } = parts[0] as (typeof rows)[number];
-    const amount = sumMoney(parts.map((part) => part.amount));
+    const amount = sumAmounts(parts);
     return { ...fields, id, amount, advanceIds: parts.map(({ advanceId }) => advanceId) };
   });
 }

@@ -1,4 +1,4 @@
-import { type Money, sumMoney } from '@/core/common/money';
+import { type Money, sumAmounts, sumMoney } from '@/core/common/money';
 import type { PayrollLine } from '@/db/tables/labour';
 
 import { allocateRecoveries, type Allocation } from '../advances/allocate-recoveries';
@@ -27,7 +27,7 @@ export function calculateLine({ work, extraPayAmounts, outstandingAdvances }: Li
   const extraPay = sumMoney(extraPayAmounts);
   const gross = sumMoney([calculateAttendancePay(work), extraPay]);
   const recoveries = allocateRecoveries(gross, outstandingAdvances);
-  const advances = sumMoney(recoveries.map(({ amount }) => amount));
+  const advances = sumAmounts(recoveries);
   const figures = {
     presentDayCount: sumWork(work, 'presentDayCount'),
     halfDayCount: sumWork(work, 'halfDayCount'),

@@ -132,7 +132,7 @@ describe('after a payment of 1,400 is voided', () => {
     expect(await listPayrollRuns(farm)).toMatchObject([{ status: 'paid', unpaidCount: 1 }]);
   });
 
-  test('the recovery stands', async () => {
+  test('the recovery stays active', async () => {
     expect(await farm.getAmountOwed()).toBe(0);
   });
 

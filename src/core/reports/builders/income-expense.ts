@@ -1,6 +1,6 @@
 import { groupBy } from '@/core/common/group-by';
 import { sumMoney } from '@/core/common/money';
-import { type CashFlow, getCashFlowKey } from '@/core/ledger/category-totals';
+import { CASH_FLOW_FILTERS, type CashFlow, getCashFlowKey } from '@/core/ledger/category-totals';
 import type { TransactionFilter } from '@/core/ledger/transaction-filter';
 
 import { type ChartPeriod, listChartPeriods } from '../chart-periods';
@@ -26,15 +26,6 @@ import {
   createTransactionFilter,
 } from '../report-parts';
 import { getGrouping, type Grouping, type ReportRequest } from '../report-request';
-
-/** The sections in display order, each with the filter that selects its transactions. */
-export const CASH_FLOW_FILTERS: Record<keyof CashFlow, TransactionFilter> = {
-  expense: { type: 'expense', isOperating: true },
-  income: { type: 'income', isOperating: true },
-  investment: { type: 'investment' },
-  otherIncome: { type: 'income', isOperating: false },
-  otherExpense: { type: 'expense', isOperating: false },
-};
 
 interface GroupingData {
   grouping: Grouping;

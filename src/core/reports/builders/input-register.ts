@@ -1,5 +1,5 @@
 import { groupBy } from '@/core/common/group-by';
-import { sumMoney } from '@/core/common/money';
+import { sumAmounts } from '@/core/common/money';
 import type { TransactionFilter } from '@/core/ledger/transaction-filter';
 import { listMasters } from '@/core/masters/master-records';
 
@@ -68,7 +68,7 @@ export async function buildInputRegister(
     return { title: name, layout: 'list', columns, rows, total };
   });
 
-  const totalAmount = sumMoney(purchases.map(({ amount }) => amount));
+  const totalAmount = sumAmounts(purchases);
   return {
     headline: createFigure(locale, 'purchases', totalAmount, createHistoryTarget(filter)),
     figures: [],

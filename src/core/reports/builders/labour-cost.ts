@@ -1,11 +1,7 @@
 import { groupBy } from '@/core/common/group-by';
+import { sumAmounts } from '@/core/common/money';
 
-import {
-  countWorkersWithoutWage,
-  type LabourCostItem,
-  listLabourCostItems,
-  sumAmounts,
-} from '../labour-cost-items';
+import { countWorkersWithoutWage, type LabourCostItem, listLabourCostItems } from '../labour-cost-items';
 import { createNameLookup, loadPersonLabels } from '../master-names';
 import type { ReportContent, ReportRow, ReportSection } from '../report';
 import type { ReportContext } from '../report-locale';

@@ -1,7 +1,12 @@
 import { type DateRange, getMonthRange } from '@/core/common/date-range';
 import { sumMoney } from '@/core/common/money';
 import { listAccountBalances } from '@/core/ledger/balances';
-import { type CategoryTotal, getCashFlowKey, listCategoryTotals } from '@/core/ledger/category-totals';
+import {
+  CASH_FLOW_FILTERS,
+  type CategoryTotal,
+  getCashFlowKey,
+  listCategoryTotals,
+} from '@/core/ledger/category-totals';
 
 import { listAdvanceBalances } from '../advance-movements';
 import { createNameLookup } from '../master-names';
@@ -20,7 +25,6 @@ import {
   sumColumn,
 } from '../report-parts';
 import type { ReportRequest } from '../report-request';
-import { CASH_FLOW_FILTERS } from './income-expense';
 
 /** Keeps the summary on one page. */
 const MAX_NAMED_ROW_COUNT = 5;
@@ -33,7 +37,7 @@ interface SummaryList {
   totalTarget?: ReportTarget;
 }
 
-/** A section of names and amounts, in which one last row stands for all rows past the limit. */
+/** A section of names and amounts, in which one last row totals all rows past the limit. */
 function createShortSection(
   locale: ReportLocale,
   { title, titleField, layout, rows, totalTarget }: SummaryList,

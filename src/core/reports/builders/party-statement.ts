@@ -1,10 +1,9 @@
 import { sql } from 'kysely';
 
 import type { DateRange } from '@/core/common/date-range';
-import { sumMoney } from '@/core/common/money';
+import { sumAmounts, sumMoney } from '@/core/common/money';
 
 import { type AdvanceMovement, listAdvanceMovements } from '../advance-movements';
-import { sumAmounts } from '../labour-cost-items';
 import { listRegisterLines } from '../register-lines';
 import type { ReportContent, ReportRow, ReportSection } from '../report';
 import type { ReportContext, ReportLocale } from '../report-locale';

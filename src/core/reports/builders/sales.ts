@@ -1,5 +1,5 @@
 import { groupBy } from '@/core/common/group-by';
-import { requireSafeTotal, sumMoney } from '@/core/common/money';
+import { requireSafeTotal, sumAmounts } from '@/core/common/money';
 import { createNameKey } from '@/core/common/name-key';
 import { QUANTITY_DECIMALS } from '@/core/ledger/quantity';
 import type { TransactionFilter } from '@/core/ledger/transaction-filter';
@@ -39,7 +39,7 @@ function createProductRow(sales: Sale[], filter: TransactionFilter, locale: Repo
   const [{ category, categoryId, subcategoryId, icon, colour, unit, quantity: firstQuantity }] = sales as [
     Sale,
   ];
-  const amount = sumMoney(sales.map((sale) => sale.amount));
+  const amount = sumAmounts(sales);
   const quantity = requireSafeTotal(sales.reduce((total, sale) => total + (sale.quantity ?? 0), 0));
   const hasQuantity = firstQuantity !== null;
   const units = hasQuantity ? [...new Set(sales.map((sale) => sale.unit ?? ''))] : null;

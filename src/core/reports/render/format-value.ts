@@ -1,6 +1,6 @@
-import { divideRounded, formatDecimal } from '@/core/common/decimal';
+import { formatDecimal } from '@/core/common/decimal';
 import { formatMoney } from '@/core/common/money';
-import { MINUTES_PER_HOUR } from '@/core/labour/calculate-pay';
+import { formatHours } from '@/core/labour/format-work';
 import { formatQuantity } from '@/core/ledger/quantity';
 import { ACRE_DECIMALS } from '@/core/masters/zones';
 import type { AttendanceStatus } from '@/db/tables/labour';
@@ -8,8 +8,6 @@ import type { AttendanceStatus } from '@/db/tables/labour';
 import type { CellValue, ReportFigure } from '../report';
 import type { ValueType } from '../report-fields';
 import type { ReportLocale } from '../report-locale';
-
-const HOUR_DECIMALS = 2;
 
 export function isNumericType(type: ValueType): boolean {
   return !['text', 'date', 'mark', 'signature'].includes(type);
@@ -23,10 +21,7 @@ export function formatNumber(type: ValueType, value: number): string {
     case 'area':
       return formatDecimal(value, ACRE_DECIMALS);
     case 'duration':
-      return formatDecimal(
-        divideRounded(BigInt(value * 10 ** HOUR_DECIMALS), BigInt(MINUTES_PER_HOUR)),
-        HOUR_DECIMALS,
-      );
+      return formatHours(value);
     default:
       return String(value);
   }

@@ -45,18 +45,18 @@ export function ComparisonStep({ flow, comparison, Frame, frameProps }: Comparis
   const [isWordWrong, setIsWordWrong] = useState(false);
   const { kind } = flow;
   const { document, phone } = comparison;
-  const needsWord = kind !== 'configuration';
+  const needsConfirmationWord = kind !== 'configuration';
   const word = CONFIRMATION_WORD;
 
   function submitRestore(): void {
-    if (!needsWord || typedText.trim().toUpperCase() === word) return flow.startRestore(document);
+    if (!needsConfirmationWord || typedText.trim().toUpperCase() === word) return flow.startRestore(document);
     haptics.notifyError();
     setIsWordWrong(true);
   }
 
   const footer = (
     <>
-      {needsWord && (
+      {needsConfirmationWord && (
         <TextField
           label={t('restore.wordLabel', { word })}
           value={typedText}

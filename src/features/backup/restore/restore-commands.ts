@@ -1,11 +1,11 @@
 import { setLastBackupTime } from '@/core/backup/backup-status';
 import {
-  getPhoneSummary,
+  type DeviceSummary,
+  getDeviceSummary,
   inspectBackup,
   inspectConfiguration,
   type InspectedDocument,
   inspectReplacedData,
-  type PhoneSummary,
 } from '@/core/backup/inspect-backup';
 import { loadConfiguration } from '@/core/backup/load-configuration';
 import { restoreBackup } from '@/core/backup/restore-backup';
@@ -16,7 +16,7 @@ import type { Services } from '@/services/services';
 
 export type RestoreKind = 'backup' | 'undo' | 'configuration';
 
-export type Comparison = { document: InspectedDocument; phone: PhoneSummary | null };
+export type Comparison = { document: InspectedDocument; phone: DeviceSummary | null };
 
 async function inspectSource(
   services: Services,
@@ -39,7 +39,7 @@ export async function prepareComparison(
     const inspection = await inspectSource(services, kind, onProgress);
     if (inspection === null) return createSuccess(null);
     if (!inspection.ok) return inspection;
-    return createSuccess({ document: inspection.value, phone: await getPhoneSummary(services) });
+    return createSuccess({ document: inspection.value, phone: await getDeviceSummary(services) });
   } catch (error) {
     if (error instanceof FileError) return createFailure({ code: error.code });
     throw error;
@@ -55,7 +55,7 @@ export async function applyDocument(
   const apply = kind === 'configuration' ? loadConfiguration : restoreBackup;
   const result = await apply(services, document, onProgress);
   if (result.ok) {
-    // Only a restored file is a saved copy of the new data. The restore stands even if this write fails.
+    // Only a restored file is a saved copy of the new data. The restore stays committed even if this write fails.
     await setLastBackupTime(services, kind === 'backup' ? document.exportedAt : null).catch(console.error);
   }
   return result;

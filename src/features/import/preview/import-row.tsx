@@ -28,7 +28,7 @@ type ImportRowProps = {
   target: ImportTarget;
   row: PreviewRow;
   /** Present for a duplicate that can be imported anyway. */
-  keeping?: { isKept: boolean; isDisabled: boolean; onChange: (isKept: boolean) => void };
+  inclusion?: { isIncluded: boolean; isDisabled: boolean; onChange: (isIncluded: boolean) => void };
 };
 
 function getAmount({ values }: PreviewRow): number | undefined {
@@ -37,7 +37,7 @@ function getAmount({ values }: PreviewRow): number | undefined {
   return values.type === 'expense' || values.type === 'investment' ? -Math.abs(amount) : amount;
 }
 
-export function ImportRow({ target, row, keeping }: ImportRowProps): ReactNode {
+export function ImportRow({ target, row, inclusion }: ImportRowProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
 
@@ -68,13 +68,13 @@ export function ImportRow({ target, row, keeping }: ImportRowProps): ReactNode {
       isSigned={row.values.type === 'income'}
       messages={messages}
     >
-      {keeping && (
+      {inclusion && (
         <SwitchRow
           title={t('import.preview.importAnyway')}
           subtitle={t('import.preview.importAnywayHint')}
-          value={keeping.isKept}
-          isDisabled={keeping.isDisabled}
-          onChange={keeping.onChange}
+          value={inclusion.isIncluded}
+          isDisabled={inclusion.isDisabled}
+          onChange={inclusion.onChange}
         />
       )}
     </RowCard>

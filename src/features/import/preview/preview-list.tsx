@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { canKeepDuplicates } from '@/core/import/commit-import';
+import { canIncludeDuplicates } from '@/core/import/commit-import';
 import type { ImportPreview } from '@/core/import/preview-import';
 import { ROW_STATUSES, type RowStatus } from '@/core/import/preview-row';
 import { Banner } from '@/ui/banner';
@@ -26,8 +26,8 @@ type PreviewListProps = {
   fileCard: ReactNode;
   /** The choices that apply to the whole file. */
   options: ReactNode;
-  keptRowNumbers: ReadonlySet<number>;
-  onChangeKeptRows: (rowNumbers: ReadonlySet<number>) => void;
+  includedRowNumbers: ReadonlySet<number>;
+  onChangeIncludedRows: (rowNumbers: ReadonlySet<number>) => void;
   isReadOnly: boolean;
 };
 
@@ -35,8 +35,8 @@ export function PreviewList({
   preview,
   fileCard,
   options,
-  keptRowNumbers,
-  onChangeKeptRows,
+  includedRowNumbers,
+  onChangeIncludedRows,
   isReadOnly,
 }: PreviewListProps): ReactNode {
   const { t } = useTranslation();
@@ -44,19 +44,20 @@ export function PreviewList({
   const { file, counts } = preview;
   const status = chosenStatus ?? STATUS_PRIORITY.find((candidate) => counts[candidate] > 0) ?? 'valid';
   const rows = useMemo(() => preview.rows.filter((row) => row.status === status), [preview, status]);
-  const canKeepRows = status === 'duplicate' && canKeepDuplicates(preview);
+  const canIncludeRows = status === 'duplicate' && canIncludeDuplicates(preview);
 
-  function setRowKept(rowNumber: number, isKept: boolean): void {
-    const rowNumbers = new Set(keptRowNumbers);
-    if (isKept) rowNumbers.add(rowNumber);
+  function setRowIncluded(rowNumber: number, isIncluded: boolean): void {
+    const rowNumbers = new Set(includedRowNumbers);
+    if (isIncluded) rowNumbers.add(rowNumber);
     else rowNumbers.delete(rowNumber);
-    onChangeKeptRows(rowNumbers);
+    onChangeIncludedRows(rowNumbers);
   }
 
-  const isEveryRowKept = rows.every(({ rowNumber }) => keptRowNumbers.has(rowNumber));
-  const keepAllAction = {
-    label: t(isEveryRowKept ? 'import.preview.keepNone' : 'import.preview.keepAll'),
-    onPress: () => onChangeKeptRows(new Set(isEveryRowKept ? [] : rows.map(({ rowNumber }) => rowNumber))),
+  const isEveryRowIncluded = rows.every(({ rowNumber }) => includedRowNumbers.has(rowNumber));
+  const includeAllAction = {
+    label: t(isEveryRowIncluded ? 'import.preview.keepNone' : 'import.preview.keepAll'),
+    onPress: () =>
+      onChangeIncludedRows(new Set(isEveryRowIncluded ? [] : rows.map(({ rowNumber }) => rowNumber))),
   };
   const header = (
     <Column style={{ marginBottom: SPACING.md }}>
@@ -86,7 +87,7 @@ export function PreviewList({
       {rows.length > 0 && (
         <SectionHeader
           title={t(`import.preview.headings.${status}`)}
-          action={canKeepRows && rows.length > 1 && !isReadOnly ? keepAllAction : undefined}
+          action={canIncludeRows && rows.length > 1 && !isReadOnly ? includeAllAction : undefined}
         />
       )}
     </Column>
@@ -105,12 +106,12 @@ export function PreviewList({
         <ImportRow
           target={file.target}
           row={item}
-          keeping={
-            canKeepRows
+          inclusion={
+            canIncludeRows
               ? {
-                  isKept: keptRowNumbers.has(item.rowNumber),
+                  isIncluded: includedRowNumbers.has(item.rowNumber),
                   isDisabled: isReadOnly,
-                  onChange: (isKept) => setRowKept(item.rowNumber, isKept),
+                  onChange: (isIncluded) => setRowIncluded(item.rowNumber, isIncluded),
                 }
               : undefined
           }

@@ -1,11 +1,10 @@
 import { getToday, isCalendarDate } from '@/core/common/calendar-date';
 import type { CoreContext } from '@/core/common/context';
-import { type Currency, getCurrency } from '@/core/common/currency';
+import type { Currency } from '@/core/common/currency';
 import { findDefaultAccount } from '@/core/ledger/default-account';
 import { formatQuantity } from '@/core/ledger/quantity';
 import { findTransactionDetail } from '@/core/ledger/transaction-detail';
 import { findMaster } from '@/core/masters/master-records';
-import { requireOrganisation } from '@/core/settings/organisation';
 import { type Transaction, TRANSACTION_TYPES, type TransactionFields } from '@/db/tables/ledger';
 import { parseAmountParam } from '@/features/common/amount-param';
 import { formatMoneyInput } from '@/features/common/form/form-text-fields';
@@ -48,8 +47,11 @@ export function createEditorValues(
   };
 }
 
-async function loadPrefilledValues(context: CoreContext, params: EditorRouteParams): Promise<EditorValues> {
-  const { currencyCode } = await requireOrganisation(context);
+async function loadPrefilledValues(
+  context: CoreContext,
+  params: EditorRouteParams,
+  currency: Currency,
+): Promise<EditorValues> {
   const defaultAccount = await findDefaultAccount(context);
   const zone = params.zoneId ? await findMaster(context, 'zones', params.zoneId) : null;
   const { type, amount, date = '' } = params;
@@ -61,7 +63,7 @@ async function loadPrefilledValues(context: CoreContext, params: EditorRoutePara
     amount: parseAmountParam(amount),
     date: isCalendarDate(date) ? date : getToday(context.clock),
   };
-  return createEditorValues(fields, getCurrency(currencyCode));
+  return createEditorValues(fields, currency);
 }
 
 /** Returns null when `id` or `repeatId` names no record. */
@@ -72,7 +74,7 @@ export async function loadEditorState(
 ): Promise<EditorState | null> {
   const sourceId = params.id ?? params.repeatId;
   if (!sourceId)
-    return { defaultValues: await loadPrefilledValues(context, params), editedTransaction: null };
+    return { defaultValues: await loadPrefilledValues(context, params, currency), editedTransaction: null };
 
   const source = await findTransactionDetail(context, sourceId);
   if (!source) return null;
