@@ -11,7 +11,7 @@ const HEADER = 'date,type,amount,account,party';
 async function pickFile(context, lines, target = 'transactions') {
   const app = await renderApp(context, { url: `/import/file?target=${target}` });
   app.services.documentPicker.setNextFile(lines.join('\n'), 'book.csv');
-  await app.pressControl(user, 'Choose a file');
+  await pressControl(app.user, 'Choose a file');
   return app;
 }
 
