@@ -1,4 +1,4 @@
-import { addDays, getWeekday } from '@/core/common/calendar-date';
+import { addDays, getWeekStart } from '@/core/common/calendar-date';
 import type { DateRange } from '@/core/common/date-range';
 import { unwrapResult } from '@/core/common/result';
 import { type AdvanceInput, saveAdvance } from '@/core/labour/advances/save-advance';
@@ -12,7 +12,7 @@ import type { SampleContext } from './sample-context';
 
 /** The week from Monday to Sunday that is `weekOffset` weeks after the current one. */
 function getWeek({ today }: SampleContext, weekOffset: number): DateRange {
-  const start = addDays(today, 7 * weekOffset - ((getWeekday(today) + 6) % 7));
+  const start = addDays(getWeekStart(today), 7 * weekOffset);
   return { start, end: addDays(start, 6) };
 }
 

@@ -2,17 +2,23 @@ import { format } from 'date-fns/format';
 import { enIN } from 'date-fns/locale/en-IN';
 import { hi } from 'date-fns/locale/hi';
 
-import { addDays, type CalendarDate, convertToLocalDate, getDateParts } from '@/core/common/calendar-date';
+import {
+  addDays,
+  type CalendarDate,
+  convertToLocalDate,
+  getDateParts,
+  isSameYear,
+} from '@/core/common/calendar-date';
 import type { Currency } from '@/core/common/currency';
 import { countWholeMonths, type DateRange } from '@/core/common/date-range';
 import { formatMoney, type Money, type MoneyFormatOptions } from '@/core/common/money';
 
-import { formats as englishWords } from './en/formats';
-import { formats as hindiWords } from './hi/formats';
+import { formats as englishMessages } from './en/formats';
+import { formats as hindiMessages } from './hi/formats';
 import type { Language } from './language';
 
 const DATE_LOCALES = { en: enIN, hi };
-const WORDS = { en: englishWords, hi: hindiWords };
+const MESSAGES = { en: englishMessages, hi: hindiMessages };
 
 /** Major units per compact unit, largest first. */
 const COMPACT_UNITS = {
@@ -57,22 +63,18 @@ export interface Formatter {
   formatTimestamp: (timestamp: string) => string;
 }
 
-function isSameYear(firstDate: CalendarDate, secondDate: CalendarDate): boolean {
-  return getDateParts(firstDate).year === getDateParts(secondDate).year;
-}
-
 export function createFormatter(language: Language, currency: Currency): Formatter {
   const locale = DATE_LOCALES[language];
-  const words = WORDS[language];
+  const messages = MESSAGES[language];
 
   function applyPattern(date: CalendarDate, pattern: string): string {
     return format(convertToLocalDate(date), pattern, { locale });
   }
 
   function getRelativeDayName(date: CalendarDate, today: CalendarDate): string | undefined {
-    if (date === today) return words.today;
-    if (date === addDays(today, -1)) return words.yesterday;
-    if (date === addDays(today, 1)) return words.tomorrow;
+    if (date === today) return messages.today;
+    if (date === addDays(today, -1)) return messages.yesterday;
+    if (date === addDays(today, 1)) return messages.tomorrow;
     return undefined;
   }
 
@@ -101,7 +103,7 @@ export function createFormatter(language: Language, currency: Currency): Formatt
     const magnitude = Math.abs(amount) / 10 ** currency.decimals;
     const [unit, unitSize = 1] = COMPACT_UNITS[currency.grouping].find(([, size]) => magnitude >= size) ?? [];
     const digits = Number((magnitude / unitSize).toFixed(1));
-    return `${amount < 0 ? '−' : ''}${digits}${unit ? words[unit] : ''}`;
+    return `${amount < 0 ? '−' : ''}${digits}${unit ? messages[unit] : ''}`;
   }
 
   return {

@@ -1,15 +1,15 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { createContext, use, useEffect, useId, useMemo, useState, type ReactNode } from 'react';
+import { createContext, type ReactNode, use, useEffect, useId, useMemo, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
-import { Button, type Action } from './button';
+import { type Action, Button } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
 import { createStyles } from './theme/create-styles';
 
-const SHORT_DURATION_MS = 3_000;
-const LONG_DURATION_MS = 7_000;
+const SHORT_DURATION_MILLISECONDS = 3_000;
+const LONG_DURATION_MILLISECONDS = 7_000;
 
 export type Toast = { message: string; tone?: 'success' | 'error'; action?: Action };
 
@@ -38,8 +38,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const durationMs = toast.action || toast.tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
-    const timeoutId = setTimeout(() => setToast(undefined), durationMs);
+    const durationMilliseconds =
+      toast.action || toast.tone === 'error' ? LONG_DURATION_MILLISECONDS : SHORT_DURATION_MILLISECONDS;
+    const timeoutId = setTimeout(() => setToast(undefined), durationMilliseconds);
     return () => clearTimeout(timeoutId);
   }, [toast]);
 

@@ -15,7 +15,7 @@ export function createMemoryStorage() {
 }
 
 /** Answers each prompt with its current `result`, which a test may change. */
-export function createFakeAuthenticator(result: AuthenticationResult = 'success') {
+function createFakeAuthenticator(result: AuthenticationResult = 'success') {
   const authenticator = {
     result,
     isEnrolled: async (): Promise<boolean> => authenticator.result !== 'not-enrolled',

@@ -23,6 +23,10 @@ export function getDateParts(date: CalendarDate): { year: number; month: number;
   return { year: Number(date.slice(0, 4)), month: Number(date.slice(5, 7)), day: Number(date.slice(8, 10)) };
 }
 
+export function isSameYear(firstDate: CalendarDate, secondDate: CalendarDate): boolean {
+  return getDateParts(firstDate).year === getDateParts(secondDate).year;
+}
+
 /** The date of `instant` in the phone's time zone. */
 export function convertToCalendarDate(instant: Date): CalendarDate {
   return createCalendarDate(instant.getFullYear(), instant.getMonth() + 1, instant.getDate());
@@ -61,6 +65,11 @@ export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate)
 /** The number of days since 1970-01-01. */
 export function getEpochDay(date: CalendarDate): number {
   return Date.parse(date) / MILLISECONDS_PER_DAY;
+}
+
+/** The Monday of the week of `date`. */
+export function getWeekStart(date: CalendarDate): CalendarDate {
+  return addDays(date, -((getWeekday(date) + 6) % 7));
 }
 
 /** 0 is Sunday. */

@@ -17,6 +17,9 @@ import {
 } from '@/core/common/validation';
 import type { Organisation } from '@/db/tables/settings';
 
+/** The overtime multiplier with two decimals, scaled to an integer, is `overtimePercent`. */
+export const MULTIPLIER_DECIMALS = 2;
+
 export const organisationSchema = object({
   name: defineRequiredText(),
   address: defineOptionalText(MAX_NOTE_LENGTH),
@@ -26,7 +29,7 @@ export const organisationSchema = object({
   fyStartMonth: defineRange(1, 12).default(4),
   defaultAccountId: defineOptionalId(),
   workingDayMinutes: defineRange(60, 1440).default(480),
-  overtimePercent: defineRange(100, 1000, 2).default(200),
+  overtimePercent: defineRange(100, 1000, MULTIPLIER_DECIMALS).default(200),
 });
 
 export type OrganisationInput = InputOf<InferType<typeof organisationSchema>>;

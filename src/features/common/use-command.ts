@@ -40,6 +40,14 @@ export function useCommand<Value, Input = void>(
   const { t } = useTranslation();
   const { showToast } = useToast();
 
+  async function callCommand(input: Input): Promise<Result<Value>> {
+    try {
+      return await command(services, input);
+    } catch (error) {
+      return convertToFailure(error);
+    }
+  }
+
   function reportFailure(errors: AppError[], input: Input): void {
     services.haptics.notifyError();
     if (onFailure) onFailure(errors, input);
@@ -59,8 +67,7 @@ export function useCommand<Value, Input = void>(
   const { mutateAsync, isPending } = useMutation({
     gcTime: 0,
     mutationFn: async (input: Input) => {
-      const callCommand = async (): Promise<Result<Value>> => command(services, input);
-      const result = await callCommand().catch(convertToFailure);
+      const result = await callCommand(input);
       if (result.ok) await reportSuccess(result.value, input);
       else reportFailure(result.errors, input);
       return result;

@@ -12,7 +12,7 @@ import { useExclusiveTask } from './use-exclusive-task';
 import { useProgress } from './use-progress';
 
 export type ShareRequest = {
-  /** Lower-case ASCII words with hyphens. `transactions` gives `transactions-2026-04-30.csv`. */
+  /** ASCII, in camel or kebab case. `wageSheet` gives `wage-sheet-2026-04-30.csv`. */
   baseName: string;
 } & (
   | { extension: 'csv' | 'json'; write: (file: WritableFile, onProgress: ProgressListener) => Promise<void> }
@@ -28,6 +28,10 @@ export type FileSharing = {
   fraction: number;
 };
 
+function convertToKebabCase(name: string): string {
+  return name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
+}
+
 /** Writes a dated file to the cache and opens the share sheet for it. */
 export function useShareFile(): FileSharing {
   const { clock, fileCache, haptics, shareSheet } = useServices();
@@ -37,7 +41,7 @@ export function useShareFile(): FileSharing {
   const [isPending, setIsPending] = useState(false);
 
   async function createFile(request: ShareRequest): Promise<string> {
-    const fileName = `${request.baseName}-${getToday(clock)}.${request.extension}`;
+    const fileName = `${convertToKebabCase(request.baseName)}-${getToday(clock)}.${request.extension}`;
     if (request.extension === 'pdf') return request.print(fileName);
     const file = await fileCache.createFile(fileName);
     await request.write(file, onProgress);

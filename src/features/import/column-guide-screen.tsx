@@ -51,7 +51,7 @@ export function ColumnGuideScreen({ target, isReading, onPickFile }: ColumnGuide
 
   function shareTemplate(): void {
     void shareFile({
-      baseName: `${target === 'costCentres' ? 'cost-centres' : target}-template`,
+      baseName: `${target}-template`,
       extension: 'csv',
       write: (file) => file.appendText(createTemplateCsv(target)),
     });

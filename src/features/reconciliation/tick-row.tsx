@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { isSameYear } from '@/core/common/calendar-date';
 import type { ReconciliationRow } from '@/core/reconciliation/reconciliation-rows';
 import { getTransactionTitle } from '@/features/transactions/transaction-row';
 import { openTransaction } from '@/features/transactions/use-transaction-actions';
@@ -26,7 +27,7 @@ export function TickRow({ row, position, onToggle }: TickRowProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDate, formatShortDate } = useFormatter();
-  const isThisYear = row.date.slice(0, 4) === useToday().slice(0, 4);
+  const isThisYear = isSameYear(row.date, useToday());
   const title = getTransactionTitle(t, row);
   const details = [
     isThisYear ? formatShortDate(row.date) : formatDate(row.date),

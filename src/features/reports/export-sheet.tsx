@@ -22,17 +22,13 @@ import { Sheet } from '@/ui/sheet';
 
 import { useReportLocale } from './use-report-locale';
 
-function convertToKebabCase(name: string): string {
-  return name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
-}
-
 /** It stays open under the share sheet, because iOS cannot present one while a modal closes. */
 export function ExportSheet({ report, onClose }: { report: Report; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { pdfPrinter } = useServices();
   const locale = useReportLocale();
   const { shareFile, isPending, fraction } = useShareFile();
-  const baseName = convertToKebabCase(report.kind);
+  const baseName = report.kind;
 
   async function shareReport(request: ShareRequest): Promise<void> {
     if (await shareFile(request)) onClose();

@@ -9,7 +9,8 @@ import { useTranslation } from 'react-i18next';
 
 import { getCurrency } from '@/core/common/currency';
 import { formatDecimal } from '@/core/common/decimal';
-import { hasStoredAmounts, updateOrganisation } from '@/core/settings/organisation';
+import { MINUTES_PER_HOUR } from '@/core/labour/calculate-pay';
+import { hasStoredAmounts, MULTIPLIER_DECIMALS, updateOrganisation } from '@/core/settings/organisation';
 import { useCommand } from '@/features/common/use-command';
 import { useConfirm } from '@/features/common/use-confirm';
 import { useCoreQuery } from '@/features/common/use-core-query';
@@ -19,7 +20,6 @@ import { ListCard } from '@/ui/card';
 import { useCurrency } from '@/ui/locale';
 
 import { CURRENCY_OPTIONS, useMonthOptions } from './organisation-fields';
-import { MULTIPLIER_DECIMALS } from './overtime-editor';
 import { OptionRow, SettingRow } from './setting-rows';
 import { useOrganisation } from './use-organisation';
 
@@ -110,7 +110,7 @@ export function FarmSettings(): ReactNode {
         icon={Clock}
         tint="violet"
         currentValue={t('settings.overtime.summary', {
-          hours: organisation.workingDayMinutes / 60,
+          hours: organisation.workingDayMinutes / MINUTES_PER_HOUR,
           multiplier: formatDecimal(organisation.overtimePercent, MULTIPLIER_DECIMALS),
         })}
         onPress={() => router.navigate('/settings/overtime/edit')}

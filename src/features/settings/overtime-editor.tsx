@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { formatDecimal, parseDecimal } from '@/core/common/decimal';
 import { validateInput } from '@/core/common/validation';
-import { calculateOvertimeRate } from '@/core/labour/calculate-pay';
-import { organisationSchema, updateOrganisation } from '@/core/settings/organisation';
+import { calculateOvertimeRate, MINUTES_PER_HOUR } from '@/core/labour/calculate-pay';
+import { MULTIPLIER_DECIMALS, organisationSchema, updateOrganisation } from '@/core/settings/organisation';
 import { FormSelectField } from '@/features/common/form/form-choice-fields';
 import { FormScreen } from '@/features/common/form/form-containers';
 import { FormDecimalField } from '@/features/common/form/form-text-fields';
@@ -17,8 +17,6 @@ import { Text } from '@/ui/text';
 
 import { useOrganisation } from './use-organisation';
 
-/** A multiplier with two decimals, scaled to an integer, is a percentage. */
-export const MULTIPLIER_DECIMALS = 2;
 const WORKING_DAY_HOURS = [4, 5, 6, 6.5, 7, 7.5, 8, 8.5, 9, 9.5, 10, 11, 12];
 const EXAMPLE_WAGE_MAJOR_UNITS = 400;
 
@@ -56,7 +54,7 @@ export function OvertimeEditor(): ReactNode {
     name: ['workingDayMinutes', 'multiplier'],
   });
   const options = WORKING_DAY_HOURS.map((hours) => ({
-    value: hours * 60,
+    value: hours * MINUTES_PER_HOUR,
     label: t('settings.overtime.hours', { hours }),
   }));
   return (

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { addDays, type CalendarDate, getDateParts, getWeekday } from '@/core/common/calendar-date';
+import { type CalendarDate, getDateParts, getWeekStart } from '@/core/common/calendar-date';
 import { type DateRange, listDates } from '@/core/common/date-range';
 import { formatHours } from '@/core/labour/format-work';
 import type { WorkerStatement } from '@/core/labour/worker-statement';
@@ -29,8 +29,8 @@ export function AttendanceCalendar({ month, marks }: { month: DateRange; marks: 
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatWeekday } = useFormatter();
-  const firstMonday = addDays(month.start, -((getWeekday(month.start) + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK));
-  const dates = listDates({ start: firstMonday, end: month.end });
+
+  const dates = listDates({ start: getWeekStart(month.start), end: month.end });
   return (
     <Card style={styles.card}>
       <View style={styles.grid}>

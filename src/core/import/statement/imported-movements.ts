@@ -45,14 +45,8 @@ export async function findImportedMovements(
     .where('date', '>=', start)
     .where('date', '<=', end)
     .execute();
-  if (
-    continuesImportedDay(
-      movements,
-      lines.filter(({ date }) => date === start),
-    )
-  ) {
-    lines = lines.filter(({ date }) => date !== start);
-  }
+  const firstDayLines = lines.filter(({ date }) => date === start);
+  if (continuesImportedDay(movements, firstDayLines)) lines = lines.filter(({ date }) => date !== start);
 
   const importedMovements = new Set<Movement>();
   for (const getKey of PAIRING_KEYS) {

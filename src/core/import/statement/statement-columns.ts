@@ -108,12 +108,19 @@ function isDirectionColumn({ rows }: Table, index: number): boolean {
 /** Returns the columns that the header names. Separate debit and credit columns win over one amount column. */
 export function recogniseColumns(table: Table): StatementColumns {
   const indexes = listFieldIndexes(table.header.cells);
-  const [date, narration, reference, debit, credit, amount, , balance] = STATEMENT_FIELDS.map(
-    (field) => indexes.get(field)?.[0],
-  );
-  const sharedColumns = { date, narration, reference, balance };
-  if (debit !== undefined && credit !== undefined) return { ...sharedColumns, debit, credit };
-  if (amount === undefined) return { ...sharedColumns, debit, credit };
+  const findIndex = (field: StatementField): number | undefined => indexes.get(field)?.[0];
+  const debit = findIndex('debit');
+  const credit = findIndex('credit');
+  const amount = findIndex('amount');
+  const balance = findIndex('balance');
+  const sharedColumns = {
+    date: findIndex('date'),
+    narration: findIndex('narration'),
+    reference: findIndex('reference'),
+    balance,
+  };
+  const hasSeparateColumns = debit !== undefined && credit !== undefined;
+  if (hasSeparateColumns || amount === undefined) return { ...sharedColumns, debit, credit };
 
   // With two marker columns, the one that follows the balance is the balance's own.
   const markerIndexes = (indexes.get('direction') ?? []).filter((index) => isDirectionColumn(table, index));

@@ -7,12 +7,13 @@ import { AccountReconciliationCard } from '@/features/reconciliation/account-rec
 import { ReportLinkRow } from '@/features/reports/report-link-row';
 import { Amount } from '@/ui/amount';
 import { ListCard } from '@/ui/card';
+import { FieldsCard } from '@/ui/fields-card';
 import { HeroCard } from '@/ui/hero-card';
 import { useFormatter } from '@/ui/locale';
 import { QueryView } from '@/ui/query-view';
 import { Skeleton } from '@/ui/skeleton';
 
-import { type DetailsProps, FieldsCard, HistoryRow } from './detail-parts';
+import { type DetailsProps, HistoryRow } from './detail-parts';
 
 export function AccountDetails({ record }: DetailsProps<'accounts'>): ReactNode {
   const { t } = useTranslation();

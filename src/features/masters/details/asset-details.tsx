@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { getHistorySummary } from '@/core/ledger/history';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { ListCard } from '@/ui/card';
+import { FieldsCard } from '@/ui/fields-card';
 import { HeroCard } from '@/ui/hero-card';
 import { IconBadge } from '@/ui/icon-badge';
 import { ListRow } from '@/ui/list-row';
@@ -13,7 +14,7 @@ import { useFormatter } from '@/ui/locale';
 
 import { getPurchaseHref, useOpenSaleEditor } from '../asset-transactions';
 import { useMasterLabel } from '../master-queries';
-import { type DetailsProps, FieldsCard, HistoryRow } from './detail-parts';
+import { type DetailsProps, HistoryRow } from './detail-parts';
 
 export function AssetDetails({ record }: DetailsProps<'assets'>): ReactNode {
   const { t } = useTranslation();

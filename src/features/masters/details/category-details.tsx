@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/ui/badge';
 import { ListCard } from '@/ui/card';
+import { FieldsCard } from '@/ui/fields-card';
 import { Icon } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
 import { pushScreen } from '@/ui/screen';
@@ -12,7 +13,7 @@ import { SectionHeader } from '@/ui/section-header';
 
 import { useMasterLabel, useMasters } from '../master-queries';
 import { getMasterDetailHref, getMasterEditorHref } from '../master-routes';
-import { type DetailsProps, FieldsCard, HistoryRow } from './detail-parts';
+import { type DetailsProps, HistoryRow } from './detail-parts';
 
 export function CategoryDetails({ record }: DetailsProps<'categories'>): ReactNode {
   const { t } = useTranslation();

@@ -6,25 +6,10 @@ import { useTranslation } from 'react-i18next';
 import type { TransactionFilter } from '@/core/ledger/transaction-filter';
 import type { MasterTable, MasterTables } from '@/db/tables/masters';
 import { getHistoryHref } from '@/features/history/history-href';
-import { ListCard } from '@/ui/card';
 import { IconBadge } from '@/ui/icon-badge';
-import { KeyValueRow } from '@/ui/key-value-row';
 import { ListRow } from '@/ui/list-row';
 
 export type DetailsProps<Table extends MasterTable> = { record: MasterTables[Table] };
-
-/** Lists the fields that have a value. */
-export function FieldsCard({ fields }: { fields: [label: string, value: ReactNode][] }): ReactNode {
-  const filledFields = fields.filter(([, value]) => value);
-  if (filledFields.length === 0) return null;
-  return (
-    <ListCard>
-      {filledFields.map(([label, value]) => (
-        <KeyValueRow key={label} label={label} value={value} />
-      ))}
-    </ListCard>
-  );
-}
 
 export function HistoryRow({ filter, name }: { filter: TransactionFilter; name: string }): ReactNode {
   const { t } = useTranslation();

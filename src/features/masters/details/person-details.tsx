@@ -7,12 +7,13 @@ import { getPersonLabel } from '@/core/masters/people';
 import { getWorkerHref } from '@/features/labour/labour-href';
 import { ReportLinkRow } from '@/features/reports/report-link-row';
 import { ListCard } from '@/ui/card';
+import { FieldsCard } from '@/ui/fields-card';
 import { IconBadge } from '@/ui/icon-badge';
 import { ListRow } from '@/ui/list-row';
 import { useFormatter } from '@/ui/locale';
 
 import { useMasterLabel } from '../master-queries';
-import { type DetailsProps, FieldsCard, HistoryRow } from './detail-parts';
+import { type DetailsProps, HistoryRow } from './detail-parts';
 
 export function PersonDetails({ record }: DetailsProps<'people'>): ReactNode {
   const { t } = useTranslation();

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/ui/card';
+import { FieldsCard } from '@/ui/fields-card';
 
 import { useMasterLabel } from '../master-queries';
-import { type DetailsProps, FieldsCard, HistoryRow } from './detail-parts';
+import { type DetailsProps, HistoryRow } from './detail-parts';
 
 export function ZoneDetails({ record }: DetailsProps<'zones'>): ReactNode {
   const { t } = useTranslation();

@@ -22,7 +22,8 @@ export function useBalanceAfter(
     name: ['type', 'date', 'amount', 'accountId', 'toAccountId'],
   });
   const { data: accounts } = useCoreQuery(['accountBalances'], (context) => listAccountBalances(context));
-  const account = accounts?.find(({ id }) => id === { accountId, toAccountId }[field]);
+  const selectedId = field === 'accountId' ? accountId : toAccountId;
+  const account = accounts?.find(({ id }) => id === selectedId);
   if (!account) return null;
 
   const parsedAmount = parseMoney(amountText, currency);
