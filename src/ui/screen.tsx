@@ -10,10 +10,10 @@ import { ScreenHeader } from './screen-header';
 import { createStyles } from './theme/create-styles';
 import { useBackPress } from './use-back-press';
 
-const NAVIGATION_BUTTONS = { stack: 'back', modal: 'close', tab: undefined, root: undefined } as const;
+const NAVIGATION_BUTTONS = { stack: 'back', modal: 'close', tab: undefined } as const;
 
 export type ScreenProps = ScreenBodyProps & {
-  /** `stack` has Back, `modal` has Close, `tab` has a large title above the tab bar, `root` has no button. */
+  /** `stack` has Back, `modal` has Close, `tab` has a large title above the tab bar. */
   variant?: keyof typeof NAVIGATION_BUTTONS;
   title?: string;
   subtitle?: string;
@@ -44,7 +44,7 @@ export function Screen(props: ScreenProps): ReactNode {
 
 /** A Screen that is rendered outside the router, such as the database error screen. */
 export function StandaloneScreen(props: ScreenProps): ReactNode {
-  return <ScreenFrame variant="root" {...props} isFocused />;
+  return <ScreenFrame {...props} isFocused />;
 }
 
 function ScreenFrame({
@@ -67,7 +67,7 @@ function ScreenFrame({
         <ScreenHeader
           title={title}
           subtitle={subtitle}
-          isLarge={variant === 'tab' || variant === 'root'}
+          isLarge={variant === 'tab'}
           navigationButton={NAVIGATION_BUTTONS[variant]}
           onNavigate={onBack ?? goBack}
           right={headerRight}

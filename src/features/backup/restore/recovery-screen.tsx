@@ -53,7 +53,7 @@ function ReplacementProvider({ services, onClose }: RecoveryScreenProps): ReactN
   });
   if (!query.data) {
     return (
-      <StandaloneScreen variant="stack" title={t('restore.backup.title')} onBack={onClose}>
+      <StandaloneScreen title={t('restore.backup.title')} onBack={onClose}>
         <QueryFallback query={query} />
       </StandaloneScreen>
     );

@@ -69,7 +69,7 @@ type RestoreViewProps = {
 export function RestoreView({ flow, Frame, onBack, notice }: RestoreViewProps): ReactNode {
   const { t } = useTranslation();
   const { kind, state } = flow;
-  const frameProps: ScreenProps = { variant: 'stack', title: t(`restore.${kind}.title`), onBack };
+  const frameProps: ScreenProps = { title: t(`restore.${kind}.title`), onBack };
   if (state.step === 'comparing') {
     return <ComparisonStep flow={flow} comparison={state.comparison} Frame={Frame} frameProps={frameProps} />;
   }
