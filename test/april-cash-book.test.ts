@@ -2,8 +2,7 @@ import { getMonthRange } from '@/core/common/date-range';
 import { listAccountBalances } from '@/core/ledger/balances';
 import { calculateCashFlow, listCategoryTotals } from '@/core/ledger/category-totals';
 import { getHistoryPage } from '@/core/ledger/history';
-
-import { createAprilFarm } from './support/april-farm';
+import { createAprilFarm } from '@test/support/april-farm';
 
 test('gives the account balances of the April cash book', async () => {
   const accounts = await listAccountBalances(await createAprilFarm());

@@ -4,18 +4,17 @@ import { addDays } from '@/core/common/calendar-date';
 import { MAX_AMOUNT } from '@/core/common/money';
 import { writeTransactionsCsv } from '@/core/export/transactions-csv';
 import { updateTransaction, voidTransaction } from '@/core/ledger/transaction-commands';
-
-import { createAprilFarm } from './support/april-farm';
+import { createAprilFarm } from '@test/support/april-farm';
 import {
   insertAsset,
   insertCategory,
   insertCostCentre,
   insertExpense,
   insertPerson,
-} from './support/factories';
-import { createWritableFile } from './support/fake-files';
-import { importCsv, listStoredTransactions, previewCsv } from './support/import-factories';
-import { createTestContext } from './support/test-context';
+} from '@test/support/factories';
+import { createWritableFile } from '@test/support/fake-files';
+import { importCsv, listStoredTransactions, previewCsv } from '@test/support/import-factories';
+import { createTestContext } from '@test/support/test-context';
 
 const anyText = fc.oneof(
   fc.constantFrom('=SUM(A1)', '-2 bags', 'a,"b"', 'गोबर खाद', "'=1", '-', 'Total', 'a, "b", c', '007'),

@@ -1,4 +1,4 @@
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { createStyles } from './theme/create-styles';

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, type Action } from './button';
+import { type Action, Button } from './button';
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { createStyles } from './theme/create-styles';

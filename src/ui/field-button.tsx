@@ -4,7 +4,7 @@ import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { FieldFrame, useControlStyles, type FieldMessages } from './field-frame';
+import { FieldFrame, type FieldMessages, useControlStyles } from './field-frame';
 import { Icon, type IconComponent } from './icon';
 import { IconButton } from './icon-button';
 import type { ViewInstance } from './screen-body';

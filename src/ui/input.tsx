@@ -3,7 +3,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 
 import { useLocale } from './locale';
 import { useTheme } from './theme/theme';
-import { getTextStyle, type FontWeight } from './theme/typography';
+import { type FontWeight, getTextStyle } from './theme/typography';
 
 export type InputInstance = ComponentRef<typeof TextInput>;
 export type InputProps = TextInputProps & { ref?: Ref<InputInstance> };

@@ -1,4 +1,4 @@
-import { createContext, use, useMemo, type ReactNode } from 'react';
+import { createContext, type ReactNode, use, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
 import { type Currency, DEFAULT_CURRENCY } from '@/core/common/currency';

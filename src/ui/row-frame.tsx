@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, View, type PressableProps } from 'react-native';
+import { Pressable, type PressableProps, View } from 'react-native';
 
-import { ListCard, useIsInListCard, type RowPosition } from './card';
+import { ListCard, type RowPosition, useIsInListCard } from './card';
 import { createStyles } from './theme/create-styles';
 import { MIN_TOUCH_SIZE } from './theme/metrics';
 

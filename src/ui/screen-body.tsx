@@ -1,4 +1,4 @@
-import { createContext, use, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { type ComponentRef, createContext, type ReactNode, use, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 

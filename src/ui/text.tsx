@@ -4,7 +4,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { useLocale } from './locale';
 import type { ColorRole } from './theme/colors';
 import { useTheme } from './theme/theme';
-import { getTextStyle, type FontWeight, type TextVariant } from './theme/typography';
+import { type FontWeight, getTextStyle, type TextVariant } from './theme/typography';
 
 export type TextProps = NativeTextProps & {
   variant?: TextVariant;

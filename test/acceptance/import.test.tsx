@@ -2,11 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { listImportBatches } from '@/core/import/import-batches';
 import { pressControl } from '@test/support/editor-steps';
-
-import { insertCategory, insertExpense } from '../support/factories';
-import { listStoredTransactions } from '../support/import-factories';
-import { renderApp } from '../support/render-app';
-import { createTestContext } from '../support/test-context';
+import { insertCategory, insertExpense } from '@test/support/factories';
+import { listStoredTransactions } from '@test/support/import-factories';
+import { renderApp } from '@test/support/render-app';
+import { createTestContext } from '@test/support/test-context';
 
 test('check 9: previews 7 valid, 2 invalid and 1 duplicate row, and commits the 7 with a batch record', async () => {
   const context = await createTestContext();

@@ -1,7 +1,7 @@
-import { getOutstandingAmount } from '@/core/labour/advances/outstanding-advances';
-import { getAccountBalance } from '@/core/ledger/balances';
 import { addDays } from '@/core/common/calendar-date';
 import type { DateRange } from '@/core/common/date-range';
+import { getOutstandingAmount } from '@/core/labour/advances/outstanding-advances';
+import { getAccountBalance } from '@/core/ledger/balances';
 
 import { insertAttendance, insertWorker } from './labour-factories';
 import { createTestContext } from './test-context';

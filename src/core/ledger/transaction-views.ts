@@ -1,10 +1,9 @@
 import { sql } from 'kysely';
 
 import type { CoreContext } from '@/core/common/context';
+import { PERSON_LABEL_SQL } from '@/core/masters/person-label-sql';
 import { selectValues } from '@/db/select-values';
 import type { Transaction } from '@/db/tables/ledger';
-
-import { PERSON_LABEL_SQL } from '@/core/masters/person-label-sql';
 
 const STORED_COLUMNS = [
   'sequence',

@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FirstRunRestoreButtons } from '@/features/backup/first-run-restore-buttons';
-import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@/i18n/language';
+import { type Language, LANGUAGE_NAMES, LANGUAGES } from '@/i18n/language';
 import { usePreferences } from '@/services/preferences';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';

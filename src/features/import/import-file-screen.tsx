@@ -8,8 +8,8 @@ import { Screen } from '@/ui/screen';
 
 import { ColumnGuideScreen } from './column-guide-screen';
 import { ImportedScreen } from './imported-screen';
-import { PreviewScreen } from './preview-screen';
 import { FileRefusal } from './preview/file-refusal';
+import { PreviewScreen } from './preview-screen';
 import { useTableFile } from './use-table-file';
 
 /** The steps of one import: the target's columns, the preview of the picked file, and the outcome. */

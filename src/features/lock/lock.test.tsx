@@ -1,15 +1,15 @@
-import { backgroundApp } from '@test/support/app-state';
-import { pressAndroidBack } from '@test/support/back-press';
-import { createFakeServices } from '@test/support/fake-services';
-import { choosePin, createServicesWithPin, enterDigits, PIN, pressButton } from '@test/support/lock-steps';
-import { renderApp } from '@test/support/render-app';
-import { createEmptyContext, createTestContext } from '@test/support/test-context';
 import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { setPin } from '@/core/lock/set-pin';
 import { resolveUnlockMethods } from '@/core/lock/unlock-methods';
 import { verifySecret } from '@/core/lock/verify-secret';
+import { backgroundApp } from '@test/support/app-state';
+import { pressAndroidBack } from '@test/support/back-press';
+import { createFakeServices } from '@test/support/fake-services';
+import { choosePin, createServicesWithPin, enterDigits, PIN, pressButton } from '@test/support/lock-steps';
+import { renderApp } from '@test/support/render-app';
+import { createEmptyContext, createTestContext } from '@test/support/test-context';
 
 import { useConcealedDialogs } from './use-concealed-dialogs';
 

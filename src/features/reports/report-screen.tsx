@@ -14,12 +14,12 @@ import { ListSkeleton, Skeleton } from '@/ui/skeleton';
 import { Column } from '@/ui/stack';
 
 import { ExportSheet } from './export-sheet';
-import { NoPayrollRunState, NoPartyState } from './report-empty-states';
+import { NoPartyState, NoPayrollRunState } from './report-empty-states';
 import type { ReportLink } from './report-href';
 import { ReportList } from './report-list';
 import { ReportToolbar } from './report-toolbar';
-import { useReportLocale } from './use-report-locale';
 import { type ReportDefaults, useReportDefaults } from './use-report-defaults';
+import { useReportLocale } from './use-report-locale';
 
 const SUMMARY_SKELETON_HEIGHT = 160;
 

@@ -1,13 +1,13 @@
-import { backgroundApp } from '@test/support/app-state';
-import { navigateBack, renderApp } from '@test/support/render-app';
-import { takeNetworkCalls } from '@test/support/network-guard';
-import { createFakeServices } from '@test/support/fake-services';
-import { createTestContext } from '@test/support/test-context';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { DatabaseTooNewError, StorageError } from '@/db/errors';
 import { POLL_INTERVAL_MILLISECONDS } from '@/services/today';
 import { pushScreen } from '@/ui/screen';
+import { backgroundApp } from '@test/support/app-state';
+import { createFakeServices } from '@test/support/fake-services';
+import { takeNetworkCalls } from '@test/support/network-guard';
+import { navigateBack, renderApp } from '@test/support/render-app';
+import { createTestContext } from '@test/support/test-context';
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -1,6 +1,6 @@
 import type { ImageStyle, TextStyle, ViewStyle } from 'react-native';
 
-import { useTheme, type Theme } from './theme';
+import { type Theme, useTheme } from './theme';
 
 type NamedStyles = Record<string, ViewStyle | TextStyle | ImageStyle>;
 

@@ -1,12 +1,12 @@
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { useColorScheme } from 'react-native';
 
 import {
+  type Colors,
   DARK_COLORS,
   DARK_TINTS,
   LIGHT_COLORS,
   LIGHT_TINTS,
-  type Colors,
   type Tint,
   type TintName,
 } from './colors';
