@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
-import { getOrganisation } from '@/core/settings/organisation';
 import type { Database } from '@/db/tables';
-import { openDeviceDatabase } from '@/platform/device-database';
 import { createDeviceServices } from '@/platform/device-services';
 import { Root } from '@/root';
 import type { DeviceServices } from '@/services/services';
@@ -12,7 +10,7 @@ import { createBrowserStandIns } from './browser/browser-stand-ins';
 import { InsetRoot } from './browser/inset-root';
 import { readDevOptions } from './dev-options';
 import { createFakeAuthenticator } from './fake-authenticator';
-import { createSampleFarm } from './sample-farm/create-sample-farm';
+import { openDevDatabase } from './open-dev-database';
 
 const options = readDevOptions();
 
@@ -22,15 +20,9 @@ const services: DeviceServices = {
   ...(Platform.OS === 'web' ? createBrowserStandIns() : {}),
 };
 
-async function openDevDatabase(): Promise<Database> {
-  const context = { ...services, database: await openDeviceDatabase() };
-  if (options.sampleData !== null && (await getOrganisation(context)) === null) {
-    await createSampleFarm(context, { isStress: options.sampleData === 'stress' });
-  }
-  return context.database;
-}
+const openDatabase = (): Promise<Database> => openDevDatabase(services, options);
 
 export function DevApp(): ReactNode {
   const AppRoot = options.hasInsets ? InsetRoot : Root;
-  return <AppRoot services={services} openDatabase={openDevDatabase} />;
+  return <AppRoot services={services} openDatabase={openDatabase} />;
 }
