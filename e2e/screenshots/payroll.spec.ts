@@ -127,6 +127,7 @@ test('payroll with a missing wage and an uncovered period', async ({ app }) => {
   await app.pickDate('2026-04-29');
   await app.capture('payroll-period');
   await app.press(t('payroll.period.submit'));
+  await app.getText(t('payroll.run.emptyTitle')).waitFor();
   await app.capture('payroll-draft-empty');
   await goBack(app);
   await app.capture('payroll-uncovered');

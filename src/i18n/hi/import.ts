@@ -104,7 +104,7 @@ export const importMessages: Translation<typeof english> = {
     columnEmpty: '{{column}} खाली है।',
     preamble_one: 'कॉलम के नामों के ऊपर की {{count}} लाइन छोड़ दी गई है।',
     preamble_other: 'कॉलम के नामों के ऊपर की {{count}} लाइनें छोड़ दी गई हैं।',
-    ignoredColumns: 'ये कॉलम इंपोर्ट नहीं होंगे: {{columns}}।',
+    ignoredColumns: 'ये कॉलम इंपोर्ट नहीं होंगे: {{columns}}',
     unknownNames: 'ये नाम ऐप में नहीं हैं',
     addName: '{{name}} जोड़ें',
     moreNames_one: 'और {{count}} नाम',

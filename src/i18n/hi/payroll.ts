@@ -45,7 +45,7 @@ export const payroll: Translation<typeof english> = {
     reopenTitle: 'यह पगार फिर खोलें?',
     reopenMessage: 'यह फिर कच्ची हो जाएगी, और इसमें कटी पेशगी फिर बाकी दिखेगी।',
     reopened: 'पगार फिर खुल गई',
-    delete: 'कच्ची पगार मिटाएँ',
+    delete: 'पगार मिटाएँ',
     deleteTitle: 'यह कच्ची पगार मिटाएँ?',
     deleteMessage: 'हाज़िरी, अतिरिक्त मज़दूरी और पेशगी जैसी हैं वैसी रहेंगी।',
     deleted: 'कच्ची पगार मिट गई',

@@ -67,7 +67,7 @@ export const statement: Translation<typeof english> = {
   done: {
     title: 'स्टेटमेंट इंपोर्ट हो गया',
     nothingTitle: 'इंपोर्ट के लिए कुछ नया नहीं',
-    counts: 'मिले और टिक हुए: {{matchedCount, number}}। नए जुड़े: {{newCount, number}}।',
+    counts: '{{matchedCount, number}} मिले और टिक हुए, {{newCount, number}} नए जुड़े।',
     hasDraft: 'इसका आख़िरी बैलेंस मिलान के लिए तैयार है।',
     reconcile: '{{account}} का मिलान करें',
   },

@@ -10,7 +10,7 @@ export const commonErrors: Record<CommonErrorCode, string> = {
   required: 'यह भरना ज़रूरी है।',
   invalidValue: 'यह सही नहीं है।',
   textTooLong: 'ज़्यादा से ज़्यादा {{maxLength}} अक्षर लिखें।',
-  invalidNumber: 'संख्या लिखें, जैसे 1200 या 45.50।',
+  invalidNumber: 'संख्या लिखें, जैसे 1200 या 45.50',
   tooManyDecimals: 'दशमलव के बाद ज़्यादा से ज़्यादा {{decimals}} अंक लिखें।',
   numberOutOfRange: '{{minimum}} से {{maximum}} के बीच की संख्या लिखें।',
   amountNotPositive: 'शून्य से ज़्यादा रकम लिखें।',
