@@ -6,28 +6,33 @@ import { groupBy } from '@/core/common/group-by';
 import { BULK_WRITE_NAMES } from '../bulk-writes';
 import { isOutcomeCorrect, runKillTrials } from './run-kill-trials';
 
-async function runAllTrials() {
-  const { values } = parseArgs({
-    options: {
-      kills: { type: 'string', default: '200' },
-      rows: { type: 'string', default: '1000' },
-      seed: { type: 'string', default: '1' },
-    },
+const { values } = parseArgs({
+  options: {
+    kills: { type: 'string', default: '200' },
+    rows: { type: 'string', default: '1000' },
+    seed: { type: 'string', default: '1' },
+  },
+});
+
+/** Runs the share of `--kills` of the write at `writeIndex`, and returns one row for each distinct outcome. */
+async function summariseTrials(name: string, writeIndex: number) {
+  const killCount = Math.ceil((Number(values.kills) - writeIndex) / BULK_WRITE_NAMES.length);
+  console.log(`Killing ${name} ${killCount} times`);
+  const outcomes = await runKillTrials(name, {
+    killCount,
+    rowCount: Number(values.rows),
+    seed: Number(values.seed),
   });
-  const summaryRows = [];
-  for (const [index, name] of BULK_WRITE_NAMES.entries()) {
-    const killCount = Math.ceil((Number(values.kills) - index) / BULK_WRITE_NAMES.length);
-    console.log(`Killing ${name} ${killCount} times`);
-    const outcomes = await runKillTrials(name, {
-      killCount,
-      rowCount: Number(values.rows),
-      seed: Number(values.seed),
-    });
-    for (const group of groupBy(outcomes, (outcome) => JSON.stringify(outcome)).values()) {
-      const [outcome] = group;
-      summaryRows.push({ name, ...outcome, killCount: group.length, isCorrect: isOutcomeCorrect(outcome) });
-    }
-  }
+  return [...groupBy(outcomes, (outcome) => JSON.stringify(outcome)).values()].map((group) => ({
+    name,
+    ...group[0],
+    killCount: group.length,
+    isCorrect: isOutcomeCorrect(group[0]),
+  }));
+}
+
+async function runAllTrials() {
+  const summaryRows = (await Promise.all(BULK_WRITE_NAMES.map(summariseTrials))).flat();
   console.table(summaryRows);
   process.exitCode = summaryRows.every(({ isCorrect }) => isCorrect) ? 0 : 1;
 }
