@@ -1,10 +1,11 @@
-import { type Href, router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyboardAvoider } from './keyboard-avoider';
+import { goBack } from './navigation';
 import { ScreenBody, type ScreenBodyProps } from './screen-body';
 import { ScreenHeader } from './screen-header';
 import { createStyles } from './theme/create-styles';
@@ -23,20 +24,6 @@ export type ScreenProps = ScreenBodyProps & {
   /** Omits the header and the top inset, for content that starts with the `header` colour. */
   isEdgeToEdge?: boolean;
 };
-
-/** Goes back, or to the Dashboard when a deep link left no previous screen. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
-
-/**
- * For an `href` that can have the route of the current screen, whose parameters `router.navigate` would replace.
- * Like `router.navigate`, it opens one screen for a double tap.
- */
-export function pushScreen(href: Href): void {
-  router.push(href, { dangerouslySingular: (_name, params) => JSON.stringify(params) });
-}
 
 export function Screen(props: ScreenProps): ReactNode {
   return <ScreenFrame {...props} isFocused={useIsFocused()} />;

@@ -3,7 +3,7 @@ import type { SqliteConnection } from '@/db/sqlite-connection';
 import { openNodeSqliteConnection } from './node-sqlite-connection';
 
 /** Runs in place of the statement `sql`. It may call `execute`, wait or throw. */
-export type StatementInterceptor = <Value>(sql: string, execute: () => Promise<Value>) => Promise<Value>;
+type StatementInterceptor = <Value>(sql: string, execute: () => Promise<Value>) => Promise<Value>;
 
 export interface InterceptedConnection extends SqliteConnection {
   interceptor: StatementInterceptor | null;

@@ -3,7 +3,7 @@ import { ExpoRoot, type Href, router } from 'expo-router';
 
 import type { Database } from '@/db/tables';
 import { AppProviders } from '@/features/shell/app-providers';
-import { goBack } from '@/ui/screen';
+import { goBack } from '@/ui/navigation';
 
 import { installAppStateFake } from './app-state';
 import { createFakeServices, type FakeServices } from './fake-services';

@@ -1,5 +1,5 @@
 import type { Currency } from './currency';
-import { groupDigits, parseDecimal, splitDecimal } from './decimal';
+import { formatFixedDecimal, groupDigits, parseDecimal, splitDecimal } from './decimal';
 import type { Result } from './result';
 
 /** An integer number of minor units (paise for INR). */
@@ -30,6 +30,12 @@ export function sumAmounts(items: readonly { amount: Money }[]): Money {
 
 export function parseMoney(text: string, currency: Currency): Result<Money> {
   return parseDecimal(text, currency.decimals);
+}
+
+/** The text of a money field: the inverse of `parseMoney`, and empty for an absent amount. */
+export function formatMoneyInput(amount: Money | null | undefined, currency: Currency): string {
+  if (typeof amount !== 'number') return '';
+  return formatFixedDecimal(amount, currency.decimals).replace(/\.0+$/, '');
 }
 
 export interface MoneyFormatOptions {

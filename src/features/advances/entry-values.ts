@@ -1,6 +1,7 @@
 import { type CalendarDate, getToday, isCalendarDate } from '@/core/common/calendar-date';
 import type { CoreContext } from '@/core/common/context';
 import type { Currency } from '@/core/common/currency';
+import { formatMoneyInput } from '@/core/common/money';
 import type { WorkerEntry } from '@/core/labour/advances/worker-entry';
 import { resolveCostAllocation } from '@/core/labour/cost-allocation';
 import { findDefaultAccount } from '@/core/ledger/default-account';
@@ -8,7 +9,6 @@ import { requireTransaction } from '@/core/ledger/write-transactions';
 import { findMaster } from '@/core/masters/master-records';
 import type { AdvanceKind, CostAllocation } from '@/db/tables/labour';
 import { parseAmountParam } from '@/features/common/amount-param';
-import { formatMoneyInput } from '@/features/common/form/form-text-fields';
 
 import type { EntryEditorParams } from './advance-hrefs';
 

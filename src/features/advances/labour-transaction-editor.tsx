@@ -11,7 +11,7 @@ import { useCheckedForm } from '@/features/transactions/editor/use-checked-form'
 import { Banner } from '@/ui/banner';
 import { FieldButton } from '@/ui/field-button';
 import { useCurrency } from '@/ui/locale';
-import { goBack } from '@/ui/screen';
+import { goBack } from '@/ui/navigation';
 
 import { AllocationAndNoteFields, DateAndAccountFields, WorkerField } from './entry-fields';
 import { EntryFormScreen } from './entry-form-screen';

@@ -2,16 +2,17 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatMoneyInput } from '@/core/common/money';
 import { saveSettlement } from '@/core/labour/advances/settlement-commands';
 import { requireSettlement, type SettlementKind } from '@/core/labour/advances/settlements';
-import { formatMoneyInput, FormMoneyField } from '@/features/common/form/form-text-fields';
+import { FormMoneyField } from '@/features/common/form/form-text-fields';
 import { QueryScreen } from '@/features/common/query-screen';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { useCheckedForm } from '@/features/transactions/editor/use-checked-form';
 import { Banner } from '@/ui/banner';
 import { Chip } from '@/ui/chip';
 import { useCurrency } from '@/ui/locale';
-import { goBack } from '@/ui/screen';
+import { goBack } from '@/ui/navigation';
 import { Row } from '@/ui/stack';
 
 import {

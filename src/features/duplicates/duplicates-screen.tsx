@@ -18,8 +18,9 @@ import { ImportFlagsBanner } from '@/features/import/import-flags-banner';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { IconButton } from '@/ui/icon-button';
+import { goBack } from '@/ui/navigation';
 import { QueryView } from '@/ui/query-view';
-import { goBack, Screen } from '@/ui/screen';
+import { Screen } from '@/ui/screen';
 import { Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 

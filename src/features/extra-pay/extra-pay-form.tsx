@@ -4,19 +4,14 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { parseDecimal } from '@/core/common/decimal';
-import { parseMoney } from '@/core/common/money';
+import { formatMoneyInput, parseMoney } from '@/core/common/money';
 import { calculatePieceworkPay } from '@/core/labour/calculate-pay';
 import { saveExtraPay, voidExtraPay } from '@/core/labour/extra-pay';
 import { formatQuantity, QUANTITY_DECIMALS } from '@/core/ledger/quantity';
 import { type CostAllocation, EXTRA_PAY_KINDS, type ExtraPay, type ExtraPayKind } from '@/db/tables/labour';
 import { FormChoiceField, FormDateField } from '@/features/common/form/form-choice-fields';
 import { FormScreen } from '@/features/common/form/form-containers';
-import {
-  formatMoneyInput,
-  FormDecimalField,
-  FormMoneyField,
-  FormTextField,
-} from '@/features/common/form/form-text-fields';
+import { FormDecimalField, FormMoneyField, FormTextField } from '@/features/common/form/form-text-fields';
 import { type FormHandle, useCommandForm } from '@/features/common/form/use-command-form';
 import { useCommand } from '@/features/common/use-command';
 import { useConfirm } from '@/features/common/use-confirm';
@@ -27,7 +22,7 @@ import { Amount } from '@/ui/amount';
 import { Button } from '@/ui/button';
 import { KeyValueRow } from '@/ui/key-value-row';
 import { useCurrency } from '@/ui/locale';
-import { goBack } from '@/ui/screen';
+import { goBack } from '@/ui/navigation';
 import { EqualColumns } from '@/ui/stack';
 
 type ExtraPayValues = CostAllocation & { personId: string | null; kind: ExtraPayKind } & Record<

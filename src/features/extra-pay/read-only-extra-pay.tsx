@@ -14,7 +14,8 @@ import { Button } from '@/ui/button';
 import { FieldsCard } from '@/ui/fields-card';
 import { HeroCard } from '@/ui/hero-card';
 import { useFormatter } from '@/ui/locale';
-import { goBack, Screen } from '@/ui/screen';
+import { goBack } from '@/ui/navigation';
+import { Screen } from '@/ui/screen';
 
 type ReadOnlyExtraPayProps = { record: ExtraPay; finalisedRun?: PayrollRun | null; isRefund?: boolean };
 

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { ImportBatch } from '@/db/tables/import';
 import { EmptyState } from '@/ui/empty-state';
-import { goBack, Screen } from '@/ui/screen';
+import { goBack } from '@/ui/navigation';
+import { Screen } from '@/ui/screen';
 
 import { getBatchHref } from './batch-href';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { removePin } from '@/core/lock/unlock-methods';
 import { useServices } from '@/services/services-context';
-import { goBack } from '@/ui/screen';
+import { goBack } from '@/ui/navigation';
 import { type Toast, useToast } from '@/ui/toast';
 
 import { AuthenticationFlow } from './authentication-flow';

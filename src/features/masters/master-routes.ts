@@ -38,7 +38,7 @@ export function getMasterEditorHref(table: MasterTable, params: MasterEditorPara
   return { pathname: '/masters/edit', params: { table, ...params } };
 }
 
-/** An unknown `table`, which only a deep link can supply, becomes `accounts`. */
+/** An unknown `table` becomes `accounts`. */
 export function useMasterParams(): MasterEditorParams & { table: MasterTable } {
   const params = useLocalSearchParams<MasterEditorParams & { table?: string }>();
   return { ...params, table: MASTER_TABLES.find((table) => table === params.table) ?? 'accounts' };

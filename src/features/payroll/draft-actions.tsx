@@ -11,7 +11,7 @@ import { useConfirm } from '@/features/common/use-confirm';
 import { translateError } from '@/i18n/translate-error';
 import { Button } from '@/ui/button';
 import { useFormatter } from '@/ui/locale';
-import { goBack } from '@/ui/screen';
+import { goBack } from '@/ui/navigation';
 import { EqualColumns } from '@/ui/stack';
 import { useToast } from '@/ui/toast';
 

@@ -17,7 +17,7 @@ import { Banner } from '@/ui/banner';
 import { getRowPosition } from '@/ui/card';
 import { Avatar } from '@/ui/icon-badge';
 import { ListRow } from '@/ui/list-row';
-import { goBack } from '@/ui/screen';
+import { goBack } from '@/ui/navigation';
 import { SectionHeader } from '@/ui/section-header';
 import { Column } from '@/ui/stack';
 import { Text } from '@/ui/text';

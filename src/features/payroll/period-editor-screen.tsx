@@ -14,7 +14,7 @@ import { FormScreen } from '@/features/common/form/form-containers';
 import { useCommandForm } from '@/features/common/form/use-command-form';
 import { QueryScreen } from '@/features/common/query-screen';
 import { useCoreQuery } from '@/features/common/use-core-query';
-import { goBack } from '@/ui/screen';
+import { goBack } from '@/ui/navigation';
 
 import { getRunHref } from './payroll-hrefs';
 

@@ -8,7 +8,8 @@ import type { Account } from '@/db/tables/masters';
 import { FallbackScreen } from '@/features/common/query-screen';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { EmptyState } from '@/ui/empty-state';
-import { goBack, Screen } from '@/ui/screen';
+import { goBack } from '@/ui/navigation';
+import { Screen } from '@/ui/screen';
 
 import { DraftScreen } from './draft-screen';
 import { StartScreen } from './start-screen';

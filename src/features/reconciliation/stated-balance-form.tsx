@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CalendarDate } from '@/core/common/calendar-date';
+import { formatMoneyInput } from '@/core/common/money';
 import { isCountedAccount } from '@/core/reconciliation/account-entries';
 import { discardReconciliation, startReconciliation } from '@/core/reconciliation/drafts';
 import type { Account } from '@/db/tables/masters';
 import type { StatedBalance } from '@/db/tables/reconciliation';
 import { FormDateField } from '@/features/common/form/form-choice-fields';
 import { FormSheet } from '@/features/common/form/form-containers';
-import { formatMoneyInput, FormMoneyField } from '@/features/common/form/form-text-fields';
+import { FormMoneyField } from '@/features/common/form/form-text-fields';
 import { type CommandForm, useCommandForm } from '@/features/common/form/use-command-form';
 import { useCommand } from '@/features/common/use-command';
 import { useConfirm } from '@/features/common/use-confirm';

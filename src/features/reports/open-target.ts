@@ -6,7 +6,7 @@ import { getWorkerHref } from '@/features/labour/labour-href';
 import { getMasterDetailHref } from '@/features/masters/master-routes';
 import { getLineHref, getRunHref } from '@/features/payroll/payroll-hrefs';
 import { getTransactionHref } from '@/features/transactions/transaction-hrefs';
-import { pushScreen } from '@/ui/screen';
+import { pushScreen } from '@/ui/navigation';
 
 import { getReportHref } from './report-href';
 

@@ -5,7 +5,7 @@ import { updateOrganisation } from '@/core/settings/organisation';
 import { FormScreen } from '@/features/common/form/form-containers';
 import { FormTextField } from '@/features/common/form/form-text-fields';
 import { useCommandForm } from '@/features/common/form/use-command-form';
-import { goBack } from '@/ui/screen';
+import { goBack } from '@/ui/navigation';
 
 import { useOrganisation } from './use-organisation';
 

@@ -12,7 +12,7 @@ import { FormDecimalField } from '@/features/common/form/form-text-fields';
 import { useCommandForm } from '@/features/common/form/use-command-form';
 import { Banner } from '@/ui/banner';
 import { useCurrency } from '@/ui/locale';
-import { goBack } from '@/ui/screen';
+import { goBack } from '@/ui/navigation';
 import { Text } from '@/ui/text';
 
 import { useOrganisation } from './use-organisation';

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { DatabaseTooNewError, StorageError } from '@/db/errors';
 import { POLL_INTERVAL_MILLISECONDS } from '@/services/today';
-import { pushScreen } from '@/ui/screen';
+import { pushScreen } from '@/ui/navigation';
 import { backgroundApp } from '@test/support/app-state';
 import { createFakeServices } from '@test/support/fake-services';
 import { takeNetworkCalls } from '@test/support/network-guard';

@@ -3,10 +3,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Currency } from '@/core/common/currency';
-import { MAX_AMOUNT, type Money, parseMoney } from '@/core/common/money';
+import { formatMoneyInput, MAX_AMOUNT, type Money, parseMoney } from '@/core/common/money';
 import { calculateOvertimeRate, type PayRate } from '@/core/labour/calculate-pay';
 import type { FieldParsers } from '@/features/common/form/field-parsers';
-import { formatMoneyInput, FormMoneyField } from '@/features/common/form/form-text-fields';
+import { FormMoneyField } from '@/features/common/form/form-text-fields';
 import type { FormHandle } from '@/features/common/form/use-command-form';
 import { useOrganisation } from '@/features/settings/use-organisation';
 import { useCurrency } from '@/ui/locale';

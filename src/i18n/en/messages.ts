@@ -7,48 +7,48 @@ import { duplicates } from './duplicates';
 import { errors } from './errors';
 import { exportMessages } from './export';
 import { extraPay } from './extra-pay';
-import { importMessages } from './import';
 import { firstRun } from './first-run';
-import { labour } from './labour';
-import { manage } from './manage';
 import { history } from './history';
+import { importMessages } from './import';
+import { labour } from './labour';
+import { lock } from './lock';
+import { manage } from './manage';
 import { masters } from './masters';
 import { payroll } from './payroll';
-import { reports } from './reports';
 import { reconciliation } from './reconciliation';
-import { statement } from './statement';
+import { reports } from './reports';
+import { settings } from './settings';
 import { shell } from './shell';
-import { lock } from './lock';
+import { statement } from './statement';
+import { transactions } from './transactions';
 import { wages } from './wages';
 import { workers } from './workers';
-import { transactions } from './transactions';
-import { settings } from './settings';
 
 export const en = {
   advances,
   attendance,
   backup,
-  restore,
   common,
   dashboard,
   duplicates,
   errors,
   export: exportMessages,
   extraPay,
-  import: importMessages,
   firstRun,
-  labour,
-  manage,
   history,
+  import: importMessages,
+  labour,
+  lock,
+  manage,
   masters,
   payroll,
-  reports,
   reconciliation,
-  statement,
+  reports,
+  restore,
+  settings,
   shell,
-  lock,
+  statement,
+  transactions,
   wages,
   workers,
-  transactions,
-  settings,
 };

@@ -3,9 +3,6 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { Currency } from '@/core/common/currency';
-import { formatFixedDecimal } from '@/core/common/decimal';
-import type { Money } from '@/core/common/money';
 import { IconButton } from '@/ui/icon-button';
 import { useCurrency } from '@/ui/locale';
 import { TextField, type TextFieldProps } from '@/ui/text-field';
@@ -14,12 +11,6 @@ import { type FormFieldProps, useFormField } from './use-form-field';
 
 type FormTextFieldProps<Values extends FieldValues> = FormFieldProps<Values> &
   Omit<TextFieldProps, 'value' | 'error' | 'ref'>;
-
-/** The default value of a money field. */
-export function formatMoneyInput(amount: Money | null | undefined, currency: Currency): string {
-  if (typeof amount !== 'number') return '';
-  return formatFixedDecimal(amount, currency.decimals).replace(/\.0+$/, '');
-}
 
 export function FormTextField<Values extends FieldValues>({
   form,

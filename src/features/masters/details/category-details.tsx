@@ -8,7 +8,7 @@ import { ListCard } from '@/ui/card';
 import { FieldsCard } from '@/ui/fields-card';
 import { Icon } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
-import { pushScreen } from '@/ui/screen';
+import { pushScreen } from '@/ui/navigation';
 import { SectionHeader } from '@/ui/section-header';
 
 import { useMasterLabel, useMasters } from '../master-queries';

@@ -13,7 +13,7 @@ import {
 import { useCommand } from '@/features/common/use-command';
 import { useConfirm } from '@/features/common/use-confirm';
 import { Button } from '@/ui/button';
-import { goBack } from '@/ui/screen';
+import { goBack } from '@/ui/navigation';
 import { EqualColumns } from '@/ui/stack';
 
 type LifecycleActionsProps = { master: MasterReference; name: string; isArchived: boolean; isInUse: boolean };

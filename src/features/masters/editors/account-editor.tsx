@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { formatMoneyInput } from '@/core/common/money';
 import { saveAccount } from '@/core/masters/accounts';
 import { FormScreen } from '@/features/common/form/form-containers';
-import { formatMoneyInput } from '@/features/common/form/form-text-fields';
 import { useCommandForm } from '@/features/common/form/use-command-form';
 import { useToday } from '@/services/today';
 import { useCurrency } from '@/ui/locale';

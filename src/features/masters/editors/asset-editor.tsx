@@ -3,16 +3,17 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { formatMoneyInput } from '@/core/common/money';
 import { saveAsset } from '@/core/masters/assets';
 import { type Asset, ASSET_STATUSES } from '@/db/tables/masters';
 import { FormChoiceField, FormDateField } from '@/features/common/form/form-choice-fields';
 import { FormScreen } from '@/features/common/form/form-containers';
-import { formatMoneyInput, FormMoneyField, FormTextField } from '@/features/common/form/form-text-fields';
+import { FormMoneyField, FormTextField } from '@/features/common/form/form-text-fields';
 import { useCommandForm } from '@/features/common/form/use-command-form';
 import { useConfirm } from '@/features/common/use-confirm';
 import { useToday } from '@/services/today';
 import { useCurrency } from '@/ui/locale';
-import { goBack } from '@/ui/screen';
+import { goBack } from '@/ui/navigation';
 
 import { getPurchaseHref, useOpenSaleEditor } from '../asset-transactions';
 import { IdentifierField, NameField } from '../master-fields';

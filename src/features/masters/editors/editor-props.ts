@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { MasterTable, MasterTables } from '@/db/tables/masters';
-import { goBack } from '@/ui/screen';
+import { goBack } from '@/ui/navigation';
 
 /** `record` is undefined for a new record. */
 export type EditorProps<Table extends MasterTable> = {

@@ -13,7 +13,8 @@ import { useTableFile } from '@/features/import/use-table-file';
 import { useMasters } from '@/features/masters/master-queries';
 import { useServices } from '@/services/services-context';
 import { EmptyState } from '@/ui/empty-state';
-import { goBack, Screen } from '@/ui/screen';
+import { goBack } from '@/ui/navigation';
+import { Screen } from '@/ui/screen';
 
 import { getReconcileHref } from '../reconciliation-href';
 import { ChooseStatementScreen } from './choose-statement-screen';

@@ -1,13 +1,13 @@
 import { getToday, isCalendarDate } from '@/core/common/calendar-date';
 import type { CoreContext } from '@/core/common/context';
 import type { Currency } from '@/core/common/currency';
+import { formatMoneyInput } from '@/core/common/money';
 import { findDefaultAccount } from '@/core/ledger/default-account';
 import { formatQuantity } from '@/core/ledger/quantity';
 import { findTransactionDetail } from '@/core/ledger/transaction-detail';
 import { findMaster } from '@/core/masters/master-records';
 import { type Transaction, TRANSACTION_TYPES, type TransactionFields } from '@/db/tables/ledger';
 import { parseAmountParam } from '@/features/common/amount-param';
-import { formatMoneyInput } from '@/features/common/form/form-text-fields';
 import type { FormHandle } from '@/features/common/form/use-command-form';
 import type { TransactionEditorParams } from '@/features/transactions/transaction-hrefs';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { QUANTITY_DECIMALS } from '@/core/ledger/quantity';
 import { createTransaction, updateTransaction } from '@/core/ledger/transaction-commands';
 import { useCurrency } from '@/ui/locale';
-import { goBack } from '@/ui/screen';
+import { goBack } from '@/ui/navigation';
 
 import { createEditorValues, type EditorState, type EditorValues } from './editor-values';
 import { type CheckedForm, useCheckedForm } from './use-checked-form';
