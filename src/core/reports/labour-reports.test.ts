@@ -107,7 +107,7 @@ test('the monthly summary counts an advance on the last day of its month', async
 
   const report = await buildTestReport(context, 'monthlySummary');
 
-  expect(listCells(report, 'Outstanding advances', 'amount')).toEqual([[1_000_00]]);
+  expect(listCells(report, 'Advances owed', 'amount')).toEqual([[1_000_00]]);
 });
 
 test('the monthly summary ignores a void advance and a void repayment', async () => {
@@ -118,7 +118,7 @@ test('the monthly summary ignores a void advance and a void repayment', async ()
 
   const report = await buildTestReport(context, 'monthlySummary');
 
-  expect(listCells(report, 'Outstanding advances', 'amount')).toEqual([[1_000_00]]);
+  expect(listCells(report, 'Advances owed', 'amount')).toEqual([[1_000_00]]);
 });
 
 test('labour cost ignores void extra pay', async () => {
