@@ -1,5 +1,3 @@
-import Papa from 'papaparse';
-
 import { formatFixedDecimal } from './decimal';
 
 /** A string is text and is escaped. A `number` is for counts; `createDecimalCell` is for amounts. */
@@ -10,6 +8,9 @@ const LINE_ENDING = '\r\n';
 
 /** Text that a spreadsheet would evaluate. Leading apostrophes also match, which makes escaping reversible. */
 const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
+
+/** Text that needs quotes under RFC 4180, or of which a reader would drop a character. */
+const QUOTED_TEXT_PATTERN = /[",\r\n\uFEFF]|^ | $/;
 
 /** A cell that a spreadsheet reads as a number, even when `value` is negative. */
 export function createDecimalCell(value: number, decimals: number): CsvCell {
@@ -25,16 +26,22 @@ export function unescapeFormula(text: string): string {
   return text.startsWith("'") && FORMULA_PATTERN.test(text) ? text.slice(1) : text;
 }
 
-function formatCell(cell: CsvCell): string | number | null {
-  if (typeof cell === 'string') return escapeFormula(cell);
-  return cell === null || typeof cell === 'number' ? cell : cell.decimalText;
+/** Papa Parse's `unparse` gives the same text, but takes longer than the rest of an export. */
+export function formatCsvCell(cell: CsvCell): string {
+  if (cell === null) return '';
+  if (typeof cell !== 'string') return typeof cell === 'number' ? String(cell) : cell.decimalText;
+  const text = escapeFormula(cell);
+  return QUOTED_TEXT_PATTERN.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
+}
+
+/** Returns a terminated line. Each of `cellTexts` must be a result of `formatCsvCell` or need no escaping. */
+export function formatCsvLine(cellTexts: readonly string[]): string {
+  return cellTexts.join(',') + LINE_ENDING;
 }
 
 /** Returns `rows` as terminated lines, to append to the result of `formatCsvFile`. */
 export function formatCsvRows(rows: readonly (readonly CsvCell[])[]): string {
-  if (rows.length === 0) return '';
-  const fields = rows.map((row) => row.map(formatCell));
-  return Papa.unparse(fields, { newline: LINE_ENDING }) + LINE_ENDING;
+  return rows.map((row) => formatCsvLine(row.map(formatCsvCell))).join('');
 }
 
 /** Returns `rows` after a byte-order mark, without which Excel does not read the file as UTF-8. */

@@ -1,6 +1,7 @@
 import type { CoreContext } from '@/core/common/context';
-import { createDecimalCell, type CsvCell } from '@/core/common/csv-text';
+import { formatCsvCell } from '@/core/common/csv-text';
 import { getCurrency } from '@/core/common/currency';
+import { formatFixedDecimal } from '@/core/common/decimal';
 import { formatQuantity } from '@/core/ledger/quantity';
 import { listMasters } from '@/core/masters/master-records';
 import { getPersonLabel } from '@/core/masters/people';
@@ -13,21 +14,32 @@ export type StoredValue = string | number;
 export interface ExportColumn {
   header: string;
   source: keyof Transaction;
-  /** Not called for null. Without it, the stored value is the cell. */
-  formatValue?: (value: StoredValue) => CsvCell;
+  /** Returns the escaped text of the cell. It is not called for null. */
+  formatValue: (value: StoredValue) => string;
+  /** For a column of master ids: the UTF-8 length of the longest cell. */
+  maxLabelByteCount?: number;
 }
 
-/** Looking names up here takes half the time of joining the masters in SQL. */
-async function createLabelLookup<Table extends MasterTable>(
+type LabelFormat = Pick<ExportColumn, 'formatValue' | 'maxLabelByteCount'>;
+
+/** Looking names up here takes half the time of joining the masters in SQL, and escapes each name once. */
+async function createLabelFormat<Table extends MasterTable>(
   context: CoreContext,
   table: Table,
   getLabel: (record: MasterTables[Table], records: MasterTables[Table][]) => string = ({ name }) => name,
-): Promise<ExportColumn['formatValue']> {
+): Promise<LabelFormat> {
   const records = await listMasters(context, table);
   const labels = new Map<StoredValue, string>(
-    records.map((record) => [record.id, getLabel(record, records)]),
+    records.map((record) => [record.id, formatCsvCell(getLabel(record, records))]),
   );
-  return (id) => labels.get(id) ?? null;
+  const encoder = new TextEncoder();
+  return {
+    formatValue: (id) => labels.get(id) ?? '',
+    maxLabelByteCount: [...labels.values()].reduce(
+      (maximum, label) => Math.max(maximum, encoder.encode(label).length),
+      0,
+    ),
+  };
 }
 
 /** A name that two cost centres share is written as `Name (code)`, which the importer reads. */
@@ -39,48 +51,45 @@ function getCostCentreLabel({ id, name, nameKey, code }: CostCentre, costCentres
 /** The 12 import columns, then those that the importer treats as optional. */
 export async function listExportColumns(context: CoreContext): Promise<ExportColumn[]> {
   const { decimals } = getCurrency((await requireOrganisation(context)).currencyCode);
-  const getAccountName = await createLabelLookup(context, 'accounts');
+  const accountFormat = await createLabelFormat(context, 'accounts');
+  // `String` is for the columns whose CHECK constraint admits nothing that needs escaping.
   return [
-    { header: 'date', source: 'date' },
-    { header: 'type', source: 'type' },
+    { header: 'date', source: 'date', formatValue: String },
+    { header: 'type', source: 'type', formatValue: String },
     {
       header: 'amount',
       source: 'amount',
-      formatValue: (value) => createDecimalCell(Number(value), decimals),
+      formatValue: (value) => formatFixedDecimal(Number(value), decimals),
     },
-    { header: 'account', source: 'accountId', formatValue: getAccountName },
-    { header: 'to_account', source: 'toAccountId', formatValue: getAccountName },
-    { header: 'category', source: 'categoryId', formatValue: await createLabelLookup(context, 'categories') },
+    { header: 'account', source: 'accountId', ...accountFormat },
+    { header: 'to_account', source: 'toAccountId', ...accountFormat },
+    { header: 'category', source: 'categoryId', ...(await createLabelFormat(context, 'categories')) },
     {
       header: 'subcategory',
       source: 'subcategoryId',
-      formatValue: await createLabelLookup(context, 'subcategories'),
+      ...(await createLabelFormat(context, 'subcategories')),
     },
-    {
-      header: 'party',
-      source: 'personId',
-      formatValue: await createLabelLookup(context, 'people', getPersonLabel),
-    },
+    { header: 'party', source: 'personId', ...(await createLabelFormat(context, 'people', getPersonLabel)) },
     {
       header: 'cost_centre',
       source: 'costCentreId',
-      formatValue: await createLabelLookup(context, 'costCentres', getCostCentreLabel),
+      ...(await createLabelFormat(context, 'costCentres', getCostCentreLabel)),
     },
-    { header: 'zone', source: 'zoneId', formatValue: await createLabelLookup(context, 'zones') },
-    { header: 'reference', source: 'reference' },
-    { header: 'note', source: 'note' },
+    { header: 'zone', source: 'zoneId', ...(await createLabelFormat(context, 'zones')) },
+    { header: 'reference', source: 'reference', formatValue: formatCsvCell },
+    { header: 'note', source: 'note', formatValue: formatCsvCell },
     {
       header: 'asset_tag',
       source: 'assetId',
-      formatValue: await createLabelLookup(context, 'assets', ({ tag }) => tag),
+      ...(await createLabelFormat(context, 'assets', ({ tag }) => tag)),
     },
     {
       header: 'quantity',
       source: 'quantityThousandths',
-      formatValue: (value) => ({ decimalText: formatQuantity(Number(value)) }),
+      formatValue: (value) => formatQuantity(Number(value)),
     },
-    { header: 'unit', source: 'unit' },
-    { header: 'id', source: 'id' },
-    { header: 'status', source: 'status' },
+    { header: 'unit', source: 'unit', formatValue: formatCsvCell },
+    { header: 'id', source: 'id', formatValue: formatCsvCell },
+    { header: 'status', source: 'status', formatValue: String },
   ];
 }

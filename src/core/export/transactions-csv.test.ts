@@ -2,6 +2,8 @@ import Papa from 'papaparse';
 
 import { addDays } from '@/core/common/calendar-date';
 import { unwrapResult } from '@/core/common/result';
+import { MAX_NOTE_LENGTH } from '@/core/common/validation';
+import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from '@/core/import/limits';
 import { voidTransaction } from '@/core/ledger/transaction-commands';
 import { insertRows } from '@/db/insert-rows';
 import {
@@ -18,7 +20,8 @@ import {
 import { createWritableFile } from '@test/support/fake-files';
 import { createTestContext } from '@test/support/test-context';
 
-import { listExportParts, writeTransactionsCsv } from './transactions-csv';
+import { listExportParts } from './export-parts';
+import { writeTransactionsCsv } from './transactions-csv';
 
 const HEADER =
   'date,type,amount,account,to_account,category,subcategory,party,cost_centre,zone,reference,note,asset_tag,quantity,unit,id,status';
@@ -33,12 +36,12 @@ async function exportRows(context, filter = {}, range?) {
   return Papa.parse(await exportText(context, filter, range), { header: true, skipEmptyLines: true }).data;
 }
 
-/** 2,500 expenses, 7 on each date from 1 January 2025, whose ids are their indexes. */
-async function createLargeLedger() {
+/** `rowCount` expenses, 7 on each date from 1 January 2025, whose ids are their indexes. */
+async function createLargeLedger(rowCount = 2500) {
   const context = await createTestContext();
   const { sequence: _, ...expense } = await insertExpense(context);
   await context.database.deleteFrom('transactions').execute();
-  const ids = Array.from({ length: 2500 }, (_value, index) => String(index));
+  const ids = Array.from({ length: rowCount }, (_value, index) => String(index));
   const rows = ids.map((id, index) => ({
     ...expense,
     id,
@@ -121,7 +124,7 @@ test('writes each row once when chunks end inside a date', async () => {
 test('splits rows into parts that together hold each row once', async () => {
   const { context, ids } = await createLargeLedger();
 
-  const parts = await listExportParts(context, {}, 1200);
+  const parts = await listExportParts(context, {}, { rowCount: 1200, byteCount: Infinity });
 
   const partRows = await Promise.all(parts.map((part) => exportRows(context, {}, part)));
   expect(partRows.map((rows) => rows.length)).toEqual([1200, 1200, 100]);
@@ -135,5 +138,46 @@ test.each([
 ])('splits 2,500 rows at a limit of %i into %i parts', async (partRowCount, partCount) => {
   const { context } = await createLargeLedger();
 
-  expect(await listExportParts(context, {}, partRowCount)).toHaveLength(partCount);
+  expect(await listExportParts(context, {}, { rowCount: partRowCount, byteCount: Infinity })).toHaveLength(
+    partCount,
+  );
+});
+
+async function listPartByteCounts(context, parts) {
+  const texts = await Promise.all(parts.map((part) => exportText(context, {}, part)));
+  return texts.map((text) => Buffer.byteLength(text));
+}
+
+test('keeps each part of 5,000 rows with long Hindi notes within the import limit', async () => {
+  const { context } = await createLargeLedger(MAX_IMPORT_ROW_COUNT);
+  await context.database
+    .updateTable('transactions')
+    .set({ note: 'ख'.repeat(MAX_NOTE_LENGTH) })
+    .execute();
+
+  const parts = await listExportParts(context, {});
+
+  expect(Math.max(...(await listPartByteCounts(context, parts)))).toBeLessThanOrEqual(MAX_IMPORT_BYTES);
+});
+
+test.each([
+  ['quotes, which are doubled', 'transactions', { note: '"'.repeat(MAX_NOTE_LENGTH) }],
+  ['a long account name', 'accounts', { name: 'ख'.repeat(80) }],
+] as const)('counts %s in the size of a part', async (_cause, table, values) => {
+  const { context } = await createLargeLedger(200);
+  await context.database.updateTable(table).set(values).execute();
+
+  const parts = await listExportParts(context, {}, { rowCount: Infinity, byteCount: 20_000 });
+
+  expect(Math.max(...(await listPartByteCounts(context, parts)))).toBeLessThanOrEqual(20_000);
+});
+
+test('holds each row once in parts that are split by size', async () => {
+  const { context, ids } = await createLargeLedger();
+
+  const parts = await listExportParts(context, {}, { rowCount: Infinity, byteCount: 100_000 });
+
+  const partRows = await Promise.all(parts.map((part) => exportRows(context, {}, part)));
+  expect(partRows.length).toBeGreaterThan(1);
+  expect(partRows.flat().map(({ id }) => id)).toEqual(ids);
 });

@@ -4,7 +4,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_IMPORT_ROW_COUNT } from '@/core/import/limits';
+import { MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROW_COUNT } from '@/core/import/limits';
 import { ListCard } from '@/ui/card';
 import { IconBadge } from '@/ui/icon-badge';
 import { ListRow } from '@/ui/list-row';
@@ -38,7 +38,12 @@ export function ExportPartsSheet({ transactionExport }: { transactionExport: Tra
         />
       </ListCard>
       <SectionHeader title={t('export.parts.heading')} />
-      <Text variant="secondary">{t('export.parts.explanation', { maxRowCount: MAX_IMPORT_ROW_COUNT })}</Text>
+      <Text variant="secondary">
+        {t('export.parts.explanation', {
+          maxRowCount: MAX_IMPORT_ROW_COUNT,
+          megabytes: MAX_IMPORT_MEGABYTES,
+        })}
+      </Text>
       <ListCard>
         {parts.map(({ startDate: start, endDate: end, rowCount }, index) => {
           const isShared = sharedIndexes.includes(index);

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createSuccess } from '@/core/common/result';
-import { type ExportPart, listExportParts, writeTransactionsCsv } from '@/core/export/transactions-csv';
-import { MAX_IMPORT_ROW_COUNT } from '@/core/import/limits';
+import { type ExportPart, listExportParts } from '@/core/export/export-parts';
+import { writeTransactionsCsv } from '@/core/export/transactions-csv';
 import type { TransactionFilter } from '@/core/ledger/transaction-filter';
 import { useCommand } from '@/features/common/use-command';
 import { useShareFile } from '@/features/common/use-share-file';
@@ -57,7 +57,7 @@ export function useTransactionExport(filter: TransactionFilter): TransactionExpo
   }
 
   const listPartsCommand = useCommand(
-    async (context) => createSuccess(await listExportParts(context, filter, MAX_IMPORT_ROW_COUNT)),
+    async (context) => createSuccess(await listExportParts(context, filter)),
     {
       isSaved: () => false,
       onSuccess: offerParts,

@@ -18,7 +18,7 @@ export const exportMessages = {
     title: 'Export transactions',
     oneFile: 'One file, for a spreadsheet',
     heading: 'In parts, for importing',
-    explanation: 'This app imports up to {{maxRowCount, number}} rows from one file.',
+    explanation: 'This app imports up to {{maxRowCount, number}} rows and {{megabytes}} MB from one file.',
     part: 'Part {{number}} of {{total}}',
   },
 } as const;

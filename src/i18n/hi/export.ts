@@ -15,7 +15,8 @@ export const exportMessages: Translation<typeof english> = {
     title: 'लेन-देन एक्सपोर्ट करें',
     oneFile: 'एक फ़ाइल, स्प्रेडशीट के लिए',
     heading: 'हिस्सों में, इंपोर्ट के लिए',
-    explanation: 'यह ऐप एक फ़ाइल से ज़्यादा से ज़्यादा {{maxRowCount, number}} लाइनें इंपोर्ट करता है।',
+    explanation:
+      'यह ऐप एक फ़ाइल से ज़्यादा से ज़्यादा {{maxRowCount, number}} लाइनें और {{megabytes}} MB इंपोर्ट करता है।',
     part: '{{total}} में से हिस्सा {{number}}',
   },
 };
