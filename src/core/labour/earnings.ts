@@ -25,7 +25,14 @@ export interface Earnings extends RatedWork {
 
 export type AllocatedEarnings = Earnings & CostAllocation;
 
-type EarningsRow = Omit<Earnings, 'rate'> & PayRate & { effectiveFrom: CalendarDate | null };
+type AttendanceTotals = Omit<Earnings, 'personId' | 'rate'>;
+
+interface RateRow extends PayRate {
+  personId: string;
+  effectiveFrom: CalendarDate | null;
+  /** An array with the attendance totals of each allocation. */
+  totalsJson: string;
+}
 
 interface RateInterval {
   personId: string;
@@ -56,25 +63,34 @@ async function queryEarnings<Column extends keyof CostAllocation>(
   { range, personId, excludesFinalised }: EarningsFilter,
   allocationColumns: Column[],
 ): Promise<(Earnings & Pick<CostAllocation, Column>)[]> {
-  const groupColumns = sql.join(['rates.personId', 'effectiveFrom', ...allocationColumns].map(sql.ref));
-  // CROSS JOIN fixes the join order: one index range scan for each rate, instead of a rate lookup for each day.
-  const { rows } = await sql<EarningsRow & Pick<CostAllocation, Column>>`
-    select ${groupColumns}, dailyWage, overtimeRate,
-      ${countDays('present')} as presentDayCount, ${countDays('half')} as halfDayCount,
-      ${countDays('absent')} as absentDayCount, ${countDays('leave')} as leaveDayCount,
-      sum(overtimeMinutes) as overtimeMinutes
+  const columns = allocationColumns.map((column) => sql.ref(column));
+  const allocationMembers = allocationColumns.map((column) => sql`${sql.lit(column)}, ${sql.ref(column)}`);
+  const members = sql.join([
+    ...allocationMembers,
+    sql`'presentDayCount', ${countDays('present')}, 'halfDayCount', ${countDays('half')},
+      'absentDayCount', ${countDays('absent')}, 'leaveDayCount', ${countDays('leave')},
+      'overtimeMinutes', sum(overtimeMinutes)`,
+  ]);
+  // The subquery scans one index range for each rate. Grouping a join instead would sort every day of `range`.
+  const { rows } = await sql<RateRow>`
+    select personId, effectiveFrom, dailyWage, overtimeRate,
+      (select '[' || coalesce(group_concat(totals), '') || ']' from (
+        select json_object(${members}) as totals from attendance
+        where attendance.personId = rates.personId
+          and date between max(startDate, ${range.start}) and min(endDate, ${range.end})
+          ${excludesFinalised ? sql`and ${IS_OPEN_DATE}` : sql``}
+        ${columns.length > 0 ? sql`group by ${sql.join(columns)}` : sql`having count(*) > 0`}
+      )) as totalsJson
     from ${RATE_INTERVALS} as rates
-    cross join attendance on attendance.personId = rates.personId
-      and date between max(startDate, ${range.start}) and min(endDate, ${range.end})
-      ${excludesFinalised ? sql`and ${IS_OPEN_DATE}` : sql``}
-    ${personId ? sql`where rates.personId = ${personId}` : sql``}
-    group by ${groupColumns}
-    order by ${groupColumns}
+    where startDate <= ${range.end} and endDate >= ${range.start}
+      ${personId ? sql`and rates.personId = ${personId}` : sql``}
+    order by personId, effectiveFrom
   `.execute(context.database);
-  return rows.map(({ effectiveFrom, dailyWage, overtimeRate, ...totals }) => ({
-    ...(totals as Omit<Earnings, 'rate'> & Pick<CostAllocation, Column>),
-    rate: effectiveFrom === null ? null : { effectiveFrom, dailyWage, overtimeRate },
-  }));
+  return rows.flatMap(({ personId, effectiveFrom, dailyWage, overtimeRate, totalsJson }) => {
+    const rate = effectiveFrom === null ? null : { effectiveFrom, dailyWage, overtimeRate };
+    const totalsList = JSON.parse(totalsJson) as (AttendanceTotals & Pick<CostAllocation, Column>)[];
+    return totalsList.map((totals) => Object.assign(totals, { personId, rate }));
+  });
 }
 
 /** Returns the attendance in `filter.range` for each worker and rate, with a worker's rates in date order. */

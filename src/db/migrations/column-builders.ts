@@ -41,11 +41,17 @@ export function createRangeType(minimum: number, maximum: number): ColumnType {
   };
 }
 
+/** The check uses OR, because SQLite builds a temporary index of an IN list for each row that it checks. */
 export function createEnumType(values: readonly string[]): ColumnType {
   return {
     dataType: 'text',
     modify: (column, name) =>
-      column.check(sql`${sql.ref(name)} in (${sql.join(values.map((value) => sql.lit(value)))})`),
+      column.check(
+        sql.join(
+          values.map((value) => sql`${sql.ref(name)} = ${sql.lit(value)}`),
+          sql` or `,
+        ),
+      ),
   };
 }
 

@@ -37,13 +37,16 @@ async function listWorkerAttendance(
   hasMarks: boolean,
 ): Promise<WorkerAttendance[]> {
   const dayKey = sql`'day' || cast(julianday(date) - julianday(${range.start}) as integer)`;
+  // CROSS JOIN fixes the join order: one range scan for each worker, and no sort of the days.
   const { rows } = await sql<WorkerAttendance>`
-    select ${selectPersonLabel()} as worker, totals.*, presentDays + halfDays / 2.0 as daysWorked
+    select totals.*, presentDays + halfDays / 2.0 as daysWorked
     from (
-      select personId, ${countDays('present')} as presentDays, ${countDays('half')} as halfDays,
+      select personId, ${selectPersonLabel()} as worker,
+        ${countDays('present')} as presentDays, ${countDays('half')} as halfDays,
         ${countDays('absent')} as absentDays, ${countDays('leave')} as leaveDays, sum(overtimeMinutes) as overtime,
-        ${hasMarks ? sql`json_group_object(${dayKey}, status)` : sql`'{}'`} as marks
-      from attendance where ${buildAttendanceCondition(range, filters)} group by personId
+        ${hasMarks ? sql`json_group_object(${dayKey}, attendance.status)` : sql`'{}'`} as marks
+      from people cross join attendance on attendance.personId = people.id
+      where ${buildAttendanceCondition(range, filters)} group by people.id
     ) as totals join people on people.id = totals.personId
     order by people.nameKey, people.disambiguationLabel
   `.execute(context.database);

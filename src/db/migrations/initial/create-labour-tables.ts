@@ -55,14 +55,12 @@ async function createEarningTables(schema: SchemaModule): Promise<void> {
     zoneId: allowNull(createReferenceType('zones')),
     costCentreId: allowNull(createReferenceType('costCentres')),
   })
-    .addPrimaryKeyConstraint('attendanceKey', ['date', 'personId'])
+    .addPrimaryKeyConstraint('attendanceKey', ['personId', 'date'])
     .addCheckConstraint('overtimeNeedsWork', sql`overtimeMinutes = 0 or status in ('present', 'half')`)
-    // Stores the rows in date order, so that a period is one contiguous scan.
+    // Stores the rows in key order, so that a worker's period is one contiguous scan.
     .modifyEnd(sql`, without rowid`)
     .execute();
-  // Covers the earnings query, which is five times slower when it looks each row up in the table.
-  const earningsColumns = ['personId', 'date', 'status', 'overtimeMinutes', 'zoneId', 'costCentreId'];
-  await createIndex(schema, 'attendanceByPerson', 'attendance', earningsColumns);
+  await createIndex(schema, 'attendanceByDate', 'attendance', ['date']);
 
   await defineTable(schema, 'extraPay', {
     ...AMOUNT_RECORD_COLUMNS,
