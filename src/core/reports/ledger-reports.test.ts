@@ -1,6 +1,7 @@
 import { MAX_AMOUNT, UnsafeTotalError } from '@/core/common/money';
 import { unwrapResult } from '@/core/common/result';
 import { archiveMaster } from '@/core/masters/master-lifecycle';
+import { insertRows } from '@/db/insert-rows';
 import {
   insertAccount,
   insertAsset,
@@ -19,6 +20,7 @@ import { createTestContext } from '@test/support/test-context';
 import { listChartPeriods } from './chart-periods';
 import { sumColumn } from './report-parts';
 import { REPORT_OPTIONS, type ReportKind } from './report-request';
+import { STATEMENT_PAGE_SIZE } from './statement-page';
 
 const RANGE_KINDS = (Object.keys(REPORT_OPTIONS) as ReportKind[]).filter(
   (kind) => REPORT_OPTIONS[kind].period !== 'payrollRun',
@@ -124,6 +126,23 @@ describe('account statement', () => {
       ['Transfer to Bank', null, 200_00, 700_00],
       ['Transfer from Bank', 50_00, null, 750_00],
     ]);
+  });
+
+  test('lists each transaction once when a page ends inside a date', async () => {
+    const context = await createTestContext();
+    const { sequence: _, ...expense } = await insertExpense(context, { date: '2026-04-03', amount: 1 });
+    const copies = Array.from({ length: STATEMENT_PAGE_SIZE + 1 }, (_value, index) => ({
+      ...expense,
+      id: String(index),
+      date: '2026-04-02',
+    }));
+    await insertRows(context.database, 'transactions', copies);
+
+    const report = await buildTestReport(context, 'accountStatement', {
+      filters: { accountId: context.cash.id },
+    });
+
+    expect(getFigures(report)['Closing balance']).toBe(-(copies.length + 1));
   });
 
   test('keeps the running balance under a filter', async () => {

@@ -2,6 +2,7 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { CalendarDate } from '@/core/common/calendar-date';
 import type { CoreContext } from '@/core/common/context';
+import { groupBy } from '@/core/common/group-by';
 import type { Money } from '@/core/common/money';
 import { processInChunks } from '@/core/common/progress';
 import { buildFilterCondition, type TransactionFilter } from '@/core/ledger/transaction-filter';
@@ -10,7 +11,7 @@ import type { Tables } from '@/db/tables';
 
 import type { ReportCells, ReportRow } from './report';
 
-const ENTRIES_PER_CHUNK = 5000;
+const ENTRIES_PER_CHUNK = 2500;
 
 /** What every report that lists transactions shows of one. */
 export interface TransactionEntry {
@@ -45,16 +46,29 @@ export function selectTransactionEntries(context: CoreContext, filter: Transacti
     .orderBy('transactions.sequence') as unknown as EntryQuery;
 }
 
-/** Converts `entries` in order, yielding between chunks. An entry for which `createRow` returns null has no row. */
+/** Converts `entries` in order, yielding between chunks. */
 export async function convertEntries<Entry>(
   entries: Entry[],
-  createRow: (entry: Entry) => ReportRow | null,
+  createRow: (entry: Entry) => ReportRow,
 ): Promise<ReportRow[]> {
   const rows: ReportRow[] = [];
   await processInChunks(entries, ENTRIES_PER_CHUNK, (chunk) => {
-    rows.push(...chunk.map(createRow).filter((row) => row !== null));
+    rows.push(...chunk.map(createRow));
   });
   return rows;
+}
+
+/** `groupBy`, yielding between chunks. */
+export async function groupEntries<Entry, Key>(
+  entries: Entry[],
+  getKey: (entry: Entry) => Key,
+): Promise<Map<Key, Entry[]>> {
+  const groups = new Map<Key, Entry[]>();
+  await processInChunks(entries, ENTRIES_PER_CHUNK, (chunk) => {
+    for (const [key, members] of groupBy(chunk, getKey))
+      groups.set(key, groups.get(key)?.concat(members) ?? members);
+  });
+  return groups;
 }
 
 export function createEntryRow({ id, icon, colour }: TransactionEntry, cells: ReportCells): ReportRow {

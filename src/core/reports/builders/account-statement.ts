@@ -1,9 +1,7 @@
-import { sql } from 'kysely';
-
 import { addDays } from '@/core/common/calendar-date';
 import { type Money, requireSafeTotal } from '@/core/common/money';
 import { getAccountBalance } from '@/core/ledger/balances';
-import { buildFilterCondition, type TransactionFilter } from '@/core/ledger/transaction-filter';
+import type { TransactionFilter } from '@/core/ledger/transaction-filter';
 import { listMasters, requireMaster } from '@/core/masters/master-records';
 import type { Account } from '@/db/tables/masters';
 
@@ -17,7 +15,13 @@ import {
   sumColumn,
 } from '../report-parts';
 import type { ReportRequest } from '../report-request';
-import { convertEntries, createEntryRow, selectTransactionEntries } from '../transaction-entries';
+import {
+  readStatementPage,
+  STATEMENT_PAGE_SIZE,
+  type StatementEntry,
+  type StatementScope,
+} from '../statement-page';
+import { createEntryRow } from '../transaction-entries';
 
 /** Maps the id of each account to the description of a transfer from or to it. */
 async function loadTransferDescriptions(
@@ -35,34 +39,33 @@ async function loadTransferDescriptions(
   );
 }
 
-/** Every transaction of `accountFilter` moves the balance; only those that match `rowFilter` get a row. */
 async function listStatementRows(
   context: ReportContext,
-  accountId: string,
-  accountFilter: TransactionFilter,
-  rowFilter: TransactionFilter,
+  scope: StatementScope,
   broughtForward: Money,
 ): Promise<{ rows: ReportRow[]; closingBalance: Money }> {
   const transferDescriptions = await loadTransferDescriptions(context);
-  const entries = await selectTransactionEntries(context, accountFilter)
-    .select([
-      sql<boolean>`type = 'income' or toAccountId is ${accountId}`.as('isInflow'),
-      sql<string | null>`iif(toAccountId = ${accountId}, accountId, toAccountId)`.as('otherAccountId'),
-      buildFilterCondition(rowFilter).as('isMatch'),
-    ])
-    .execute();
-
+  const rows: ReportRow[] = [];
   let balance = broughtForward;
-  const rows = await convertEntries(entries, (entry) => {
+
+  function addEntry(entry: StatementEntry): void {
     const { date, amount, party, reference, note, isInflow } = entry;
     balance = requireSafeTotal(balance + (isInflow ? amount : -amount));
-    if (!entry.isMatch) return null;
+    if (!entry.isMatch) return;
     const description =
       entry.category ?? transferDescriptions.get(entry.otherAccountId)?.[isInflow ? 'in' : 'out'];
     const moneyIn = isInflow ? amount : null;
     const moneyOut = isInflow ? null : amount;
-    return createEntryRow(entry, { date, description, party, reference, note, moneyIn, moneyOut, balance });
-  });
+    rows.push(
+      createEntryRow(entry, { date, description, party, reference, note, moneyIn, moneyOut, balance }),
+    );
+  }
+
+  let entries: StatementEntry[] = [];
+  do {
+    entries = await readStatementPage(context, scope, entries.at(-1));
+    entries.forEach(addEntry);
+  } while (entries.length === STATEMENT_PAGE_SIZE);
   return { rows, closingBalance: balance };
 }
 
@@ -81,9 +84,7 @@ export async function buildAccountStatement(
   const accountFilter = { ...createTransactionFilter(range, { accountId }), isBalance: true };
   const { rows, closingBalance } = await listStatementRows(
     context,
-    accountId,
-    accountFilter,
-    rowFilter,
+    { accountId, accountFilter, rowFilter },
     broughtForward,
   );
 

@@ -1,5 +1,5 @@
-import { groupBy } from '@/core/common/group-by';
 import { sumAmounts } from '@/core/common/money';
+import { yieldToEventLoop } from '@/core/common/progress';
 import type { TransactionFilter } from '@/core/ledger/transaction-filter';
 import { listMasters } from '@/core/masters/master-records';
 
@@ -13,7 +13,15 @@ import {
   createTransactionFilter,
 } from '../report-parts';
 import type { ReportRequest } from '../report-request';
-import { createEntryRow, selectTransactionEntries } from '../transaction-entries';
+import {
+  convertEntries,
+  createEntryRow,
+  groupEntries,
+  selectTransactionEntries,
+} from '../transaction-entries';
+
+/** A yield costs a frame on a phone, which a short section does not justify. */
+const MAX_UNYIELDED_ROW_COUNT = 500;
 
 export async function buildInputRegister(
   context: ReportContext,
@@ -28,7 +36,7 @@ export async function buildInputRegister(
   const purchases = await selectTransactionEntries(context, filter)
     .select(['transactions.zoneId', 'quantityThousandths as quantity', 'unit'])
     .execute();
-  const purchasesByZone = groupBy(purchases, ({ zoneId }) => zoneId);
+  const purchasesByZone = await groupEntries(purchases, ({ zoneId }) => zoneId);
   const zones = [
     ...(await listMasters(context, 'zones')),
     { id: null, name: locale.translate('labels.noZone') },
@@ -44,8 +52,9 @@ export async function buildInputRegister(
     amount: 'value',
   });
 
-  const sections = zones.map(({ id: zoneId, name }): ReportSection => {
-    const rows = (purchasesByZone.get(zoneId) ?? []).map((purchase) => {
+  const sections: ReportSection[] = [];
+  for (const { id: zoneId, name } of zones) {
+    const rows = await convertEntries(purchasesByZone.get(zoneId) ?? [], (purchase) => {
       const { date, category, party, quantity, unit, reference, note, amount } = purchase;
       return createEntryRow(purchase, {
         date,
@@ -65,8 +74,9 @@ export async function buildInputRegister(
       ['amount'],
       createHistoryTarget({ ...filter, zoneId }),
     );
-    return { title: name, layout: 'list', columns, rows, total };
-  });
+    sections.push({ title: name, layout: 'list', columns, rows, total });
+    if (rows.length > MAX_UNYIELDED_ROW_COUNT) await yieldToEventLoop();
+  }
 
   const totalAmount = sumAmounts(purchases);
   return {

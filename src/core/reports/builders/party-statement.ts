@@ -17,7 +17,7 @@ import {
   sumColumns,
 } from '../report-parts';
 import type { ReportRequest } from '../report-request';
-import { createEntryRow, selectTransactionEntries } from '../transaction-entries';
+import { convertEntries, createEntryRow, selectTransactionEntries } from '../transaction-entries';
 
 async function createTransactionSection(
   context: ReportContext,
@@ -30,7 +30,7 @@ async function createTransactionSection(
     .select(['type', sql<string>`(select name from accounts where id = accountId)`.as('account')])
     .where('type', '!=', 'transfer')
     .execute();
-  const rows = entries.map((entry) => {
+  const rows = await convertEntries(entries, (entry) => {
     const { date, category, account, reference, note, amount, type } = entry;
     return createEntryRow(entry, {
       date,

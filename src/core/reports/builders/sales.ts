@@ -1,4 +1,3 @@
-import { groupBy } from '@/core/common/group-by';
 import { requireSafeTotal, sumAmounts } from '@/core/common/money';
 import { createNameKey } from '@/core/common/name-key';
 import { QUANTITY_DECIMALS } from '@/core/ledger/quantity';
@@ -19,6 +18,7 @@ import type { ReportRequest } from '../report-request';
 import {
   convertEntries,
   createEntryRow,
+  groupEntries,
   selectTransactionEntries,
   type TransactionEntry,
 } from '../transaction-entries';
@@ -82,7 +82,8 @@ export async function buildSales(
     .select(['transactions.categoryId', 'subcategoryId', 'quantityThousandths as quantity', 'unit'])
     .execute();
 
-  const productRows = [...groupBy(sales, getProductKey).values()]
+  const salesByProduct = await groupEntries(sales, getProductKey);
+  const productRows = [...salesByProduct.values()]
     .map((productSales) => createProductRow(productSales, filter, locale))
     .sort((first, second) => Number(second.cells.amount) - Number(first.cells.amount));
   const saleRows = await convertEntries(sales, (sale) => createSaleRow(sale, locale));

@@ -1,5 +1,6 @@
 import type { DateRange } from '@/core/common/date-range';
 import { groupBy } from '@/core/common/group-by';
+import { processInChunks } from '@/core/common/progress';
 import { type Earnings, listEarnings } from '@/core/labour/earnings';
 import { countDaysWorked } from '@/core/labour/payroll/calculate-line';
 import { getRunPeriod } from '@/core/labour/payroll/run-commands';
@@ -17,6 +18,8 @@ import {
 } from '../report-parts';
 import type { ReportRequest } from '../report-request';
 import { PAY_FIELDS, PAY_ROLES } from './payroll-register';
+
+const LINES_PER_CHUNK = 100;
 
 interface RunReport extends Omit<ReportContent, 'sections'> {
   range: DateRange;
@@ -53,7 +56,7 @@ async function loadRunReport(
   const lines = allLines.filter((line) => personId === undefined || line.personId === personId);
   const range = getRunPeriod(run);
   const workByPerson = groupBy(await listEarnings(context, { range, personId }), (work) => work.personId);
-  const rows = lines.map((line): ReportRow => ({
+  const createRow = (line: RunLine): ReportRow => ({
     cells: {
       worker: line.personName,
       daysWorked: countDaysWorked(line),
@@ -68,7 +71,11 @@ async function loadRunReport(
       payment: run.status === 'draft' ? locale.translate('labels.draft') : describePayment(locale, line),
     },
     target: { type: 'payrollLine', payrollRunId: run.id, personId: line.personId },
-  }));
+  });
+  const rows: ReportRow[] = [];
+  await processInChunks(lines, LINES_PER_CHUNK, (chunk) => {
+    rows.push(...chunk.map(createRow));
+  });
   const warnings = [
     run.status === 'draft' && locale.translate('notes.draftRun'),
     createMissingWageWarning(locale, lines.filter(({ hasWage }) => !hasWage).length),
