@@ -1,5 +1,6 @@
 import {
   type AnyObjectSchema,
+  type AnySchema,
   boolean,
   type BooleanSchema,
   type InferType,
@@ -139,4 +140,35 @@ export function requireValidInput<Schema extends AnyObjectSchema>(
   input: unknown,
 ): InferType<Schema> {
   return unwrapResult(validateInput(schema, input, { latestDate: getLatestEntryDate(context.clock) }));
+}
+
+/**
+ * Returns `validateInput` for many inputs, such as the rows of a file. It validates each distinct value of a field
+ * only once, so no field of `schema` may refer to another, and `schema` itself may have no test.
+ */
+export function createCachedValidator<Schema extends AnyObjectSchema>(
+  schema: Schema,
+  context: ValidationContext,
+): (input: Record<string, unknown>) => Result<InferType<Schema>> {
+  const fields = Object.entries(schema.fields as Record<string, AnySchema>).map(([name, fieldSchema]) => ({
+    name,
+    fieldSchema,
+    castValues: new Map<unknown, unknown>(),
+  }));
+  return (input) => {
+    const output: Record<string, unknown> = {};
+    try {
+      for (const { name, fieldSchema, castValues } of fields) {
+        const value = input[name];
+        if (!castValues.has(value)) {
+          castValues.set(value, fieldSchema.validateSync(value, { disableStackTrace: true, context }));
+        }
+        output[name] = castValues.get(value);
+      }
+    } catch (error) {
+      if (!ValidationError.isError(error)) throw error;
+      return validateInput(schema, input, context);
+    }
+    return createSuccess(output);
+  };
 }

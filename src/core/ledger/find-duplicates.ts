@@ -12,6 +12,14 @@ import {
 } from './duplicate-rule';
 import { IS_ACTIVE } from './transaction-sql';
 
+/** The modifiers of SQLite's `date` that give each day of the window. */
+const DATE_MODIFIERS_JSON = JSON.stringify(
+  Array.from(
+    { length: 2 * DUPLICATE_WINDOW_DAYS + 1 },
+    (_, index) => `${index - DUPLICATE_WINDOW_DAYS} days`,
+  ),
+);
+
 /**
  * Returns, in one statement, the active transactions that have the type, account and amount of any of
  * `subjects` and a date within the window. They are grouped by `getDuplicateGroupKey`, in entry order.
@@ -24,16 +32,16 @@ export async function loadDuplicateCandidates(
   const keys = new Set(
     subjects.map(({ accountId, type, date, amount }) => JSON.stringify([accountId, type, date, amount])),
   );
-  // `cross join` fixes the join order: one index lookup for each key.
+  // `cross join` fixes the join order: one index lookup for each key and day. A date range would scan every amount.
   const { rows } = await sql<Transaction>`
     select * from transactions where sequence in (
       select transactions.sequence
-      from json_each(${`[${[...keys].join(',')}]`}) as subject cross join transactions
+      from json_each(${`[${[...keys].join(',')}]`}) as subject
+        cross join json_each(${DATE_MODIFIERS_JSON}) as modifier cross join transactions
       where ${IS_ACTIVE}
         and transactions.accountId = subject.value ->> 0
         and transactions.type = subject.value ->> 1
-        and transactions.date between date(subject.value ->> 2, ${`-${DUPLICATE_WINDOW_DAYS} days`})
-          and date(subject.value ->> 2, ${`+${DUPLICATE_WINDOW_DAYS} days`})
+        and transactions.date = date(subject.value ->> 2, modifier.value)
         and transactions.amount = subject.value ->> 3
     ) order by sequence
   `.execute(context.database);

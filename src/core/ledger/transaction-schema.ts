@@ -2,6 +2,7 @@ import { object } from 'yup';
 
 import { type AppError, createFailure, type Result } from '@/core/common/result';
 import {
+  createCachedValidator,
   defineAmount,
   defineChoice,
   defineEntryDate,
@@ -60,16 +61,30 @@ function checkQuantityFields({ quantityThousandths, unit }: TransactionInput): A
   return isQuantityMissing ? [{ code: 'unitWithoutQuantity', field: 'quantityThousandths' }] : [];
 }
 
-/** The rules that need no database. The editor, the importer and labour all use them. */
-export function validateTransactionFields(
+function addCrossFieldErrors(
   input: TransactionInput,
-  context: ValidationContext,
+  result: Result<TransactionFields>,
 ): Result<TransactionFields> {
-  const result = validateInput(transactionSchema, input, context);
   const errors = [
     ...(result.ok ? [] : result.errors),
     ...(input.type === 'transfer' ? checkTransferFields(input) : checkCategorisedFields(input)),
     ...checkQuantityFields(input),
   ];
   return errors.length > 0 ? createFailure(...errors) : result;
+}
+
+/** The rules that need no database. The editor, the importer and labour all use them. */
+export function validateTransactionFields(
+  input: TransactionInput,
+  context: ValidationContext,
+): Result<TransactionFields> {
+  return addCrossFieldErrors(input, validateInput(transactionSchema, input, context));
+}
+
+export type TransactionValidator = (input: TransactionInput) => Result<TransactionFields>;
+
+/** Returns `validateTransactionFields` for the rows of one file. */
+export function createTransactionValidator(context: ValidationContext): TransactionValidator {
+  const validateFields = createCachedValidator(transactionSchema, context);
+  return (input) => addCrossFieldErrors(input, validateFields(input));
 }

@@ -2,6 +2,7 @@ import { getLatestEntryDate } from '@/core/common/calendar-date';
 import type { CoreContext } from '@/core/common/context';
 import type { DateRange } from '@/core/common/date-range';
 import type { Money } from '@/core/common/money';
+import { yieldToEventLoop } from '@/core/common/progress';
 import {
   type AppError,
   createSuccess,
@@ -119,15 +120,20 @@ async function createPreview(
   const currency = await getBaseCurrency(context);
   const movementRows = await listMovementRows(table, columns, currency);
   if (movementRows.length === 0) rejectInput({ code: 'statementHasNoMovements' });
-  const decision = decideFileFormat(listFormatSamples(movementRows), currency, answers);
+  await yieldToEventLoop();
+  const samples = listFormatSamples(movementRows);
+  await yieldToEventLoop();
+  const decision = decideFileFormat(samples, currency, answers);
   if (decision.status === 'question') return decision;
 
+  await yieldToEventLoop();
   const fileMovements = await readMovements(movementRows, {
     ...decision.format,
     currency,
     latestDate: getLatestEntryDate(context.clock),
     checkRowWidth: createRowWidthCheck({ ...table, rows: movementRows }),
   });
+  await yieldToEventLoop();
   if (lacksDirections(movementRows, account.kind)) rejectInput({ code: 'directionUnknown' });
   const statement = checkRunningBalance(fileMovements, account.kind);
   requireOldestAmount(movementRows, statement.movements);

@@ -1,12 +1,15 @@
 import { sql } from 'kysely';
 
 import type { CoreContext } from '@/core/common/context';
+import { processInChunks } from '@/core/common/progress';
 import { IS_ACTIVE } from '@/core/ledger/transaction-sql';
 import { getSystemCategory } from '@/core/masters/system-categories';
 import { selectValues } from '@/db/select-values';
 
 import { createNarrationKey } from './narration-key';
 import type { Movement } from './read-movements';
+
+const CHUNK_SIZE = 1000;
 
 /** What a new transaction has besides the bank's figures. A transfer has `transferAccountId` only. */
 export interface Classification {
@@ -60,7 +63,10 @@ export async function loadClassificationSuggester(
   accountId: string,
   movements: Movement[],
 ): Promise<ClassificationSuggester> {
-  const keys = new Map(movements.map((movement) => [movement, createNarrationKey(movement.narration)]));
+  const keys = new Map<Movement, string>();
+  await processInChunks(movements, CHUNK_SIZE, (chunk) => {
+    for (const movement of chunk) keys.set(movement, createNarrationKey(movement.narration));
+  });
   const precedents = await listPrecedents(context, accountId, [...new Set(keys.values())].filter(Boolean));
   const precedentsByKey = new Map(precedents.map((row) => [`${row.isDeposit} ${row.narrationKey}`, row]));
   const uncategorisedIncome = await getSystemCategory(context, 'uncategorisedIncome');

@@ -1,6 +1,7 @@
 import { getLatestEntryDate } from '@/core/common/calendar-date';
 import type { CoreContext, WriteContext } from '@/core/common/context';
 import { processInChunks } from '@/core/common/progress';
+import { createTransactionValidator } from '@/core/ledger/transaction-schema';
 import {
   buildTransaction,
   insertFlaggedTransactions,
@@ -24,7 +25,7 @@ export async function planTransactions(context: CoreContext, request: PlanReques
   const missingParties = createMissingParties(masters.byId);
   const rowContext = {
     masters,
-    latestDate: getLatestEntryDate(context.clock),
+    validateFields: createTransactionValidator({ latestDate: getLatestEntryDate(context.clock) }),
     missingParties: request.createsMissingParties ? missingParties : null,
   };
   const { previews, plannedRows } = await readRows(request, (reader): TransactionRowData | null => {

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@/core/common/calendar-date';
 import { QUANTITY_DECIMALS } from '@/core/ledger/quantity';
 import { checkReferences } from '@/core/ledger/transaction-references';
-import { validateTransactionFields } from '@/core/ledger/transaction-schema';
+import type { TransactionValidator } from '@/core/ledger/transaction-schema';
 import { isAdvanceCategory } from '@/core/masters/system-categories';
 import type { TransactionFields, TransactionType } from '@/db/tables/ledger';
 import type { Account, Category } from '@/db/tables/masters';
@@ -32,7 +32,7 @@ const FIELD_COLUMNS: Record<keyof TransactionFields, ImportColumn> = {
 
 export interface TransactionRowContext {
   masters: TransactionMasters;
-  latestDate: CalendarDate;
+  validateFields: TransactionValidator;
   /** Null when an unknown party makes its row invalid. */
   missingParties: MissingParties | null;
 }
@@ -83,7 +83,7 @@ export function readTransactionRow(
   reader: RowReader,
   context: TransactionRowContext,
 ): TransactionFields | null {
-  const { masters, latestDate } = context;
+  const { masters, validateFields } = context;
   if (reader.readChoice('status', STATUS_CHOICES) === 'void') reader.addError('status', { code: 'rowVoid' });
   const date = reader.readDate('date');
   const type = reader.readChoice('type', TRANSACTION_TYPE_CHOICES);
@@ -113,7 +113,7 @@ export function readTransactionRow(
     unit: reader.readText('unit'),
   };
 
-  const result = validateTransactionFields(input, { latestDate });
+  const result = validateFields(input);
   if (!result.ok) {
     // Without a type, it is unknown whether the row needs a category or a second account.
     const errors = result.errors.filter(
