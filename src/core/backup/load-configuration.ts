@@ -18,7 +18,7 @@ export function loadConfiguration(
   return runLoad(context, async (writeContext) => {
     const { database, clock, generateId } = writeContext;
     if (await getOrganisation(writeContext)) rejectInput({ code: 'alreadySetUp' });
-    await loadDocument(writeContext, configuration.source, CONFIGURATION_FORMAT, onProgress);
+    await loadDocument(writeContext, configuration, CONFIGURATION_FORMAT, onProgress);
     // These are new books, and the backup reminder counts from their creation.
     await database
       .updateTable('organisation')

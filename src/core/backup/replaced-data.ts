@@ -1,3 +1,5 @@
+import type { RawBuilder } from 'kysely';
+
 import type { CoreContext, WriteContext } from '@/core/common/context';
 import type { ProgressListener } from '@/core/common/progress';
 import type { Database } from '@/db/tables';
@@ -20,7 +22,7 @@ export async function appendReplacedData(
   context: WriteContext,
   onProgress?: ProgressListener,
 ): Promise<void> {
-  async function insertChunk(text: string): Promise<void> {
+  async function insertChunk(text: RawBuilder<string>): Promise<void> {
     await context.database.insertInto('replacedDataChunks').values({ text }).execute();
   }
   await writeDocument(context, BACKUP_FORMAT, insertChunk, onProgress);

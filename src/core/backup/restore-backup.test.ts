@@ -12,6 +12,7 @@ import {
   restoreContent,
   undoRestore,
 } from '@test/support/backup-fixtures';
+import { createCorruptContext } from '@test/support/corrupt-database';
 import { insertExpense } from '@test/support/factories';
 import { createReadableFile } from '@test/support/fake-files';
 import { openNodeSqliteConnection } from '@test/support/node-sqlite-connection';
@@ -79,6 +80,31 @@ test.each([
 
   expect((await sql`pragma foreign_keys`.execute(context.database)).rows).toEqual([{ foreign_keys: 1 }]);
 });
+
+test.each([
+  ['succeeds', (text) => text],
+  ['fails', (text) => text.replace('"amount":10000', '"amount":0')],
+])('has the same schema after a restore that %s', async (_outcome, edit) => {
+  const { context } = await createRestoredPhone();
+  const query = sql`select sql from sqlite_schema order by name`;
+  const { rows: schemaBefore } = await query.execute(context.database);
+
+  await restoreContent(context, edit(await createBackupText(context)));
+
+  expect((await query.execute(context.database)).rows).toEqual(schemaBefore);
+});
+
+test.each(['transactions', 'auditEntries', 'transactionsByCategory', 'replacedDataChunks'])(
+  'reports a corrupt database when a page of %s is unreadable',
+  async (name) => {
+    const context = await createCorruptContext(name);
+
+    const result = await restoreContent(context, await createBackupText(await createTestContext()));
+    await context.database.destroy();
+
+    expect(result).toEqual(createFailure({ code: 'databaseCorrupt' }));
+  },
+);
 
 describe('undo', () => {
   test('restores the data that the last restore replaced', async () => {

@@ -1,8 +1,9 @@
-import type { CoreContext } from '@/core/common/context';
+import type { CoreContext, WriteContext } from '@/core/common/context';
 import type { ProgressListener } from '@/core/common/progress';
 import type { Result } from '@/core/common/result';
 import { getOrganisation } from '@/core/settings/organisation';
 
+import { detectCorruption } from './detect-corruption';
 import { BACKUP_FORMAT } from './document/format';
 import { loadDocument, runLoad } from './document/load-document';
 import type { InspectedDocument } from './inspect-backup';
@@ -23,6 +24,20 @@ function scaleProgress(
     });
 }
 
+async function replaceData(
+  context: WriteContext,
+  backup: InspectedDocument,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const previousLastSequence = await getLastChunkSequence(context);
+  if (await getOrganisation(context)) {
+    await appendReplacedData(context, scaleProgress(0, KEEP_PERCENT, onProgress));
+  }
+  await loadDocument(context, backup, BACKUP_FORMAT, scaleProgress(KEEP_PERCENT, 100, onProgress));
+  // Last, because an undo reads these chunks.
+  await deleteReplacedData(context, previousLastSequence);
+}
+
 /**
  * Replaces all data with `backup` and keeps the replaced data for "Undo restore". Both happen in one database
  * transaction, so a failure or a kill leaves the data and the previously kept data as they were.
@@ -32,18 +47,7 @@ export function restoreBackup(
   backup: InspectedDocument,
   onProgress?: ProgressListener,
 ): Promise<Result<void>> {
-  return runLoad(context, async (writeContext) => {
-    const previousLastSequence = await getLastChunkSequence(writeContext);
-    if (await getOrganisation(writeContext)) {
-      await appendReplacedData(writeContext, scaleProgress(0, KEEP_PERCENT, onProgress));
-    }
-    await loadDocument(
-      writeContext,
-      backup.source,
-      BACKUP_FORMAT,
-      scaleProgress(KEEP_PERCENT, 100, onProgress),
-    );
-    // Last, because an undo reads these chunks.
-    await deleteReplacedData(writeContext, previousLastSequence);
-  });
+  return detectCorruption(context, () =>
+    runLoad(context, (writeContext) => replaceData(writeContext, backup, onProgress)),
+  );
 }

@@ -3,7 +3,7 @@ import type { WritableFile } from '@/core/common/devices/files';
 import type { ProgressListener } from '@/core/common/progress';
 
 import { BACKUP_FORMAT, CONFIGURATION_FORMAT, type DocumentFormat } from './document/format';
-import { writeDocument } from './document/write-document';
+import { type PartWriter, writeDocument } from './document/write-document';
 
 async function writeSnapshot(
   context: CoreContext,
@@ -11,9 +11,13 @@ async function writeSnapshot(
   file: WritableFile,
   onProgress?: ProgressListener,
 ): Promise<void> {
-  await context.database
-    .transaction()
-    .execute((database) => writeDocument({ ...context, database }, format, file.appendText, onProgress));
+  await context.database.transaction().execute((database) => {
+    const appendPart: PartWriter = async (expression) => {
+      const { text } = await database.selectNoFrom(expression.as('text')).executeTakeFirstOrThrow();
+      await file.appendText(text);
+    };
+    return writeDocument({ ...context, database }, format, appendPart, onProgress);
+  });
 }
 
 export function writeBackup(

@@ -138,7 +138,8 @@ export type BackupErrorCode =
   | 'backupRowInvalid' // table, rowNumber
   | 'backupRowRepeated' // table
   | 'backupReferenceDangling' // table, parent
-  | 'backupRecordMissing'; // table
+  | 'backupRecordMissing' // table
+  | 'databaseCorrupt';
 
 export type ErrorCode =
   | BackupErrorCode

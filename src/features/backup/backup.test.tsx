@@ -14,6 +14,7 @@ import {
   readDataTables,
   restoreContent,
 } from '@test/support/backup-fixtures';
+import { createCorruptContext } from '@test/support/corrupt-database';
 import { pressControl } from '@test/support/editor-steps';
 import { insertExpense, insertIncome, insertZone } from '@test/support/factories';
 import { createFakeServices } from '@test/support/fake-services';
@@ -227,6 +228,17 @@ describe('restore', () => {
   });
 });
 
+/** Once the replacement is activated, `openDatabase` resolves to it. */
+async function prepareReplacement({ databaseRecovery }, openDatabase) {
+  const { database } = await createEmptyContext();
+  // Closing an in-memory database would discard it.
+  jest.spyOn(database, 'destroy').mockResolvedValue();
+  databaseRecovery.openReplacement.mockResolvedValue(database);
+  databaseRecovery.activateReplacement.mockImplementation(async () => {
+    openDatabase.mockResolvedValue(database);
+  });
+}
+
 describe('a database that cannot be opened', () => {
   async function startRecovery() {
     jest.spyOn(console, 'error').mockImplementation(() => {});
@@ -234,12 +246,7 @@ describe('a database that cannot be opened', () => {
     const services = createFakeServices(context);
     await setPin(services, '123456');
     const openDatabase = jest.fn().mockRejectedValue(new StorageError('pragma user_version', 'corrupt'));
-    // Closing an in-memory database would discard it.
-    jest.spyOn(context.database, 'destroy').mockResolvedValue();
-    services.databaseRecovery.openReplacement.mockResolvedValue(context.database);
-    services.databaseRecovery.activateReplacement.mockImplementation(async () => {
-      openDatabase.mockResolvedValue(context.database);
-    });
+    await prepareReplacement(services, openDatabase);
     const app = await renderApp(context, { services, openDatabase });
     await pressControl(app.user, 'Restore a backup');
     return app;
@@ -266,5 +273,28 @@ describe('a database that cannot be opened', () => {
 
     await screen.findByText('Nothing was changed');
     expect(app.services.databaseRecovery.activateReplacement).not.toHaveBeenCalled();
+  });
+});
+
+describe('a database with a corrupt page', () => {
+  test('is closed and replaced by a restored backup', async () => {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const { backupText } = await createChangedPhone();
+    const context = await createCorruptContext('auditEntries');
+    const closeDatabase = jest.spyOn(context.database, 'destroy');
+    const services = createFakeServices(context);
+    const openDatabase = jest.fn().mockResolvedValue(context.database);
+    await prepareReplacement(services, openDatabase);
+    const app = await renderApp(context, { services, openDatabase });
+    await navigateTo('/backup/restore');
+    await chooseFile(app, backupText);
+
+    await pressControl(app.user, 'Set aside and restore');
+    await screen.findByText(/^The books that cannot be opened/);
+    await chooseFile(app, backupText);
+    await confirmRestore(app.user);
+
+    expect(await screen.findByRole('button', { name: /^Total balance ?−₹100.00/ })).toBeOnTheScreen();
+    expect(closeDatabase).toHaveBeenCalled();
   });
 });

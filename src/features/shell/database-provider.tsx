@@ -6,6 +6,7 @@ import { getCurrency } from '@/core/common/currency';
 import { resetLock } from '@/core/lock/reset-lock';
 import { DatabaseTooNewError } from '@/db/errors';
 import type { Database } from '@/db/tables';
+import { StartRecoveryContext } from '@/features/backup/restore/recovery-context';
 import { RecoveryScreen } from '@/features/backup/restore/recovery-screen';
 import { preloadOrganisation, useOptionalOrganisation } from '@/features/settings/use-organisation';
 import type { DeviceServices, Services } from '@/services/services';
@@ -36,6 +37,11 @@ function createQueryClient(): QueryClient {
   });
 }
 
+/** A recovery renames the file, which must not be open then. */
+async function closeDatabase(database?: Database): Promise<void> {
+  await database?.destroy().catch(console.error);
+}
+
 async function startApp(
   deviceServices: DeviceServices,
   openDatabase: () => Promise<Database>,
@@ -50,8 +56,7 @@ async function startApp(
     return { status: 'ready', services, queryClient };
   } catch (error) {
     console.error(error);
-    // A recovery renames the file, which must not be open then.
-    await database?.destroy().catch(console.error);
+    await closeDatabase(database);
     return { status: error instanceof DatabaseTooNewError ? 'databaseTooNew' : 'cannotOpen' };
   }
 }
@@ -70,19 +75,25 @@ export function DatabaseProvider({ services, openDatabase, children }: DatabaseP
     else void hideSplashScreen();
   }, [startup, services, openDatabase]);
 
+  function startRecovery(): void {
+    const database = startup?.status === 'ready' ? startup.services.database : undefined;
+    void closeDatabase(database).then(() => setStartup({ status: 'recovering' }));
+  }
+
   if (startup === null) return null;
   if (startup.status !== 'ready') {
     const restartApp = (): void => setStartup(null);
     if (startup.status === 'recovering') return <RecoveryScreen services={services} onClose={restartApp} />;
-    const startRecovery =
-      startup.status === 'cannotOpen' ? () => setStartup({ status: 'recovering' }) : undefined;
-    return <FailureScreen failure={startup.status} onRetry={restartApp} onRestore={startRecovery} />;
+    const onRestore = startup.status === 'cannotOpen' ? startRecovery : undefined;
+    return <FailureScreen failure={startup.status} onRetry={restartApp} onRestore={onRestore} />;
   }
   return (
     <ServicesContext value={startup.services}>
       <QueryClientProvider client={startup.queryClient}>
         <TodayProvider>
-          <CurrencyProvider>{children}</CurrencyProvider>
+          <StartRecoveryContext value={startRecovery}>
+            <CurrencyProvider>{children}</CurrencyProvider>
+          </StartRecoveryContext>
         </TodayProvider>
       </QueryClientProvider>
     </ServicesContext>

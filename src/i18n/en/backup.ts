@@ -85,6 +85,7 @@ export const restore = {
   keepOpen: 'Keep the app open. If it closes before the end, nothing is changed.',
   failed: 'Nothing was changed',
   chooseAnother: 'Choose another file',
+  startRecovery: 'Set aside and restore',
   recoveryNotice:
     'The books that cannot be opened are not deleted, but after a restore the app uses only the backup. Restart the phone and try again first.',
 } as const;

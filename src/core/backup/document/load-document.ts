@@ -11,9 +11,11 @@ import { requireOrganisation } from '@/core/settings/organisation';
 import type { Database } from '@/db/tables';
 import { SYSTEM_CATEGORY_KEYS } from '@/db/tables/masters';
 
+import type { InspectedDocument } from '../inspect-backup';
 import type { RowBatch } from './check-rows';
+import { deferIndexes } from './defer-indexes';
 import { type DocumentFormat, ORGANISATION_TABLE } from './format';
-import { type DocumentSource, readDocument } from './read-document';
+import { readDocument } from './read-document';
 import { listTableSchemas } from './table-schemas';
 
 /** One array of values for each row: those of `table.columns`, then the keys of `table.keySourceNames`. */
@@ -81,10 +83,10 @@ async function checkRequiredRecords(context: WriteContext): Promise<void> {
   }
 }
 
-/** Replaces the tables of `format` with the rows of `source`. It must run inside `runLoad`. */
+/** Replaces the tables of `format` with the rows of a document. It must run inside `runLoad`. */
 export async function loadDocument(
   context: WriteContext,
-  source: DocumentSource,
+  { source, rowCounts }: InspectedDocument,
   format: DocumentFormat,
   onProgress?: ProgressListener,
 ): Promise<void> {
@@ -92,7 +94,9 @@ export async function loadDocument(
   for (const { name } of await listTableSchemas(database, format)) {
     await database.deleteFrom(name as never).execute();
   }
-  await readDocument(database, source, format, (batch) => insertBatch(database, batch), onProgress);
+  await deferIndexes(database, rowCounts, () =>
+    readDocument(database, source, format, (batch) => insertBatch(database, batch), onProgress),
+  );
   await checkReferences(database);
   await checkRequiredRecords(context);
 }

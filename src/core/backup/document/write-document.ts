@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { CoreContext } from '@/core/common/context';
 import type { ProgressListener } from '@/core/common/progress';
@@ -12,55 +12,62 @@ const CHUNK_ROW_COUNT = 500;
 /** The values of a table's `storageKey`. */
 type RowKey = unknown[];
 
-interface RowChunk {
-  /** One JSON object on each line, separated by commas. */
-  text: string;
-  /** The key of the row after the chunk. */
-  nextKey: RowKey | null;
+/** Receives a part of a document as an SQL expression, so that a copy inside the database skips JavaScript. */
+export type PartWriter = (text: RawBuilder<string>) => Promise<void>;
+
+function selectKey({ storageKey }: TableSchema): RawBuilder<unknown> {
+  return sql.raw(storageKey.join(', '));
 }
 
-/** SQLite builds the JSON, which saves converting each value to JavaScript and back. */
-async function readRowChunk(
+/** The FROM, WHERE and ORDER BY clauses of the rows from `startKey`, or from the first row if it is null. */
+function buildRowSource(table: TableSchema, startKey: RowKey | null): RawBuilder<unknown> {
+  const condition = startKey ? sql`(${selectKey(table)}) >= (${sql.join(startKey)})` : sql`true`;
+  return sql`from ${sql.id(table.name)} where ${condition} order by ${selectKey(table)}`;
+}
+
+/** One JSON object on each line, separated by commas. SQLite builds it faster than JavaScript could. */
+function selectChunkText(table: TableSchema, startKey: RowKey | null): RawBuilder<string> {
+  const members = sql.raw(table.columns.map(({ name }) => `'${name}', "${name}"`).join(', '));
+  return sql`(select group_concat(rowJson, ',' || char(10)) from (
+    select json_object(${members}) as rowJson ${buildRowSource(table, startKey)} limit ${sql.lit(CHUNK_ROW_COUNT)}))`;
+}
+
+/** Returns the key of the row after the chunk that starts at `startKey`, or null if there is none. */
+async function findNextKey(
   database: Database,
   table: TableSchema,
   startKey: RowKey | null,
-): Promise<RowChunk> {
-  const key = sql.join(table.storageKey.map((name) => sql.raw(name)));
-  const members = sql.raw(table.columns.map(({ name }) => `'${name}', "${name}"`).join(', '));
-  const source = sql`${sql.id(table.name)} where ${startKey ? sql`(${key}) >= (${sql.join(startKey)})` : sql`true`}
-    order by ${key}`;
-  const rowCount = sql.lit(CHUNK_ROW_COUNT);
-  const { rows } = await sql<{ text: string; nextKey: string | null }>`
-    select group_concat(json_object(${members}), ',' || char(10)) as text,
-      (select json_array(${key}) from ${source} limit 1 offset ${rowCount}) as nextKey
-    from (select * from ${source} limit ${rowCount})`.execute(database);
-  const { text = '', nextKey } = rows[0] ?? {};
-  return { text, nextKey: nextKey ? (JSON.parse(nextKey) as RowKey) : null };
+): Promise<RowKey | null> {
+  const { rows } = await sql<{ keyJson: string }>`
+    select json_array(${selectKey(table)}) as keyJson ${buildRowSource(table, startKey)}
+    limit 1 offset ${sql.lit(CHUNK_ROW_COUNT)}`.execute(database);
+  return rows[0] ? (JSON.parse(rows[0].keyJson) as RowKey) : null;
 }
 
 /**
- * Passes the document to `appendText` in parts that each end with a line feed. `context.database` must be a
+ * Passes the document to `writePart` in parts that each end with a line feed. `context.database` must be a
  * database transaction, so that every table is read from one snapshot.
  */
 export async function writeDocument(
   { database, clock }: CoreContext,
   format: DocumentFormat,
-  appendText: (text: string) => Promise<void>,
+  writePart: PartWriter,
   onProgress?: ProgressListener,
 ): Promise<DocumentHeader> {
   const tables = await listTableSchemas(database, format);
   const rowCounts = await countTableRows(database, tables);
   const header = { format, version: FORMAT_VERSION, exportedAt: clock.now().toISOString(), rowCounts };
   const totalCount = Object.values(rowCounts).reduce((sum, rowCount) => sum + rowCount, 0);
+  const appendText = (text: string): Promise<void> => writePart(sql.val(text));
   let completedCount = 0;
 
   async function appendRows(table: TableSchema): Promise<void> {
     const rowCount = rowCounts[table.name] ?? 0;
     let startKey: RowKey | null = null;
     for (let rowIndex = 0; rowIndex < rowCount; rowIndex += CHUNK_ROW_COUNT) {
-      const chunk: RowChunk = await readRowChunk(database, table, startKey);
-      await appendText(chunk.text + (chunk.nextKey ? ',\n' : '\n'));
-      startKey = chunk.nextKey;
+      const nextKey = await findNextKey(database, table, startKey);
+      await writePart(sql`${selectChunkText(table, startKey)} || ${nextKey ? ',\n' : '\n'}`);
+      startKey = nextKey;
       completedCount += Math.min(CHUNK_ROW_COUNT, rowCount - rowIndex);
       onProgress?.({ completedCount, totalCount });
     }
@@ -70,8 +77,7 @@ export async function writeDocument(
   for (const table of tables) {
     const separator = table === tables.at(-1) ? '' : ',';
     if (table.name === ORGANISATION_TABLE) {
-      const { text } = await readRowChunk(database, table, null);
-      await appendText(`"${table.name}":${text}${separator}\n`);
+      await writePart(sql`${`"${table.name}":`} || ${selectChunkText(table, null)} || ${`${separator}\n`}`);
       completedCount += 1;
     } else {
       await appendText(`"${table.name}":[\n`);

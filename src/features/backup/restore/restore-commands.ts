@@ -1,4 +1,5 @@
 import { setLastBackupTime } from '@/core/backup/backup-status';
+import { detectCorruption } from '@/core/backup/detect-corruption';
 import {
   type DeviceSummary,
   getDeviceSummary,
@@ -29,6 +30,17 @@ async function inspectSource(
   return file && inspectFile(services, file, onProgress);
 }
 
+async function compareSource(
+  services: Services,
+  kind: RestoreKind,
+  onProgress: ProgressListener,
+): Promise<Result<Comparison | null>> {
+  const inspection = await inspectSource(services, kind, onProgress);
+  if (inspection === null) return createSuccess(null);
+  if (!inspection.ok) return inspection;
+  return createSuccess({ document: inspection.value, phone: await getDeviceSummary(services) });
+}
+
 /** Checks a picked file or, for an undo, the replaced data. The value is null if the picker is cancelled. */
 export async function prepareComparison(
   services: Services,
@@ -36,10 +48,7 @@ export async function prepareComparison(
   onProgress: ProgressListener,
 ): Promise<Result<Comparison | null>> {
   try {
-    const inspection = await inspectSource(services, kind, onProgress);
-    if (inspection === null) return createSuccess(null);
-    if (!inspection.ok) return inspection;
-    return createSuccess({ document: inspection.value, phone: await getDeviceSummary(services) });
+    return await detectCorruption(services, () => compareSource(services, kind, onProgress));
   } catch (error) {
     if (error instanceof FileError) return createFailure({ code: error.code });
     throw error;

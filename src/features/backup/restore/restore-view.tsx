@@ -2,7 +2,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FileCog from 'lucide-react-native/icons/file-cog';
 import FileX from 'lucide-react-native/icons/file-x';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ComponentType, ReactNode } from 'react';
+import { type ComponentType, type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { translateErrors } from '@/i18n/translate-error';
@@ -12,12 +12,14 @@ import { ProgressBar } from '@/ui/progress-bar';
 import type { ScreenProps } from '@/ui/screen';
 
 import { ComparisonStep } from './comparison-step';
+import { StartRecoveryContext } from './recovery-context';
 import type { RestoreFlow } from './use-restore-flow';
 
 const ICONS = { backup: ArchiveRestore, undo: Undo2, configuration: FileCog };
 
 function StatusContent({ flow: { kind, state, fraction, chooseSource } }: { flow: RestoreFlow }): ReactNode {
   const { t } = useTranslation();
+  const startRecovery = use(StartRecoveryContext);
   if (state.step === 'choosing') {
     return (
       <EmptyState
@@ -29,16 +31,19 @@ function StatusContent({ flow: { kind, state, fraction, chooseSource } }: { flow
     );
   }
   if (state.step === 'failed') {
+    const retryLabel = kind === 'undo' ? t('common.retry') : t('restore.chooseAnother');
+    const isCorrupt = state.errors.some(({ code }) => code === 'databaseCorrupt');
     return (
       <EmptyState
         tone="warning"
         icon={FileX}
         title={t('restore.failed')}
         message={translateErrors(t, state.errors)}
-        action={{
-          label: kind === 'undo' ? t('common.retry') : t('restore.chooseAnother'),
-          onPress: chooseSource,
-        }}
+        action={
+          isCorrupt && startRecovery
+            ? { label: t('restore.startRecovery'), onPress: startRecovery }
+            : { label: retryLabel, onPress: chooseSource }
+        }
       />
     );
   }

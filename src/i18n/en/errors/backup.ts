@@ -26,6 +26,8 @@ export const backupErrors: Record<BackupErrorCode, string> = {
     'Record {{rowNumber}} in “{{table}}” has the wrong kind of value in “{{column}}”. Use another copy of this file.',
   backupRowInvalid:
     'Record {{rowNumber}} in “{{table}}” has a value that is not allowed or that another record already uses. Use another copy of this file.',
+  databaseCorrupt:
+    'The books on this phone are damaged, so you could not go back to them after a restore. You can set them aside and restore your backup in their place. They are not deleted.',
   backupRowRepeated: 'A record appears twice in “{{table}}”. Use another copy of this file.',
   backupReferenceDangling:
     'A record in “{{table}}” refers to one in “{{parent}}” that is not in this file. Use another copy of it.',
