@@ -2,7 +2,6 @@ import { type RawBuilder, sql } from 'kysely';
 
 import type { CalendarDate } from '@/core/common/calendar-date';
 import type { CoreContext } from '@/core/common/context';
-import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from '@/core/import/limits';
 import type { TransactionFilter } from '@/core/ledger/transaction-filter';
 
 import { type ExportRange, FIRST_KEY, readExportPage } from './export-page';
@@ -24,8 +23,6 @@ export interface PartLimits {
   byteCount: number;
 }
 
-const IMPORT_LIMITS: PartLimits = { rowCount: MAX_IMPORT_ROW_COUNT, byteCount: MAX_IMPORT_BYTES };
-
 /** An upper bound of the UTF-8 length of a row's line. Stored text counts twice, because quotes are doubled. */
 function selectMaxLineByteCount(columns: ExportColumn[]): RawBuilder<number> {
   const fixedByteCount = columns.reduce(
@@ -42,7 +39,7 @@ function selectMaxLineByteCount(columns: ExportColumn[]): RawBuilder<number> {
 export async function listExportParts(
   context: CoreContext,
   filter: TransactionFilter,
-  limits = IMPORT_LIMITS,
+  limits: PartLimits,
 ): Promise<ExportPart[]> {
   const columns = await listExportColumns(context);
   const headerByteCount = new TextEncoder().encode(formatHeader(columns)).length;

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { addDays } from '@/core/common/calendar-date';
 import { unwrapResult } from '@/core/common/result';
 import { MAX_NOTE_LENGTH } from '@/core/common/validation';
-import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from '@/core/import/limits';
+import { IMPORT_LIMITS, MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from '@/core/import/limits';
 import { voidTransaction } from '@/core/ledger/transaction-commands';
 import { insertRows } from '@/db/insert-rows';
 import {
@@ -155,7 +155,7 @@ test('keeps each part of 5,000 rows with long Hindi notes within the import limi
     .set({ note: 'ख'.repeat(MAX_NOTE_LENGTH) })
     .execute();
 
-  const parts = await listExportParts(context, {});
+  const parts = await listExportParts(context, {}, IMPORT_LIMITS);
 
   expect(Math.max(...(await listPartByteCounts(context, parts)))).toBeLessThanOrEqual(MAX_IMPORT_BYTES);
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { createSuccess } from '@/core/common/result';
 import { type ExportPart, listExportParts } from '@/core/export/export-parts';
 import { writeTransactionsCsv } from '@/core/export/transactions-csv';
+import { IMPORT_LIMITS } from '@/core/import/limits';
 import type { TransactionFilter } from '@/core/ledger/transaction-filter';
 import { useCommand } from '@/features/common/use-command';
 import { useShareFile } from '@/features/common/use-share-file';
@@ -57,7 +58,7 @@ export function useTransactionExport(filter: TransactionFilter): TransactionExpo
   }
 
   const listPartsCommand = useCommand(
-    async (context) => createSuccess(await listExportParts(context, filter)),
+    async (context) => createSuccess(await listExportParts(context, filter, IMPORT_LIMITS)),
     {
       isSaved: () => false,
       onSuccess: offerParts,
