@@ -8,10 +8,11 @@ import {
   insertAccount,
   insertAsset,
   insertCategory,
-  insertCostCentre,
+  insertExpense,
   insertSubcategory,
   insertZone,
 } from '@test/support/factories';
+import { pickDate } from '@test/support/fake-date-picker';
 import { navigateTo, renderApp } from '@test/support/render-app';
 import { createTestContext } from '@test/support/test-context';
 
@@ -186,15 +187,31 @@ describe('picker', () => {
 
   test('names an archived value but does not offer it', async () => {
     const context = await createTestContext();
-    const tomato = await insertCostCentre(context, { name: 'Tomato' });
-    await insertCostCentre(context, { name: 'Onion' });
-    const zone = await insertZone(context, { currentCostCentreId: tomato.id });
-    await archiveMaster(context, { table: 'costCentres', id: tomato.id });
-    await renderApp(context, { url: `/masters/edit?table=zones&id=${zone.id}` });
+    const north = await insertZone(context, { name: 'North field' });
+    await insertZone(context, { name: 'River field' });
+    const asset = await insertAsset(context, { zoneId: north.id });
+    await archiveMaster(context, { table: 'zones', id: north.id });
+    await renderApp(context, { url: `/masters/edit?table=assets&id=${asset.id}` });
 
-    await pressByName('Current cost centre: Tomato');
+    await pressByName('Zone: North field');
 
-    expect(await screen.findByRole('radio', { name: /Onion/ })).toBeOnTheScreen();
-    expect(screen.queryByRole('radio', { name: /Tomato/ })).not.toBeOnTheScreen();
+    expect(await screen.findByRole('radio', { name: /River field/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: /North field/ })).not.toBeOnTheScreen();
   });
+});
+
+test('asks before an opening date takes transactions out of the balance', async () => {
+  const context = await createTestContext();
+  await insertExpense(context, { date: '2026-04-10' });
+  const { services } = await renderApp(context, {
+    url: `/masters/edit?table=accounts&id=${context.cash.id}`,
+  });
+  services.confirm.mockResolvedValueOnce(false);
+  await pressByName(/^Opening date/);
+  await pickDate('2026-04-11');
+
+  await pressByName('Save');
+
+  await waitFor(() => expect(services.confirm.mock.calls[0]?.[0].message).toMatch(/^1 transaction/));
+  expect(await listMasters(context, 'accounts')).toMatchObject([{ openingDate: context.cash.openingDate }]);
 });

@@ -199,6 +199,17 @@ export const masters = {
     unarchived: '“{{name}}” unarchived',
     deleted: '“{{name}}” deleted',
   },
+  openingDateChange: {
+    title: 'Change the opening date?',
+    later_one:
+      '1 transaction will no longer count in this balance. The opening balance must be what the account held at the start of {{date, date}}.',
+    later_other:
+      '{{count}} transactions will no longer count in this balance. The opening balance must be what the account held at the start of {{date, date}}.',
+    earlier_one:
+      '1 earlier transaction will now count in this balance. The opening balance must be what the account held at the start of {{date, date}}.',
+    earlier_other:
+      '{{count}} earlier transactions will now count in this balance. The opening balance must be what the account held at the start of {{date, date}}.',
+  },
   asset: {
     recordPurchase: 'Record the purchase',
     recordSale: 'Record the sale',

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { formatMoneyInput } from '@/core/common/money';
+import { createSuccess, type Result } from '@/core/common/result';
 import { saveAccount } from '@/core/masters/accounts';
+import type { Account } from '@/db/tables/masters';
 import { FormScreen } from '@/features/common/form/form-containers';
 import { useCommandForm } from '@/features/common/form/use-command-form';
 import { useToday } from '@/services/today';
@@ -9,10 +11,13 @@ import { useCurrency } from '@/ui/locale';
 
 import { AccountKindField, NameField, OpeningBalanceField, OpeningDateField } from '../master-fields';
 import { type EditorProps, useSaveFeedback } from './editor-props';
+import { useOpeningDateConfirmation } from './use-opening-date-confirmation';
 
 export function AccountEditor({ title, record, initialName }: EditorProps<'accounts'>): ReactNode {
   const today = useToday();
   const currency = useCurrency();
+  const confirmOpeningDate = useOpeningDateConfirmation();
+  const { successMessage, onSuccess } = useSaveFeedback();
   const form = useCommandForm({
     defaultValues: {
       name: initialName,
@@ -20,9 +25,14 @@ export function AccountEditor({ title, record, initialName }: EditorProps<'accou
       openingBalance: formatMoneyInput(record?.openingBalance, currency),
       openingDate: record?.openingDate ?? today,
     },
-    command: (context, values, { parseMoney }) =>
-      saveAccount(context, { ...values, id: record?.id, openingBalance: parseMoney('openingBalance') ?? 0 }),
-    ...useSaveFeedback(),
+    async command(context, values, { parseMoney }): Promise<Result<Account | null>> {
+      const openingBalance = parseMoney('openingBalance') ?? 0;
+      if (record && !(await confirmOpeningDate(record, values.openingDate))) return createSuccess(null);
+      return saveAccount(context, { ...values, id: record?.id, openingBalance });
+    },
+    isSaved: (account) => account !== null,
+    successMessage: (account) => (account ? successMessage(account) : undefined),
+    onSuccess: (account) => account && onSuccess(),
   });
   return (
     <FormScreen form={form} title={title}>
