@@ -113,3 +113,22 @@ export function saveAttendance(context: CoreContext, input: AttendanceInput): Pr
     await writeAuditChanges(writeContext, 'attendance', changes);
   });
 }
+
+/** Like `saveAttendance`, without the entries of people who were deleted or lost the worker role after marking. */
+export async function saveAttendanceDraft(
+  context: CoreContext,
+  { date, entries }: AttendanceInput,
+): Promise<Result<void>> {
+  const { database } = context;
+  const markedIds = database.selectFrom('attendance').select('personId').where('date', '=', date);
+  const people = await database
+    .selectFrom('people')
+    .select('id')
+    .where((builder) => builder('isWorker', '=', true).or('id', 'in', markedIds))
+    .execute();
+  const personIds = new Set(people.map(({ id }) => id));
+  return saveAttendance(context, {
+    date,
+    entries: entries.filter(({ personId }) => personIds.has(personId)),
+  });
+}

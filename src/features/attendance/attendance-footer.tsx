@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import type { SheetWorker } from '@/core/labour/attendance-day';
 import { listSheetWorkers, summariseSheet } from '@/core/labour/attendance-sheet';
-import { saveAttendance } from '@/core/labour/save-attendance';
+import { saveAttendanceDraft } from '@/core/labour/save-attendance';
 import { useCommand } from '@/features/common/use-command';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
@@ -34,7 +34,9 @@ export function AttendanceFooter({
   const { date, zoneId, isReadOnly } = scope;
   const summary = summariseSheet(listSheetWorkers(workers, marks, zoneId), marks, zoneId);
   const { workerCount, markedCount, earnedAmount } = summary;
-  const { run, isPending } = useCommand(saveAttendance, { successMessage: t('attendance.saved', { date }) });
+  const { run, isPending } = useCommand(saveAttendanceDraft, {
+    successMessage: t('attendance.saved', { date }),
+  });
 
   async function saveMarks(): Promise<void> {
     if (marks.size === 0) return showToast({ tone: 'error', message: t('attendance.nothingToSave') });

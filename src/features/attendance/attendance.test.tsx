@@ -1,3 +1,4 @@
+import { deleteMaster } from '@/core/masters/master-lifecycle';
 import { screen, waitFor } from '@testing-library/react-native';
 import { sql } from 'kysely';
 
@@ -44,6 +45,19 @@ async function selectZone(user, name) {
 }
 
 describe('attendance sheet', () => {
+  test('saves the other marks after a marked worker is deleted', async () => {
+    const { context, ramesh, sita } = await createFarm();
+    const { user } = await renderApp(context, { url: '/labour' });
+    await user.press(await findButton('Mark all present'));
+    await deleteMaster(context, { table: 'people', id: sita.id });
+
+    await user.press(await findButton(/^Save/));
+
+    await waitFor(async () =>
+      expect(await listRows(context, 'attendance')).toMatchObject([{ personId: ramesh.id }]),
+    );
+  });
+
   test('saves a status and overtime, and fills only the unmarked rows', async () => {
     const { context, ramesh, sita } = await createFarm();
     const { user } = await renderApp(context, { url: '/labour' });
