@@ -2,6 +2,7 @@ import { type CalendarDate, getToday, isCalendarDate } from '@/core/common/calen
 import type { CoreContext } from '@/core/common/context';
 import type { Currency } from '@/core/common/currency';
 import { formatMoneyInput } from '@/core/common/money';
+import { getOutstandingAmount } from '@/core/labour/advances/outstanding-advances';
 import type { WorkerEntry } from '@/core/labour/advances/worker-entry';
 import { resolveCostAllocation } from '@/core/labour/cost-allocation';
 import { findDefaultAccount } from '@/core/ledger/default-account';
@@ -29,14 +30,15 @@ export type EntryValues = CostAllocation & {
 /** `EntryEditorParams` as a route delivers them. */
 export type EntryRouteParams = Partial<Record<keyof EntryEditorParams, string>>;
 
-/** A `personId` that is not a worker's is dropped. */
+/** `personId` is dropped unless that person is a worker or still owes an advance. */
 export async function loadNewEntryValues(
   context: CoreContext,
   { personId = '', accountId, amount, date = '', note }: EntryRouteParams,
   currency: Currency,
 ): Promise<EntryValues> {
   const person = await findMaster(context, 'people', personId);
-  const workerValues = person?.isWorker
+  const isEligible = person && (person.isWorker || (await getOutstandingAmount(context, { personId })) > 0);
+  const workerValues = isEligible
     ? { personId, ...(await resolveCostAllocation(context, personId)) }
     : { personId: null, zoneId: null, costCentreId: null };
   return {

@@ -57,16 +57,16 @@ function PaymentForm({
 }: PaymentFormProps): ReactNode {
   const { t } = useTranslation();
   const getRunTitle = useRunTitle();
-  const [accountIdsByPersonId, setAccountIdsByPersonId] = useState<Record<string, string>>({});
   const [selectedLine, setSelectedLine] = useState<RunLine | null>(null);
   const form = usePaymentForm({
     defaultAccountId,
-    otherAccountIds: Object.values(accountIdsByPersonId),
-    command: (context, values) =>
-      payPayrollRun(context, { payrollRunId: run.id, accountIdsByPersonId, ...values }),
+    command: (context, values) => payPayrollRun(context, { payrollRunId: run.id, ...values }),
     onPaid: goBack,
   });
-  const runAccountId = useWatch({ control: form.control, name: 'accountId' });
+  const [runAccountId, accountIdsByPersonId] = useWatch({
+    control: form.control,
+    name: ['accountId', 'accountIdsByPersonId'],
+  });
   const payableLines = lines.filter(({ net }) => net > 0);
   const getAccountId = (line: RunLine): string | null => accountIdsByPersonId[line.personId] ?? runAccountId;
 
@@ -112,7 +112,12 @@ function PaymentForm({
           title={t('payroll.payment.accountFor', { name: selectedLine.personName })}
           value={getAccountId(selectedLine)}
           onChange={(id) =>
-            id && setAccountIdsByPersonId({ ...accountIdsByPersonId, [selectedLine.personId]: id })
+            id &&
+            form.setValue(
+              'accountIdsByPersonId',
+              { ...accountIdsByPersonId, [selectedLine.personId]: id },
+              { shouldDirty: true },
+            )
           }
           onClose={() => setSelectedLine(null)}
         />

@@ -1,3 +1,4 @@
+import { savePerson } from '@/core/masters/people';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { voidLabourTransaction } from '@/core/labour/labour-transactions';
@@ -12,7 +13,7 @@ import {
   insertPaidRun,
 } from '@test/support/payroll-factories';
 import { createPayrollFarm, FIRST_WEEK } from '@test/support/payroll-farm';
-import { renderApp } from '@test/support/render-app';
+import { navigateBack, navigateTo, renderApp } from '@test/support/render-app';
 
 let farm;
 let personId;
@@ -180,4 +181,39 @@ describe('an advance', () => {
 
     expect(await screen.findByText(/The worker owes ₹500/)).toBeOnTheScreen();
   });
+});
+
+test('records a repayment by a person who no longer has the worker role', async () => {
+  await insertAdvance(farm, { personId, amount: 1_000_00 });
+  await savePerson(farm, { id: personId, name: 'Ramesh', isSupplier: true });
+  const { user } = await renderApp(farm, { url: `/settlements/edit?personId=${personId}&amount=100000` });
+
+  await pressControl(user, 'Save');
+
+  await waitFor(async () => expect(await farm.getAmountOwed()).toBe(0));
+});
+
+test("asks before leaving a payment in which a worker's account was changed", async () => {
+  await insertAccount(farm, { name: 'Bank' });
+  const { run } = await insertFinalisedRun(farm, FIRST_WEEK);
+  const { user, services } = await renderApp(farm, { url: `/payroll/${run.id}` });
+  await screen.findByText('Finalised');
+  await navigateTo(`/payroll/payments/new?runId=${run.id}`);
+  await pressControl(user, /Ramesh.*Cash/);
+  await pressControl(user, /Bank/, 'radio');
+
+  await navigateBack();
+
+  expect(services.confirm).toHaveBeenCalledTimes(1);
+});
+
+test('says that voiding a wage payment leaves the worker unpaid', async () => {
+  await insertPaidRun(farm, FIRST_WEEK);
+  const [payment] = await farm.listTransactions();
+  const { user, services } = await renderApp(farm, { url: `/transactions/${payment.id}` });
+  services.confirm.mockResolvedValueOnce(false);
+
+  await pressControl(user, 'Void');
+
+  await waitFor(() => expect(services.confirm.mock.calls[0]?.[0].message).toMatch(/Ramesh .* unpaid/));
 });

@@ -7,31 +7,35 @@ import { type CommandForm, useCommandForm } from '@/features/common/form/use-com
 import { useEarlyDateConfirmation } from '@/features/transactions/editor/use-early-date-confirmation';
 import { useToday } from '@/services/today';
 
-export type PaymentValues = { date: CalendarDate; accountId: string | null };
+export type PaymentValues = {
+  date: CalendarDate;
+  accountId: string | null;
+  /** The account of each worker who is not paid from `accountId`. */
+  accountIdsByPersonId: Record<string, string>;
+};
 
 type PaymentFormOptions = {
   defaultAccountId: string | null;
-  /** The accounts that pay besides the form's own. */
-  otherAccountIds?: string[];
   command: (context: CoreContext, values: PaymentValues) => Promise<Result<void>>;
   onPaid: () => void;
 };
 
 export function usePaymentForm({
   defaultAccountId,
-  otherAccountIds = [],
   command,
   onPaid,
 }: PaymentFormOptions): CommandForm<PaymentValues> {
   const { t } = useTranslation();
   const confirmEarlyDate = useEarlyDateConfirmation();
   return useCommandForm<PaymentValues, boolean>({
-    defaultValues: { date: useToday(), accountId: defaultAccountId },
+    defaultValues: { date: useToday(), accountId: defaultAccountId, accountIdsByPersonId: {} },
     async command(context, values) {
-      const movements = [values.accountId, ...otherAccountIds].map((accountId) => ({
-        date: values.date,
-        accountId,
-      }));
+      const movements = [values.accountId, ...Object.values(values.accountIdsByPersonId)].map(
+        (accountId) => ({
+          date: values.date,
+          accountId,
+        }),
+      );
       if (!(await confirmEarlyDate(movements))) return createSuccess(false);
       const result = await command(context, values);
       return result.ok ? createSuccess(true) : result;

@@ -51,10 +51,14 @@ export function useTransactionActions(): TransactionActions {
   async function confirmAndVoid(transaction: TransactionView): Promise<void> {
     const isConfirmed = await confirmVoid(transaction.id, {
       title: t('transactions.void.title'),
-      message: t('transactions.void.message', {
-        title: getTransactionTitle(t, transaction),
-        amount: transaction.amount,
-      }),
+      message: t(
+        transaction.source === 'payroll' ? 'transactions.void.wageMessage' : 'transactions.void.message',
+        {
+          name: transaction.personName ?? '',
+          title: getTransactionTitle(t, transaction),
+          amount: transaction.amount,
+        },
+      ),
       confirmLabel: t('transactions.void.action'),
       isDestructive: true,
     });

@@ -26,6 +26,8 @@ export const transactions = {
     title: 'Void this transaction?',
     message:
       '{{title}}, {{amount, money}} will be left out of balances and reports. You can restore it later.',
+    wageMessage:
+      '{{amount, money}} will be left out of balances, and {{name}} will show as unpaid in that payroll until you pay again or restore it.',
     done: 'Transaction voided',
   },
   restore: { action: 'Restore', done: 'Transaction restored' },

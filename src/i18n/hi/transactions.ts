@@ -28,6 +28,8 @@ export const transactions: Translation<typeof english> = {
     action: 'रद्द करें',
     title: 'यह लेन-देन रद्द करें?',
     message: '{{title}}, {{amount, money}} बैलेंस और रिपोर्ट में नहीं गिना जाएगा। इसे बाद में बहाल कर सकते हैं।',
+    wageMessage:
+      '{{amount, money}} बैलेंस में नहीं गिना जाएगा, और दोबारा देने या बहाल करने तक {{name}} की यह पगार बाकी दिखेगी।',
     done: 'लेन-देन रद्द हो गया',
   },
   restore: { action: 'बहाल करें', done: 'लेन-देन बहाल हो गया' },
