@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 
-const DELAY_MILLISECONDS = 200;
+const TYPING_DELAY_MILLISECONDS = 200;
 
-/** Follows `value` once it has stopped changing, so that typing does not queue one query for each key. */
-export function useDebouncedValue<Value>(value: Value): Value {
+/** Follows `value` once it has not changed for `delayMilliseconds`. The default suits typing. */
+export function useDebouncedValue<Value>(value: Value, delayMilliseconds = TYPING_DELAY_MILLISECONDS): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
-    const timeoutId = setTimeout(() => setDebouncedValue(value), DELAY_MILLISECONDS);
+    const timeoutId = setTimeout(() => setDebouncedValue(value), delayMilliseconds);
     return () => clearTimeout(timeoutId);
-  }, [value]);
+  }, [value, delayMilliseconds]);
   return debouncedValue;
 }

@@ -23,7 +23,7 @@ function MonthlyChart({ months }: { months: MonthTotals[] }): ReactNode {
 
   function openMonth(index: number): void {
     const month = months[index];
-    if (month) openPeriodHistory(month, { isOperating: true });
+    if (month) openPeriodHistory(month, { isOperating: true, excludesInvestments: true });
   }
 
   return (

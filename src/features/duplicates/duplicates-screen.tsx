@@ -13,6 +13,7 @@ import {
 } from '@/core/ledger/duplicate-review';
 import { useCommand } from '@/features/common/use-command';
 import { useCoreQuery } from '@/features/common/use-core-query';
+import { useDebouncedValue } from '@/features/common/use-debounced-value';
 import { getHistoryHref } from '@/features/history/history-href';
 import { ImportFlagsBanner } from '@/features/import/import-flags-banner';
 import { Button } from '@/ui/button';
@@ -26,11 +27,15 @@ import { Text } from '@/ui/text';
 
 import { DuplicatePairView } from './duplicate-pair-view';
 
+const DOUBLE_TAP_INTERVAL_MILLISECONDS = 600;
+
 type ReviewFooterProps = { step: ReviewStep; onMove: (position: ReviewPosition) => void };
 
 function ReviewFooter({ step: { index, pairCount, suspect }, onMove }: ReviewFooterProps): ReactNode {
   const { t } = useTranslation();
   const clearFlagCommand = useCommand(clearDuplicateFlag, { successMessage: t('duplicates.cleared') });
+  // The next pair appears under the same button, where the second tap of a double tap would clear it unseen.
+  const isPairNew = useDebouncedValue(suspect.id, DOUBLE_TAP_INTERVAL_MILLISECONDS) !== suspect.id;
   return (
     <Row>
       {pairCount > 1 && (
@@ -44,6 +49,7 @@ function ReviewFooter({ step: { index, pairCount, suspect }, onMove }: ReviewFoo
       <Button
         label={t('duplicates.notDuplicate')}
         isLoading={clearFlagCommand.isPending}
+        isDisabled={isPairNew}
         onPress={() => clearFlagCommand.run(suspect.id)}
         style={{ flex: 1 }}
       />

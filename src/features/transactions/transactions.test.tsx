@@ -1,3 +1,4 @@
+import { countSuspectedDuplicates } from '@/core/ledger/duplicate-review';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { sql } from 'kysely';
 
@@ -10,6 +11,7 @@ import {
   insertCostCentre,
   insertExpense,
   insertPerson,
+  insertTransaction,
   insertZone,
 } from '@test/support/factories';
 import { navigateBack, renderApp } from '@test/support/render-app';
@@ -201,4 +203,26 @@ describe.each([
     expect(await screen.findByText('No possible duplicates')).toBeOnTheScreen();
     expect(await listRows()).toHaveLength(activeCount);
   });
+});
+
+test('a second tap on "Not a duplicate" leaves the next pair flagged', async () => {
+  for (const reference of ['B-1', 'B-1', 'B-2', 'B-2']) await insertExpense(context, { reference });
+  const { user } = await renderApp(context, { url: '/duplicates' });
+  await pressControl(user, 'Not a duplicate');
+  await screen.findByText('1 of 1');
+
+  await pressControl(user, 'Not a duplicate');
+
+  expect(await countSuspectedDuplicates(context)).toBe(1);
+});
+
+test('a month of the Dashboard chart opens a History without investments', async () => {
+  await insertExpense(context, { amount: 300_00 });
+  const { id: categoryId } = await insertCategory(context, { appliesTo: 'investment' });
+  await insertTransaction(context, { type: 'investment', amount: 900_00, categoryId });
+  const { user } = await renderApp(context);
+
+  await pressControl(user, /^Apr: Income/);
+
+  expect(await screen.findByTestId('history-total')).toHaveTextContent(/−₹300.00$/);
 });
