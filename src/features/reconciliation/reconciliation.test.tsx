@@ -43,7 +43,7 @@ function renderAccount(accountId = context.accountId) {
 async function renderStatement(text: string) {
   const app = await renderRoute('/reconcile/statement');
   app.services.documentPicker.setNextFile(text, 'april.csv');
-  await app.press('Choose a file');
+  await app.pressByName('Choose a file');
   return app;
 }
 
