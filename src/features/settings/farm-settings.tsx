@@ -10,11 +10,11 @@ import { useTranslation } from 'react-i18next';
 import { getCurrency } from '@/core/common/currency';
 import { formatDecimal } from '@/core/common/decimal';
 import { MINUTES_PER_HOUR } from '@/core/labour/calculate-pay';
+import { findDefaultAccount } from '@/core/ledger/default-account';
 import { hasStoredAmounts, MULTIPLIER_DECIMALS, updateOrganisation } from '@/core/settings/organisation';
 import { useCommand } from '@/features/common/use-command';
 import { useConfirm } from '@/features/common/use-confirm';
 import { useCoreQuery } from '@/features/common/use-core-query';
-import { useMasterLabel } from '@/features/masters/master-queries';
 import { MasterPicker } from '@/features/masters/pickers/master-picker';
 import { ListCard } from '@/ui/card';
 import { useCurrency } from '@/ui/locale';
@@ -55,8 +55,7 @@ function CurrencyRow({ onChange }: { onChange: (currencyCode: string) => void })
 
 function DefaultAccountRow({ onChange }: { onChange: (accountId: string | null) => void }): ReactNode {
   const { t } = useTranslation();
-  const { defaultAccountId } = useOrganisation();
-  const accountName = useMasterLabel('accounts', defaultAccountId);
+  const { data: account } = useCoreQuery(['defaultAccount'], findDefaultAccount);
   const [isOpen, setIsOpen] = useState(false);
   const title = t('settings.defaultAccount');
   return (
@@ -65,14 +64,14 @@ function DefaultAccountRow({ onChange }: { onChange: (accountId: string | null) 
         title={title}
         icon={Wallet}
         tint="teal"
-        currentValue={defaultAccountId === null ? t('common.none') : (accountName ?? t('common.loading'))}
+        currentValue={account?.name ?? t('common.loading')}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <MasterPicker
           table="accounts"
           title={title}
-          value={defaultAccountId}
+          value={account?.id}
           onChange={onChange}
           onClose={() => setIsOpen(false)}
         />

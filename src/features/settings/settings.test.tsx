@@ -1,3 +1,4 @@
+import { archiveMaster } from '@/core/masters/master-lifecycle';
 import { backgroundApp } from '@test/support/app-state';
 import { insertAccount } from '@test/support/factories';
 import { pressButton } from '@test/support/lock-steps';
@@ -72,6 +73,16 @@ test('saves the default account', async () => {
 
   await screen.findByText('Saved');
   expect((await requireOrganisation(context)).defaultAccountId).toBe(bank.id);
+});
+
+test('shows the account that replaces an archived default account', async () => {
+  const context = await createTestContext();
+  await insertAccount(context, { name: 'SBI current' });
+  await archiveMaster(context, { table: 'accounts', id: context.cash.id });
+
+  await openSettings(context);
+
+  expect(await screen.findByRole('button', { name: /Default account.*SBI current/ })).toBeOnTheScreen();
 });
 
 test('shows the overtime rate of a new multiplier and saves it', async () => {

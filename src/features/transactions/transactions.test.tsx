@@ -1,4 +1,5 @@
 import { countSuspectedDuplicates } from '@/core/ledger/duplicate-review';
+import { importCsv } from '@test/support/import-factories';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { sql } from 'kysely';
 
@@ -225,4 +226,14 @@ test('a month of the Dashboard chart opens a History without investments', async
   await pressControl(user, /^Apr: Income/);
 
   expect(await screen.findByTestId('history-total')).toHaveTextContent(/−₹300.00$/);
+});
+
+test('does not describe an imported exact copy as having the same reference', async () => {
+  const lines = ['date,type,amount,account', '2026-04-10,expense,50,Cash'];
+  await importCsv(context, lines);
+  await importCsv(context, lines, { includedRowNumbers: [2] });
+
+  await renderApp(context, { url: '/duplicates' });
+
+  expect(await screen.findByText(/^Same account, amount, category and note/)).toBeOnTheScreen();
 });

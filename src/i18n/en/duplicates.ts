@@ -5,6 +5,7 @@ export const duplicates = {
   next: 'Next pair',
   sameParty: 'Same account, amount and party, {{distance}}.',
   sameReference: 'Same account, amount and reference, {{distance}}.',
+  exactCopy: 'Same account, amount, category and note, {{distance}}.',
   sameDay: 'on the same day',
   oneDayApart: 'one day apart',
   recordedFirst: 'Recorded first',

@@ -8,6 +8,7 @@ export const duplicates: Translation<typeof english> = {
   next: 'अगली जोड़ी',
   sameParty: 'वही खाता, रकम और पार्टी, {{distance}}।',
   sameReference: 'वही खाता, रकम और बिल नंबर, {{distance}}।',
+  exactCopy: 'वही खाता, रकम, श्रेणी और नोट, {{distance}}।',
   sameDay: 'एक ही दिन',
   oneDayApart: 'एक दिन के अंतर से',
   recordedFirst: 'पहले दर्ज हुआ',
