@@ -124,6 +124,7 @@ test('reconcile from a statement', async ({ app }) => {
   await selectGroup(app, 'matched');
   await app.capture('statement-matched');
   await app.press(app.t('statement.preview.commit.both', { matchedCount: 3, newCount: 2 }));
+  await app.getText(app.t('statement.done.title')).waitFor();
   await app.capture('statement-imported');
   await pressLabel(app, 'SBI');
   await app.capture('statement-reconciling');

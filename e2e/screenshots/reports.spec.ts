@@ -32,6 +32,7 @@ for (const sample of ['farm', 'stress'] as const) {
     test.slow();
     await app.open('/', { sample });
     await app.press(app.t('shell.tabs.reports'), 'tab');
+    await app.getText(app.t('reports.labels.expenseAndLabour')).waitFor();
     await app.capture(`reports-${sample}`);
     for (const kind of REPORT_KINDS) {
       const name = `report-${sample}-${kind}`;

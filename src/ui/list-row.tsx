@@ -10,8 +10,6 @@ import { Text } from './text';
 import type { ColorRole } from './theme/colors';
 import { createStyles } from './theme/create-styles';
 
-const MIN_TEXT_WIDTH = 116;
-
 export type ListRowProps = RowFrameProps & {
   title: string;
   titleColor?: ColorRole;
@@ -58,7 +56,7 @@ export function ListRow({
     <RowFrame {...radioProps} {...frameProps}>
       {leading}
       <View style={styles.body}>
-        <SplitLine end={end} minStartWidth={MIN_TEXT_WIDTH}>
+        <SplitLine end={end}>
           <Text variant="bodyStrong" color={titleColor}>
             {title}
           </Text>

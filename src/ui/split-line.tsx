@@ -6,7 +6,7 @@ import { createStyles } from './theme/create-styles';
 type SplitLineProps = { end?: ReactNode; minStartWidth?: number; children: ReactNode };
 
 /** `children` at the start and `end` at the end. An `end` that leaves too little width moves to a second line. */
-export function SplitLine({ end, minStartWidth = 104, children }: SplitLineProps): ReactNode {
+export function SplitLine({ end, minStartWidth = 116, children }: SplitLineProps): ReactNode {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   return (

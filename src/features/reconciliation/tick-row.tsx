@@ -45,7 +45,7 @@ export function TickRow({ row, position, onToggle }: TickRowProps): ReactNode {
             {row.isCleared && <Icon icon={Check} size={18} color="onPrimary" />}
           </View>
           <View style={styles.body}>
-            <SplitLine end={<Amount amount={row.netAmount} isSigned />}>
+            <SplitLine minStartWidth={96} end={<Amount amount={row.netAmount} isSigned />}>
               <Text variant="bodyStrong" numberOfLines={2}>
                 {title}
               </Text>

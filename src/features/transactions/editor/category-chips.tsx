@@ -54,6 +54,17 @@ export function CategoryChips({ form, categoryType, isCompact }: CategoryChipsPr
       onPress={() => id !== category.value && selectCategory({ categoryId: id, subcategoryId: null })}
     />
   ));
+  const subcategoryChips = subcategories.map(({ id, name }) => (
+    <Chip
+      key={id}
+      label={name}
+      icon={CornerDownRight}
+      role="checkbox"
+      isSelected={id === subcategory.value}
+      onPress={() => subcategory.onChange(id === subcategory.value ? null : id)}
+    />
+  ));
+  const selectedIndex = suggestions.findIndex(({ id }) => id === category.value);
   const pickerChip = (
     <Chip
       label={t('transactions.editor.allCategories')}
@@ -66,33 +77,22 @@ export function CategoryChips({ form, categoryType, isCompact }: CategoryChipsPr
 
   return (
     <FieldFrame ref={viewRef} error={error ?? subcategory.error}>
-      <Column gap="sm">
-        {isCompact ? (
-          <ChipBar>
-            {pickerChip}
-            {suggestionChips}
-          </ChipBar>
-        ) : (
+      {isCompact ? (
+        <ChipBar selectedIndex={selectedIndex + 1}>
+          {pickerChip}
+          {suggestionChips.flatMap((chip, index) =>
+            index === selectedIndex ? [chip, ...subcategoryChips] : chip,
+          )}
+        </ChipBar>
+      ) : (
+        <Column gap="sm">
           <Row isWrapping>
             {suggestionChips}
             {pickerChip}
           </Row>
-        )}
-        {subcategories.length > 0 && (
-          <ChipBar>
-            {subcategories.map(({ id, name }) => (
-              <Chip
-                key={id}
-                label={name}
-                icon={CornerDownRight}
-                role="checkbox"
-                isSelected={id === subcategory.value}
-                onPress={() => subcategory.onChange(id === subcategory.value ? null : id)}
-              />
-            ))}
-          </ChipBar>
-        )}
-      </Column>
+          {subcategoryChips.length > 0 && <ChipBar>{subcategoryChips}</ChipBar>}
+        </Column>
+      )}
       {isPickerOpen && (
         <CategoryPicker
           categoryType={categoryType}

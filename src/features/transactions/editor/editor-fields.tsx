@@ -1,17 +1,22 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 
 import { FormDateField } from '@/features/common/form/form-choice-fields';
 import { useMaster } from '@/features/masters/master-queries';
 import { FormMasterField } from '@/features/masters/pickers/master-picker';
 import { Banner } from '@/ui/banner';
+import { ChipBar } from '@/ui/chip-bar';
 import { Column, EqualColumns } from '@/ui/stack';
 
 import { CategoryChips } from './category-chips';
 import type { EditorProps } from './editor-values';
 import { MoreDetailsField } from './more-details-field';
 import { type BalanceProps, useBalanceAfter } from './use-balance-after';
+
+/** Leaves part of the third field visible on a 360-point screen. */
+const COMPACT_FIELD_WIDTH = 136;
 
 function TransferAccountField({
   name,
@@ -37,6 +42,28 @@ function WorkerWagesWarning({ form }: EditorProps): ReactNode {
   const person = useMaster('people', personId);
   if (category?.systemKey !== 'wages' || !person?.isWorker) return null;
   return <Banner message={t('transactions.editor.workerWages', { name: person.name })} />;
+}
+
+/** Four fields in two rows, or in one row that scrolls horizontally where the keypad leaves no room for two. */
+function FieldGrid({ isCompact, children }: { isCompact: boolean; children: ReactNode }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const fields = Children.toArray(children);
+  if (isCompact) {
+    const style = { width: COMPACT_FIELD_WIDTH * fontScale };
+    return (
+      <ChipBar>
+        {Children.map(fields, (field) => (
+          <View style={style}>{field}</View>
+        ))}
+      </ChipBar>
+    );
+  }
+  return (
+    <Column gap="sm">
+      <EqualColumns>{fields.slice(0, 2)}</EqualColumns>
+      <EqualColumns>{fields.slice(2)}</EqualColumns>
+    </Column>
+  );
 }
 
 export function EditorFields({ isCompact, ...props }: BalanceProps & { isCompact: boolean }): ReactNode {
@@ -77,16 +104,12 @@ export function EditorFields({ isCompact, ...props }: BalanceProps & { isCompact
     <>
       <WorkerWagesWarning form={form} />
       <CategoryChips form={form} categoryType={type} isCompact={isCompact} />
-      <Column gap="sm">
-        <EqualColumns>
-          <FormMasterField form={form} name="accountId" table="accounts" icon={null} />
-          {dateField}
-        </EqualColumns>
-        <EqualColumns>
-          {partyField}
-          <MoreDetailsField form={form} />
-        </EqualColumns>
-      </Column>
+      <FieldGrid isCompact={isCompact}>
+        <FormMasterField form={form} name="accountId" table="accounts" icon={null} />
+        {dateField}
+        {partyField}
+        <MoreDetailsField form={form} />
+      </FieldGrid>
     </>
   );
 }
