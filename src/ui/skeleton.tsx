@@ -4,18 +4,20 @@ import { type DimensionValue, View } from 'react-native';
 
 import { ListCard } from './card';
 import { RowFrame } from './row-frame';
+import type { ColorRole } from './theme/colors';
 import { useTheme } from './theme/theme';
 
-type SkeletonProps = { height: number; width?: DimensionValue; radius?: number };
+type SkeletonProps = { height: number; width?: DimensionValue; radius?: number; color?: ColorRole };
 
 /** A static placeholder: local queries finish too soon for an animation to be seen. */
 export function Skeleton({
   height,
   width = '100%',
   radius = Math.min(height / 2, 16),
+  color = 'surfaceMuted',
 }: SkeletonProps): ReactNode {
   const { colors } = useTheme();
-  return <View style={{ height, width, borderRadius: radius, backgroundColor: colors.surfaceMuted }} />;
+  return <View style={{ height, width, borderRadius: radius, backgroundColor: colors[color] }} />;
 }
 
 export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }): ReactNode {

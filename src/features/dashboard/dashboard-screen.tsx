@@ -1,6 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getToday } from '@/core/common/calendar-date';
 import { type Dashboard, getDashboard } from '@/core/ledger/dashboard';
@@ -10,8 +8,6 @@ import { useCoreQuery } from '@/features/common/use-core-query';
 import { useOrganisation } from '@/features/settings/use-organisation';
 import { NoTransactions } from '@/features/transactions/no-transactions';
 import { Screen } from '@/ui/screen';
-import { ListSkeleton } from '@/ui/skeleton';
-import { createStyles } from '@/ui/theme/create-styles';
 
 import { DashboardHeader, ManageButton } from './dashboard-header';
 import {
@@ -20,10 +16,8 @@ import {
   OtherMoneySection,
   TopExpensesSection,
 } from './dashboard-sections';
+import { DashboardSkeleton } from './dashboard-skeleton';
 import { MonthlyChartSection } from './monthly-chart-section';
-
-/** The height of `DashboardHeader` below the status bar, at the default font size. */
-const HEADER_HEIGHT = 218;
 
 function DashboardContent({ dashboard }: { dashboard: Dashboard }): ReactNode {
   return (
@@ -46,8 +40,6 @@ function DashboardContent({ dashboard }: { dashboard: Dashboard }): ReactNode {
 }
 
 export function DashboardScreen(): ReactNode {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const { name } = useOrganisation();
   const query = useCoreQuery(['dashboard'], (context) => getDashboard(context, getToday(context.clock)));
 
@@ -57,23 +49,7 @@ export function DashboardScreen(): ReactNode {
   }
   return (
     <Screen variant="tab" isEdgeToEdge>
-      {query.data ? (
-        <DashboardContent dashboard={query.data} />
-      ) : (
-        <>
-          <View style={[styles.headerSkeleton, { height: insets.top + HEADER_HEIGHT }]} />
-          <ListSkeleton rowCount={3} />
-        </>
-      )}
+      {query.data ? <DashboardContent dashboard={query.data} /> : <DashboardSkeleton />}
     </Screen>
   );
 }
-
-const useStyles = createStyles(({ colors, spacing, radius }) => ({
-  headerSkeleton: {
-    marginHorizontal: -spacing.screen,
-    backgroundColor: colors.header,
-    borderBottomLeftRadius: radius.hero,
-    borderBottomRightRadius: radius.hero,
-  },
-}));

@@ -18,7 +18,7 @@ import { Skeleton } from '@/ui/skeleton';
 import { getReportHref } from './report-href';
 import { ReportLinkRow } from './report-link-row';
 
-const PROFIT_CARD_HEIGHT = 170;
+const PROFIT_CARD_HEIGHT = 181;
 
 const REPORT_GROUPS: { name: 'farm' | 'books' | 'labour'; kinds: ReportKind[] }[] = [
   { name: 'farm', kinds: ['monthlySummary', 'incomeExpense', 'profit', 'sales', 'inputRegister'] },

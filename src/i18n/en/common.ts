@@ -35,7 +35,7 @@ export const common = {
   },
   loadError: {
     title: 'Could not load this',
-    message: 'Nothing was changed. Try again, or restart the app.',
+    message: 'Nothing was changed. If it happens again, restart the app.',
   },
   discard: {
     title: 'Discard your changes?',

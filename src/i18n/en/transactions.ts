@@ -64,8 +64,8 @@ export const transactions = {
     },
     duplicate: {
       title: 'Already recorded?',
-      message_one: 'This looks like a transaction you already have.',
-      message_other: 'This looks like {{count}} transactions you already have.',
+      message_one: 'You have a similar transaction.',
+      message_other: 'You have {{count}} similar transactions.',
     },
   },
   detail: {

@@ -38,7 +38,7 @@ export const common: Translation<typeof english> = {
   },
   loadError: {
     title: 'यह खुल नहीं पाया',
-    message: 'कुछ नहीं बदला है। फिर कोशिश करें या ऐप दोबारा खोलें।',
+    message: 'कुछ नहीं बदला है। फिर भी न खुले तो ऐप बंद करके खोलें।',
   },
   discard: {
     title: 'बदलाव छोड़ दें?',

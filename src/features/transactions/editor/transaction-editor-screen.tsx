@@ -21,6 +21,7 @@ import { AmountDisplay } from './amount-display';
 import { DuplicatePrompt } from './duplicate-prompt';
 import { EditorFields } from './editor-fields';
 import { EditorKeypad } from './editor-keypad';
+import { EditorSkeleton } from './editor-skeleton';
 import { type EditorProps, type EditorRouteParams, type EditorState, loadEditorState } from './editor-values';
 import { type LabourEntry, useLabourCategory } from './use-labour-category';
 import { useTransactionForm } from './use-transaction-form';
@@ -100,7 +101,9 @@ export function TransactionEditorScreen(): ReactNode {
     return <TransactionEditor title={title} state={query.data} onChooseLabourCategory={setLabourEntry} />;
   return (
     <Screen variant="modal" title={title}>
-      <QueryView query={query}>{() => <MissingTransaction />}</QueryView>
+      <QueryView query={query} skeleton={<EditorSkeleton />}>
+        {() => <MissingTransaction />}
+      </QueryView>
     </Screen>
   );
 }
