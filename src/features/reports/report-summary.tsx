@@ -95,9 +95,9 @@ export function ReportSummary({ report: { headline, figures, chart } }: { report
 
 const useStyles = createStyles(({ colors, spacing, radius }) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  // The minimum widths make the tiles of a line equal. A tile with wider content grows or wraps.
+  // The minimum widths keep the tiles of a line even. A tile with wider content grows or wraps.
   tile: { minWidth: '48%' },
-  smallTile: { minWidth: '31%' },
+  smallTile: { minWidth: '27%' },
   tileFrame: {
     flexGrow: 1,
     maxWidth: '100%',

@@ -5,7 +5,7 @@ export const reportContent: Translation<typeof english> = {
   titles: {
     monthlySummary: 'महीने का सार',
     incomeExpense: 'आमदनी और ख़र्च',
-    profit: 'ज़ोन और फ़सल का मुनाफ़ा',
+    profit: 'ज़ोन-फ़सल का मुनाफ़ा',
     sales: 'बिक्री और भाव',
     inputRegister: 'खाद-बीज रजिस्टर',
     accountStatement: 'खाते का हिसाब',
