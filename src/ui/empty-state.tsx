@@ -19,6 +19,8 @@ type EmptyStateProps = {
   action?: Action;
   secondaryAction?: Action;
   tone?: keyof typeof ICON_COLORS;
+  /** Omits the illustration and the vertical padding, so that `action` fits below other content. */
+  isCompact?: boolean;
 };
 
 export function EmptyState({
@@ -28,16 +30,19 @@ export function EmptyState({
   action,
   secondaryAction,
   tone = 'accent',
+  isCompact = false,
 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.container}>
-      <View style={styles.illustration}>
-        <View style={[styles.outerCircle, styles[tone]]} />
-        <View style={[styles.innerCircle, styles[tone]]}>
-          <Icon icon={icon} size={40} color={ICON_COLORS[tone]} />
+    <View style={[styles.container, isCompact && styles.compact]}>
+      {!isCompact && (
+        <View style={styles.illustration}>
+          <View style={[styles.outerCircle, styles[tone]]} />
+          <View style={[styles.innerCircle, styles[tone]]}>
+            <Icon icon={icon} size={40} color={ICON_COLORS[tone]} />
+          </View>
         </View>
-      </View>
+      )}
       <Text variant="heading" role="heading" align="center">
         {title}
       </Text>
@@ -82,6 +87,7 @@ export function ErrorState({ message, onRetry }: { message?: string; onRetry: ()
 
 const useStyles = createStyles(({ colors, spacing, radius }) => ({
   container: { gap: spacing.xs, paddingVertical: spacing.xl, paddingHorizontal: spacing.lg },
+  compact: { paddingVertical: 0 },
   illustration: {
     width: 120,
     height: 120,

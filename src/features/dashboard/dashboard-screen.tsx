@@ -8,6 +8,7 @@ import { useCoreQuery } from '@/features/common/use-core-query';
 import { useOrganisation } from '@/features/settings/use-organisation';
 import { NoTransactions } from '@/features/transactions/no-transactions';
 import { Screen } from '@/ui/screen';
+import { useIsWindowTall } from '@/ui/use-is-window-tall';
 
 import { DashboardHeader, ManageButton } from './dashboard-header';
 import {
@@ -20,6 +21,7 @@ import { DashboardSkeleton } from './dashboard-skeleton';
 import { MonthlyChartSection } from './monthly-chart-section';
 
 function DashboardContent({ dashboard }: { dashboard: Dashboard }): ReactNode {
+  const isWindowTall = useIsWindowTall();
   return (
     <>
       <DashboardHeader dashboard={dashboard} />
@@ -33,7 +35,7 @@ function DashboardContent({ dashboard }: { dashboard: Dashboard }): ReactNode {
           <OtherMoneySection dashboard={dashboard} />
         </>
       ) : (
-        <NoTransactions />
+        <NoTransactions isCompact={!isWindowTall} />
       )}
     </>
   );

@@ -115,7 +115,7 @@ test('a report that is too long to print offers CSV', async () => {
   const { user, services } = await renderReport(context, { kind: 'accountStatement' });
 
   await openExportSheet(user);
-  expect(await screen.findByText(/^This report has 2002 rows/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^This report has 2,002 rows/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^PDF/ })).toBeNull();
   await pressControl(user, /^CSV/);
 

@@ -7,10 +7,11 @@ import { EmptyState } from '@/ui/empty-state';
 
 import { getTransactionEditorHref } from './transaction-hrefs';
 
-export function NoTransactions(): ReactNode {
+export function NoTransactions({ isCompact }: { isCompact?: boolean }): ReactNode {
   const { t } = useTranslation();
   return (
     <EmptyState
+      isCompact={isCompact}
       title={t('dashboard.empty.title')}
       message={t('dashboard.empty.message')}
       action={{

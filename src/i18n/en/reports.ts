@@ -75,6 +75,6 @@ export const reports = {
     csv: 'CSV',
     csvDescription: 'Opens in Excel or Google Sheets',
     tooLong:
-      'This report has {{count}} rows, and a phone can print {{limit}}. Export it as CSV, or choose a shorter period.',
+      'This report has {{count, number}} rows, and a phone can print {{limit, number}}. Export it as CSV, or choose a shorter period.',
   },
 } as const;

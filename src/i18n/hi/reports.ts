@@ -77,6 +77,6 @@ export const reports: Translation<typeof english> = {
     csv: 'CSV',
     csvDescription: 'Excel या Google Sheets में खुलती है',
     tooLong:
-      'इस रिपोर्ट में {{count}} लाइनें हैं और फ़ोन {{limit}} तक छाप सकता है। इसे CSV में एक्सपोर्ट करें या छोटी अवधि चुनें।',
+      'इस रिपोर्ट में {{count, number}} लाइनें हैं और फ़ोन {{limit, number}} तक छाप सकता है। इसे CSV में एक्सपोर्ट करें या छोटी अवधि चुनें।',
   },
 };
