@@ -83,7 +83,7 @@ test('summarises the month', async () => {
 
   expect(getFigures(report)).toEqual({
     Profit: -2_478_00,
-    'Total balance': 6_05_722_00,
+    'In all accounts': 6_05_722_00,
     'Advances owed': 0,
   });
   expect(listCells(report, 'Balances', 'account', 'amount')).toEqual([

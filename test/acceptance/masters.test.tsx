@@ -15,7 +15,7 @@ test('check 6: a used category cannot be deleted, and once archived it stays onl
 
   await pressControl(user, 'Delete');
 
-  expect(await screen.findByText(/^Archived: hidden from pickers/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Archived: no longer offered as a choice/)).toBeOnTheScreen();
   expect(services.confirm).toHaveBeenCalledWith(
     expect.objectContaining({ title: '“Fuel” cannot be deleted', confirmLabel: 'Archive' }),
   );

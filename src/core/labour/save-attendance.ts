@@ -93,42 +93,46 @@ async function listChanges(
 }
 
 /** Stores the marks of one date with a fixed number of statements. */
-export function saveAttendance(context: CoreContext, input: AttendanceInput): Promise<Result<void>> {
-  return runWrite(context, async (writeContext) => {
-    const { date, entries } = input;
-    const personIds = entries.map((entry) => entry.personId);
-    requireValidInput(writeContext, attendanceDateSchema, { date });
-    if (new Set(personIds).size < entries.length) rejectInput({ code: 'invalidValue', field: 'personId' });
-    entries.forEach(validateEntry);
-    await requireOpenDate(writeContext, date);
+async function writeAttendance(context: WriteContext, input: AttendanceInput): Promise<void> {
+  const { date, entries } = input;
+  const personIds = entries.map((entry) => entry.personId);
+  requireValidInput(context, attendanceDateSchema, { date });
+  if (new Set(personIds).size < entries.length) rejectInput({ code: 'invalidValue', field: 'personId' });
+  entries.forEach(validateEntry);
+  await requireOpenDate(context, date);
 
-    const changes = await listChanges(writeContext, input);
-    await writeContext.database
-      .deleteFrom('attendance')
-      .where('date', '=', date)
-      .where('personId', 'in', selectValues(personIds))
-      .execute();
-    const marks = changes.flatMap(({ after }) => after ?? []);
-    await insertRows(writeContext.database, 'attendance', marks);
-    await writeAuditChanges(writeContext, 'attendance', changes);
-  });
+  const changes = await listChanges(context, input);
+  await context.database
+    .deleteFrom('attendance')
+    .where('date', '=', date)
+    .where('personId', 'in', selectValues(personIds))
+    .execute();
+  const marks = changes.flatMap(({ after }) => after ?? []);
+  await insertRows(context.database, 'attendance', marks);
+  await writeAuditChanges(context, 'attendance', changes);
+}
+
+export function saveAttendance(context: CoreContext, input: AttendanceInput): Promise<Result<void>> {
+  return runWrite(context, (writeContext) => writeAttendance(writeContext, input));
 }
 
 /** Like `saveAttendance`, without the entries of people who were deleted or lost the worker role after marking. */
-export async function saveAttendanceDraft(
+export function saveAttendanceDraft(
   context: CoreContext,
   { date, entries }: AttendanceInput,
 ): Promise<Result<void>> {
-  const { database } = context;
-  const markedIds = database.selectFrom('attendance').select('personId').where('date', '=', date);
-  const people = await database
-    .selectFrom('people')
-    .select('id')
-    .where((builder) => builder('isWorker', '=', true).or('id', 'in', markedIds))
-    .execute();
-  const personIds = new Set(people.map(({ id }) => id));
-  return saveAttendance(context, {
-    date,
-    entries: entries.filter(({ personId }) => personIds.has(personId)),
+  return runWrite(context, async (writeContext) => {
+    const { database } = writeContext;
+    const markedIds = database.selectFrom('attendance').select('personId').where('date', '=', date);
+    const people = await database
+      .selectFrom('people')
+      .select('id')
+      .where((builder) => builder('isWorker', '=', true).or('id', 'in', markedIds))
+      .execute();
+    const personIds = new Set(people.map(({ id }) => id));
+    await writeAttendance(writeContext, {
+      date,
+      entries: entries.filter(({ personId }) => personIds.has(personId)),
+    });
   });
 }

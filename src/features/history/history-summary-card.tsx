@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getHistorySummary } from '@/core/ledger/history';
 import type { TransactionFilter } from '@/core/ledger/transaction-filter';
@@ -10,18 +10,16 @@ import { Card, Divider } from '@/ui/card';
 import { KeyValueRow } from '@/ui/key-value-row';
 import { QueryView } from '@/ui/query-view';
 import { ListSkeleton } from '@/ui/skeleton';
+import { Spinner } from '@/ui/spinner';
 import { SplitLine } from '@/ui/split-line';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { useTheme } from '@/ui/theme/theme';
 
 export function HistorySummaryCard({ filter }: { filter: TransactionFilter }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const query = useCoreQuery(['historySummary', filter], (context) => getHistorySummary(context, filter), {
     keepsPreviousData: true,
   });
-  const spinner = <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />;
   return (
     <QueryView query={query} skeleton={<ListSkeleton rowCount={1} />} isPadded>
       {({ transactionCount, inflow, outflow, openingBalance, total }) => (
@@ -30,7 +28,7 @@ export function HistorySummaryCard({ filter }: { filter: TransactionFilter }): R
             <SplitLine
               end={
                 query.isPlaceholderData ? (
-                  spinner
+                  <Spinner />
                 ) : (
                   <Amount amount={total} size="tile" isSigned={openingBalance === null} />
                 )

@@ -11,6 +11,7 @@ import { Chip } from '@/ui/chip';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { ListSkeleton, Skeleton } from '@/ui/skeleton';
+import { Spinner } from '@/ui/spinner';
 import { Column } from '@/ui/stack';
 
 import { ExportSheet } from './export-sheet';
@@ -56,12 +57,15 @@ function ReportView({ request: initialRequest, runs }: ReportDefaults): ReactNod
       title={t(`reports.titles.${request.kind}`)}
       isScrollable={needsRun || needsParty}
       headerRight={
-        <Chip
-          icon={Share}
-          label={t('reports.export.action')}
-          isDisabled={!exportableReport}
-          onPress={() => setIsExporting(true)}
-        />
+        <>
+          {query.isFetching && <Spinner />}
+          <Chip
+            icon={Share}
+            label={t('reports.export.action')}
+            isDisabled={!exportableReport}
+            onPress={() => setIsExporting(true)}
+          />
+        </>
       }
       toolbar={!needsRun && <ReportToolbar request={request} runs={runs} onChange={changeRequest} />}
     >

@@ -5,9 +5,11 @@ import type { CoreContext } from '@/core/common/context';
 import type { Result } from '@/core/common/result';
 import { restoreLabourTransaction, voidLabourTransaction } from '@/core/labour/labour-transactions';
 import { isOwnedByLabour, restoreTransaction, voidTransaction } from '@/core/ledger/transaction-commands';
+import { findTransactionDetail } from '@/core/ledger/transaction-detail';
 import type { TransactionView } from '@/core/ledger/transaction-views';
 import { useCommand } from '@/features/common/use-command';
 import { useReconciledGuard } from '@/features/reconciliation/use-reconciled-guard';
+import { useServices } from '@/services/services-context';
 
 import { getTransactionEditorHref, getTransactionHref } from './transaction-hrefs';
 import { getTransactionTitle } from './transaction-row';
@@ -36,6 +38,7 @@ function restoreBySource(context: CoreContext, transaction: TransactionView): Pr
 /** The edit, void and restore actions of every screen that lists transactions. */
 export function useTransactionActions(): TransactionActions {
   const { t } = useTranslation();
+  const services = useServices();
   const { confirmEdit, confirmVoid } = useReconciledGuard();
   const voidCommand = useCommand(voidBySource, {
     successMessage: t('transactions.void.done'),
@@ -48,7 +51,9 @@ export function useTransactionActions(): TransactionActions {
     if (await confirmEdit(id)) router.navigate(getTransactionEditorHref({ id }));
   }
 
-  async function confirmAndVoid(transaction: TransactionView): Promise<void> {
+  async function confirmAndVoid(shownTransaction: TransactionView): Promise<void> {
+    // Directly after an edit, the screen still shows the previous amount.
+    const transaction = (await findTransactionDetail(services, shownTransaction.id)) ?? shownTransaction;
     const isConfirmed = await confirmVoid(transaction.id, {
       title: t('transactions.void.title'),
       message: t(

@@ -75,7 +75,7 @@ export const reportContent = {
     sales: 'Total sales',
     stillOwed: 'Advances owed',
     thisMonth: 'This month',
-    totalBalance: 'Total balance',
+    totalBalance: 'In all accounts',
     unpaid: 'Unpaid',
     writeOffs: 'Advances written off',
     absentDays: 'Absent',

@@ -77,7 +77,7 @@ export const reportContent: Translation<typeof english> = {
     sales: 'कुल बिक्री',
     stillOwed: 'पेशगी बाकी',
     thisMonth: 'यह महीना',
-    totalBalance: 'कुल बैलेंस',
+    totalBalance: 'सभी खातों में',
     unpaid: 'भुगतान बाकी',
     writeOffs: 'माफ़ की गई पेशगी',
     absentDays: 'ग़ैरहाज़िर',

@@ -8,7 +8,7 @@ import {
 } from '@/core/labour/advances/settlement-commands';
 import { restoreExtraPay, saveExtraPay, voidExtraPay } from '@/core/labour/extra-pay';
 import { updateLabourTransaction } from '@/core/labour/labour-transactions';
-import { saveAttendance } from '@/core/labour/save-attendance';
+import { saveAttendance, saveAttendanceDraft } from '@/core/labour/save-attendance';
 import { deleteWageRate, listWageRates, saveWageRate } from '@/core/labour/wage-rates';
 import { changeWage, saveWorker } from '@/core/labour/workers';
 import { insertAttendance, insertExtraPay, insertWorker } from '@test/support/labour-factories';
@@ -62,14 +62,14 @@ export const LABOUR_SCENARIOS: WriteScenario[] = [
     command: deleteWageRate,
     prepareInput: async (context) => (await listWageRates(context, await insertWorkerId(context)))[0].id,
   },
-  {
-    command: saveAttendance,
+  ...[saveAttendance, saveAttendanceDraft].map((command) => ({
+    command,
     async prepareInput(context) {
       const personId = await insertWorkerId(context);
       await insertAttendance(context, personId, DATE);
       return { date: DATE, entries: [{ personId, status: 'half' }] };
     },
-  },
+  })),
   {
     command: saveExtraPay,
     variant: 'create',
