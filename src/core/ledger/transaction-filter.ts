@@ -43,6 +43,10 @@ export interface TransactionFilter {
 // index would cost a random table read for each row and a sort.
 type Condition = RawBuilder<boolean>;
 
+const IS_INCOME: Condition = sql`transactions.type = 'income'`;
+const IS_SPENDING: Condition = sql`transactions.type in ('expense', 'investment')`;
+const IS_TRANSFER: Condition = sql`transactions.type = 'transfer'`;
+
 const EQUALITY_COLUMNS = [
   'type',
   'categoryId',
@@ -88,9 +92,10 @@ export function buildFilterCondition(filter: TransactionFilter): Condition {
   if (startDate) conditions.push(sql`transactions.date >= ${startDate}`);
   if (endDate) conditions.push(sql`transactions.date <= ${endDate}`);
   for (const column of EQUALITY_COLUMNS) {
+    const value = filter[column];
+    if (value === undefined) continue;
     const reference = sql.ref(`transactions.${column}`);
-    if (filter[column] === null) conditions.push(sql`${reference} is null`);
-    else if (filter[column] !== undefined) conditions.push(sql`${reference} = ${filter[column]}`);
+    conditions.push(value === null ? sql`${reference} is null` : sql`${reference} = ${value}`);
   }
   if (filter.accountIds) {
     conditions.push(sql`(${matchAccount('accountId', filter)} or ${matchAccount('toAccountId', filter)})`);
@@ -127,12 +132,12 @@ export interface FlowConditions {
  * only when the filter selects void transactions alone.
  */
 export function buildFlowConditions(filter: TransactionFilter): FlowConditions {
-  const isCounted = filter.status === 'all' ? IS_ACTIVE : sql`true`;
-  const isFromSelected = filter.accountIds ? matchAccount('accountId', filter) : sql`true`;
-  const isToSelected = filter.accountIds ? matchAccount('toAccountId', filter) : sql`true`;
-  const isTransfer = sql`transactions.type = 'transfer'`;
-  return {
-    isInflow: sql`${isCounted} and (transactions.type = 'income' or (${isTransfer} and not ${isFromSelected}))`,
-    isOutflow: sql`${isCounted} and (transactions.type in ('expense', 'investment') or (${isTransfer} and not ${isToSelected}))`,
-  };
+  let isInflow = IS_INCOME;
+  let isOutflow = IS_SPENDING;
+  if (filter.accountIds) {
+    isInflow = sql`(${IS_INCOME} or (${IS_TRANSFER} and not ${matchAccount('accountId', filter)}))`;
+    isOutflow = sql`(${IS_SPENDING} or (${IS_TRANSFER} and not ${matchAccount('toAccountId', filter)}))`;
+  }
+  if (filter.status !== 'all') return { isInflow, isOutflow };
+  return { isInflow: sql`${IS_ACTIVE} and ${isInflow}`, isOutflow: sql`${IS_ACTIVE} and ${isOutflow}` };
 }

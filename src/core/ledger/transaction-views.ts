@@ -11,8 +11,6 @@ const STORED_COLUMNS = [
   'type',
   'date',
   'amount',
-  'accountId',
-  'toAccountId',
   'note',
   'status',
   'duplicateFlag',

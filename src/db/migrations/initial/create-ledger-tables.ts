@@ -21,8 +21,8 @@ import {
 } from '../column-builders';
 
 const INDEXES = [
-  // History pages, whose key is (date, sequence). Every index ends with the rowid, which is `sequence`.
-  { name: 'Date', columns: ['date'] },
+  // History pages, whose key is (date, sequence). The other columns let a search skip a row without reading it.
+  { name: 'Date', columns: ['date', 'sequence', 'status', 'personId', 'referenceKey', 'noteKey'] },
   // Covers balances and serves the duplicate check.
   { name: 'Account', columns: ['accountId', 'type', 'date', 'amount'], condition: "status = 'active'" },
   {
