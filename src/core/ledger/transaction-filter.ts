@@ -66,7 +66,10 @@ function matchAccount(
   const side = sql.ref(`transactions.${column}`);
   const isSelected = sql<boolean>`+${side} in ${selectValues(accountIds)}`;
   if (!isBalance) return isSelected;
-  return sql`(${isSelected} and transactions.date >= (select openingDate from accounts where id = ${side}))`;
+  // The first subquery runs once and accepts most rows. The second runs for each of the rest.
+  return sql`(${isSelected} and (
+    +transactions.date >= (select max(openingDate) from accounts where id in ${selectValues(accountIds)})
+    or +transactions.date >= (select openingDate from accounts where id = ${side})))`;
 }
 
 function matchSearch(searchKey: string): Condition {
