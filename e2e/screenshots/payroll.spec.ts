@@ -42,6 +42,7 @@ test('payroll runs', async ({ app }) => {
   await openRun(app, 'finalised');
   await app.capture('payroll-finalised');
   await app.press(/Cash/);
+  await app.getText(t('payroll.payment.needed')).waitFor();
   await app.press(/Gopal Jadhav/);
   await app.press(/UPI wallet/, 'radio');
   await app.capture('payroll-payment');
