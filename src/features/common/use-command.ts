@@ -38,7 +38,7 @@ export function useCommand<Value, Input = void>(
   const services = useServices();
   const queryClient = useQueryClient();
   const { t } = useTranslation();
-  const { showToast } = useToast();
+  const { showToast, hideToast } = useToast();
 
   async function callCommand(input: Input): Promise<Result<Value>> {
     try {
@@ -67,6 +67,8 @@ export function useCommand<Value, Input = void>(
   const { mutateAsync, isPending } = useMutation({
     gcTime: 0,
     mutationFn: async (input: Input) => {
+      // The previous command's toast would read as the result of this one.
+      hideToast();
       const result = await callCommand(input);
       if (result.ok) await reportSuccess(result.value, input);
       else reportFailure(result.errors, input);

@@ -57,15 +57,16 @@ function ReportView({ request: initialRequest, runs }: ReportDefaults): ReactNod
       title={t(`reports.titles.${request.kind}`)}
       isScrollable={needsRun || needsParty}
       headerRight={
-        <>
-          {query.isFetching && <Spinner />}
+        query.isFetching ? (
+          <Spinner />
+        ) : (
           <Chip
             icon={Share}
             label={t('reports.export.action')}
             isDisabled={!exportableReport}
             onPress={() => setIsExporting(true)}
           />
-        </>
+        )
       }
       toolbar={!needsRun && <ReportToolbar request={request} runs={runs} onChange={changeRequest} />}
     >
