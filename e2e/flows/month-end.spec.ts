@@ -37,6 +37,8 @@ test('reconciles Bank from its statement and leaves the uncleared cheque', async
   await app.press('Manage');
   await app.press(/^Reconcile/);
   await app.press(/^Bank/);
+  // The account list has a button of the same name.
+  await app.getText(app.t('reconciliation.start.byHand')).waitFor();
   await pickStatement(app, 'sbi-layout.xls');
   await app.page
     .getByRole('button', { name: /Uncategorised/ })
