@@ -5,9 +5,19 @@ interface Progress {
 
 export type ProgressListener = (progress: Progress) => void;
 
-/** Ends the current JavaScript task, so that the screen can render and handle touches. */
-export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
+/** A timer takes a millisecond or more to fire, so yielding more often than this slows long work down. */
+const YIELD_INTERVAL_MS = 25;
+
+let lastYieldTimeMs = -Infinity;
+
+/**
+ * Ends the current JavaScript task, so that the screen can render and handle touches. It returns at once if it
+ * has done so within `YIELD_INTERVAL_MS`.
+ */
+export async function yieldToEventLoop(): Promise<void> {
+  if (performance.now() - lastYieldTimeMs < YIELD_INTERVAL_MS) return;
+  await new Promise((resolve) => setTimeout(resolve, 0));
+  lastYieldTimeMs = performance.now();
 }
 
 /** Calls `processChunk` on consecutive slices of `items`, with a progress report and a yield between them. */

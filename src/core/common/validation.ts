@@ -14,6 +14,7 @@ import {
 import { type CalendarDate, getLatestEntryDate, isCalendarDate } from './calendar-date';
 import type { CoreContext } from './context';
 import type { ErrorCode } from './error-codes';
+import { memoise } from './memoise';
 import { MAX_AMOUNT } from './money';
 import { type AppError, createFailure, createSuccess, type Result, unwrapResult } from './result';
 
@@ -152,19 +153,14 @@ export function createCachedValidator<Schema extends AnyObjectSchema>(
 ): (input: Record<string, unknown>) => Result<InferType<Schema>> {
   const fields = Object.entries(schema.fields as Record<string, AnySchema>).map(([name, fieldSchema]) => ({
     name,
-    fieldSchema,
-    castValues: new Map<unknown, unknown>(),
+    castValue: memoise((value): unknown =>
+      fieldSchema.validateSync(value, { disableStackTrace: true, context }),
+    ),
   }));
   return (input) => {
     const output: Record<string, unknown> = {};
     try {
-      for (const { name, fieldSchema, castValues } of fields) {
-        const value = input[name];
-        if (!castValues.has(value)) {
-          castValues.set(value, fieldSchema.validateSync(value, { disableStackTrace: true, context }));
-        }
-        output[name] = castValues.get(value);
-      }
+      for (const { name, castValue } of fields) output[name] = castValue(input[name]);
     } catch (error) {
       if (!ValidationError.isError(error)) throw error;
       return validateInput(schema, input, context);

@@ -3,7 +3,8 @@ import { processInChunks, type ProgressListener } from '@/core/common/progress';
 
 import type { PreviewRow } from './preview-row';
 import type { FileRow } from './read-import-file';
-import { type CellFormat, RowReader } from './row-reader';
+import { RowReader } from './row-reader';
+import type { CellParsers } from './table/cell-parsers';
 
 /** Validating a row takes about 0.6 ms without a JIT. */
 const READ_CHUNK_SIZE = 100;
@@ -11,7 +12,7 @@ export const WRITE_CHUNK_SIZE = 150;
 
 export interface PlanRequest {
   rows: FileRow[];
-  format: CellFormat;
+  parsers: CellParsers;
   createsMissingParties: boolean;
   onProgress?: ProgressListener;
 }
@@ -38,14 +39,14 @@ export interface PlannedRow<Data> {
 
 /** Returns the preview of every row, and the rows for which `readRow` returned data. */
 export async function readRows<Data>(
-  { rows, format, onProgress }: PlanRequest,
+  { rows, parsers, onProgress }: PlanRequest,
   readRow: (reader: RowReader) => Data | null,
 ): Promise<{ previews: PreviewRow[]; plannedRows: PlannedRow<Data>[] }> {
   const previews: PreviewRow[] = [];
   const plannedRows: PlannedRow<Data>[] = [];
   function readChunk(chunk: FileRow[]): void {
     for (const row of chunk) {
-      const reader = new RowReader(row, format);
+      const reader = new RowReader(row, parsers);
       const data = reader.isValid() ? readRow(reader) : null;
       previews.push(reader.preview);
       if (data !== null) plannedRows.push({ preview: reader.preview, data });

@@ -1,3 +1,4 @@
+import { memoise } from '@/core/common/memoise';
 import { createNameKey } from '@/core/common/name-key';
 import type { CostCentre, Master } from '@/db/tables/masters';
 
@@ -30,12 +31,7 @@ export function createNameIndex<Item extends Master>(
     }
   }
   // A file repeats few names many times, and Unicode normalisation is slow without a JIT.
-  const recordsByText = new Map<string, Item[]>();
-  function findRecords(text: string): Item[] {
-    const matches = recordsByText.get(text) ?? recordsByKey.get(createLookupKey(text)) ?? [];
-    recordsByText.set(text, matches);
-    return matches;
-  }
+  const findRecords = memoise((text: string) => recordsByKey.get(createLookupKey(text)) ?? []);
   return { findRecords, getLabel };
 }
 

@@ -14,6 +14,7 @@ import { planZones } from './masters/plan-zones';
 import { createLookupKey } from './name-index';
 import type { PreviewRow, RowStatus } from './preview-row';
 import type { FileRow, ImportFile } from './read-import-file';
+import { createCellParsers } from './table/cell-parsers';
 import { type CellSample, decideFileFormat, type FileFormat, type FormatQuestion } from './table/file-format';
 import { planTransactions } from './transactions/plan-transactions';
 
@@ -83,9 +84,8 @@ export async function planImport(
   { file, format, createsMissingParties }: ImportSource,
   onProgress?: ProgressListener,
 ): Promise<ImportPlan> {
-  const currency = await getBaseCurrency(context);
-  const request = { rows: file.rows, format: { ...format, currency }, createsMissingParties, onProgress };
-  return PLANNERS[file.target](context, request);
+  const parsers = createCellParsers(format, await getBaseCurrency(context));
+  return PLANNERS[file.target](context, { rows: file.rows, parsers, createsMissingParties, onProgress });
 }
 
 /** Returns the status of each row of `file`, or the question to answer first. It writes nothing. */

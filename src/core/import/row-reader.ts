@@ -1,5 +1,4 @@
 import type { CalendarDate } from '@/core/common/calendar-date';
-import type { Currency } from '@/core/common/currency';
 import type { Money } from '@/core/common/money';
 import { createNameKey } from '@/core/common/name-key';
 import type { AppError, Result } from '@/core/common/result';
@@ -10,13 +9,7 @@ import type { ImportColumn } from './columns';
 import { createLookupKey, type NameIndex } from './name-index';
 import type { PreviewRow } from './preview-row';
 import type { FileRow } from './read-import-file';
-import { parseDateCell } from './table/date-cell';
-import type { FileFormat } from './table/file-format';
-import { parseAmountCell, parseNumberCell } from './table/number-cell';
-
-export interface CellFormat extends FileFormat {
-  currency: Currency;
-}
+import type { CellParsers } from './table/cell-parsers';
 
 /** Maps the fields of a validation schema to the columns that they are read from. */
 export type FieldColumns = Partial<Record<string, ImportColumn>>;
@@ -28,13 +21,13 @@ export type FieldColumns = Partial<Record<string, ImportColumn>>;
 export class RowReader {
   readonly preview: PreviewRow;
   private readonly cells: FileRow['cells'];
-  private readonly format: CellFormat;
+  private readonly parsers: CellParsers;
 
-  constructor({ rowNumber, cells, errors }: FileRow, format: CellFormat) {
+  constructor({ rowNumber, cells, errors }: FileRow, parsers: CellParsers) {
     const status = errors.length > 0 ? 'invalid' : 'valid';
     this.preview = { rowNumber, status, values: {}, errors: [...errors], notices: [] };
     this.cells = cells;
-    this.format = format;
+    this.parsers = parsers;
   }
 
   isValid(): boolean {
@@ -84,17 +77,15 @@ export class RowReader {
   }
 
   readDate(column: ImportColumn): CalendarDate | null {
-    return this.parseCell(column, (text) => parseDateCell(text, this.format.dateOrder));
+    return this.parseCell(column, this.parsers.parseDate);
   }
 
   readAmount(column: ImportColumn): Money | null {
-    return this.parseCell(column, (text) =>
-      parseAmountCell(text, this.format.decimalMark, this.format.currency),
-    );
+    return this.parseCell(column, this.parsers.parseAmount);
   }
 
   readNumber(column: ImportColumn, decimals: number): number | null {
-    return this.parseCell(column, (text) => parseNumberCell(text, this.format.decimalMark, decimals));
+    return this.parseCell(column, (text) => this.parsers.parseNumber(text, decimals));
   }
 
   /** `text` is for a cell that lists several choices. */

@@ -12,12 +12,12 @@ import {
 } from './duplicate-rule';
 import { IS_ACTIVE } from './transaction-sql';
 
-/** The modifiers of SQLite's `date` that give each day of the window. */
-const DATE_MODIFIERS_JSON = JSON.stringify(
+/** Each day of the window around `subject.date`. */
+const WINDOW_DATES = sql.raw(
   Array.from(
     { length: 2 * DUPLICATE_WINDOW_DAYS + 1 },
-    (_, index) => `${index - DUPLICATE_WINDOW_DAYS} days`,
-  ),
+    (_, index) => `date(subject.date, '${index - DUPLICATE_WINDOW_DAYS} days')`,
+  ).join(', '),
 );
 
 /**
@@ -34,15 +34,12 @@ export async function loadDuplicateCandidates(
   );
   // `cross join` fixes the join order: one index lookup for each key and day. A date range would scan every amount.
   const { rows } = await sql<Transaction>`
+    with subject (accountId, type, date, amount) as materialized (
+      select value ->> 0, value ->> 1, value ->> 2, value ->> 3 from json_each(${`[${[...keys].join(',')}]`})
+    )
     select * from transactions where sequence in (
-      select transactions.sequence
-      from json_each(${`[${[...keys].join(',')}]`}) as subject
-        cross join json_each(${DATE_MODIFIERS_JSON}) as modifier cross join transactions
-      where ${IS_ACTIVE}
-        and transactions.accountId = subject.value ->> 0
-        and transactions.type = subject.value ->> 1
-        and transactions.date = date(subject.value ->> 2, modifier.value)
-        and transactions.amount = subject.value ->> 3
+      select transactions.sequence from subject cross join transactions using (accountId, type, amount)
+      where ${IS_ACTIVE} and transactions.date in (${WINDOW_DATES})
     ) order by sequence
   `.execute(context.database);
   return groupBy(rows, getDuplicateGroupKey);

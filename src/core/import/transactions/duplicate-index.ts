@@ -1,4 +1,5 @@
 import { getEpochDay } from '@/core/common/calendar-date';
+import { memoise } from '@/core/common/memoise';
 import {
   DUPLICATE_WINDOW_DAYS,
   type DuplicateSubject,
@@ -8,35 +9,43 @@ import {
 
 /** Applies the duplicate rule in constant time, however many transactions have the same amount and date. */
 export interface DuplicateIndex {
-  addTransaction(transaction: DuplicateSubject): void;
-  findDuplicate(subject: DuplicateSubject): DuplicateSubject | null;
+  /** Adds `transaction`, and returns a duplicate of it among those added before, or null. */
+  addTransaction(transaction: DuplicateSubject): DuplicateSubject | null;
 }
 
-function listKeyPrefixes(transaction: DuplicateSubject): string[] {
+type TransactionsByDay = Map<number, DuplicateSubject>;
+
+function listKeys(transaction: DuplicateSubject): string[] {
   const groupKey = getDuplicateGroupKey(transaction);
-  const prefixes = [];
-  if (transaction.personId) prefixes.push(`${groupKey} party ${transaction.personId}`);
-  if (transaction.referenceKey) prefixes.push(`${groupKey} reference ${transaction.referenceKey}`);
-  return prefixes;
+  const keys = [];
+  if (transaction.personId) keys.push(`${groupKey} party ${transaction.personId}`);
+  if (transaction.referenceKey) keys.push(`${groupKey} reference ${transaction.referenceKey}`);
+  return keys;
+}
+
+function findInWindow(
+  transactionsByDay: TransactionsByDay,
+  subject: DuplicateSubject,
+  dayNumber: number,
+): DuplicateSubject | null {
+  for (let offset = -DUPLICATE_WINDOW_DAYS; offset <= DUPLICATE_WINDOW_DAYS; offset += 1) {
+    const candidate = transactionsByDay.get(dayNumber + offset);
+    if (candidate && isDuplicatePair(subject, candidate)) return candidate;
+  }
+  return null;
 }
 
 export function createDuplicateIndex(): DuplicateIndex {
-  const transactionsByKey = new Map<string, DuplicateSubject>();
+  const getTransactionsByDay = memoise<string, TransactionsByDay>(() => new Map());
   return {
     addTransaction(transaction) {
       const dayNumber = getEpochDay(transaction.date);
-      for (const prefix of listKeyPrefixes(transaction))
-        transactionsByKey.set(`${prefix} ${dayNumber}`, transaction);
-    },
-    findDuplicate(subject) {
-      const dayNumber = getEpochDay(subject.date);
-      for (const prefix of listKeyPrefixes(subject)) {
-        for (let offset = -DUPLICATE_WINDOW_DAYS; offset <= DUPLICATE_WINDOW_DAYS; offset += 1) {
-          const candidate = transactionsByKey.get(`${prefix} ${dayNumber + offset}`);
-          if (candidate && isDuplicatePair(subject, candidate)) return candidate;
-        }
+      let duplicate: DuplicateSubject | null = null;
+      for (const transactionsByDay of listKeys(transaction).map(getTransactionsByDay)) {
+        duplicate ??= findInWindow(transactionsByDay, transaction, dayNumber);
+        transactionsByDay.set(dayNumber, transaction);
       }
-      return null;
+      return duplicate;
     },
   };
 }

@@ -70,8 +70,7 @@ async function markSuspects(validRows: TransactionRow[], candidates: NewTransact
   await processInChunks(candidates, CHUNK_SIZE, (chunk) => chunk.forEach(index.addTransaction));
   await processInChunks(validRows, CHUNK_SIZE, (chunk) => {
     for (const { preview, data } of chunk) {
-      const match = index.findDuplicate(data.transaction);
-      index.addTransaction(data.transaction);
+      const match = index.addTransaction(data.transaction);
       rowNumbersById.set(data.transaction.id, preview.rowNumber);
       if (!match) continue;
       const rowNumber = rowNumbersById.get(match.id);

@@ -56,13 +56,15 @@ export async function matchRepeats(
 ): Promise<Map<NewTransaction, NewTransaction>> {
   const matches = new Map<NewTransaction, NewTransaction>();
   const unmatchedRecords = new Set(records);
+  const groupKeys = new Set(records.map(getDuplicateGroupKey));
+  const comparableRows = rows.filter((row) => groupKeys.has(getDuplicateGroupKey(row)));
   for (const { getKey, isRepeat } of REPEAT_TESTS) {
     if (unmatchedRecords.size === 0) break;
     await yieldToEventLoop();
     const recordsByKey = groupBy([...unmatchedRecords], getKey);
     recordsByKey.delete(null);
     await yieldToEventLoop();
-    for (const row of rows.filter((candidate) => !matches.has(candidate))) {
+    for (const row of comparableRows.filter((candidate) => !matches.has(candidate))) {
       const candidates = recordsByKey.get(getKey(row)) ?? [];
       const record = candidates.find((candidate) => isRepeat(row, candidate));
       if (!record) continue;
