@@ -1,5 +1,6 @@
 import { listAuditEntries } from '@/core/common/audit';
 import { unwrapResult } from '@/core/common/result';
+import { deleteMaster } from '@/core/masters/master-lifecycle';
 import { listMasters } from '@/core/masters/master-records';
 import { insertAttendance, insertWageRate, insertWorker } from '@test/support/labour-factories';
 import { insertFinalisedRun } from '@test/support/payroll-factories';
@@ -169,4 +170,20 @@ describe('with attendance finalised for 6 to 11 April', () => {
 
     expect(await listRates()).toEqual([rate]);
   });
+});
+
+test('audits the deletion of each rate of a deleted worker', async () => {
+  const { context, personId, listRates } = await createWorker({ dailyWage: 400_00 });
+  await insertWageRate(context, { personId, dailyWage: 450_00, effectiveFrom: '2026-05-20' });
+  const rates = await listRates();
+
+  unwrapResult(await deleteMaster(context, { table: 'people', id: personId }));
+
+  const lastEntries = await Promise.all(
+    rates.map(async ({ id }) => (await listAuditEntries(context, id))[0]),
+  );
+  expect(lastEntries).toMatchObject([
+    { action: 'delete', changes: { dailyWage: [400_00, null] } },
+    { action: 'delete', changes: { dailyWage: [450_00, null] } },
+  ]);
 });

@@ -69,6 +69,20 @@ export function unarchiveMaster(context: CoreContext, master: MasterReference): 
   });
 }
 
+/** The foreign key would cascade, but without an audit entry for each rate. */
+async function deleteWageRates(context: WriteContext, personId: string): Promise<void> {
+  const rates = await context.database
+    .selectFrom('wageRates')
+    .selectAll()
+    .where('personId', '=', personId)
+    .execute();
+  await context.database.deleteFrom('wageRates').where('personId', '=', personId).execute();
+  await writeAuditEntries(
+    context,
+    rates.map((before) => ({ entityType: 'wageRates', entityId: before.id, action: 'delete', before })),
+  );
+}
+
 async function removeMaster(context: WriteContext, { table, id }: MasterReference): Promise<void> {
   const before = await requireMaster(context, table, id);
   if (table === 'categories') {
@@ -78,6 +92,7 @@ async function removeMaster(context: WriteContext, { table, id }: MasterReferenc
       await removeMaster(context, { table: 'subcategories', id: subcategory.id });
     }
   }
+  if (table === 'people') await deleteWageRates(context, id);
   await getMasterDatabase(context).deleteFrom(table).where('id', '=', id).execute();
   await writeAuditEntries(context, [{ entityType: table, entityId: id, action: 'delete', before }]);
 }
