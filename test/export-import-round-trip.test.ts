@@ -76,3 +76,20 @@ test('finds nothing to add in an export, even after its records were edited', as
 
   expect((await previewCsv(farm, csv)).counts).toEqual({ valid: 0, invalid: 1, duplicate: 10 });
 });
+
+test('does not flag an included row that shares only its id with an edited record', async () => {
+  const farm = await createAprilFarm();
+  const [record] = await listStoredTransactions(farm);
+  const csv = await exportCsv(farm, {});
+  await updateTransaction(farm, { id: record.id, amount: record.amount + 1 });
+  const { rows } = await previewCsv(farm, csv);
+  const { rowNumber } = rows.find(({ values }) => values.id === record.id);
+
+  await importCsv(farm, csv, { includedRowNumbers: [rowNumber] });
+
+  expect((await listStoredTransactions(farm)).at(-1)).toMatchObject({
+    source: 'import',
+    amount: record.amount,
+    duplicateFlag: 'none',
+  });
+});

@@ -65,7 +65,10 @@ test.each([
     { category: 'Compost', subcategory: 'Diesel' },
     'Subcategory: This subcategory belongs to another category.',
   ],
-  [{ type: 'investment', category: '' }, 'Category is missing.'],
+  [
+    { type: 'investment', category: '' },
+    'An investment needs a category: only income and expenses can be Uncategorised. Write one of your investment categories in this row, then choose the file again.',
+  ],
   [
     { type: 'transfer', category: '', to_account: 'cash' },
     'To account: Choose a different account to move the money to.',

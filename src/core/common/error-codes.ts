@@ -79,6 +79,7 @@ export type ImportErrorCode =
   | 'wageWithoutWorkerRole'
   | 'totalRow'
   | 'rowVoid'
+  | 'investmentCategoryMissing'
   | 'nothingToImport'
   | 'previewOutdated'
   | 'importNotUndoable';

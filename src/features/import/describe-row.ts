@@ -14,7 +14,13 @@ type NameColumn = keyof typeof importMessages.nouns;
 const MAX_QUOTED_LENGTH = 80;
 const NAME_CODES: ErrorCode[] = ['nameUnknown', 'nameIndistinct'];
 /** Their messages make the column clear without its label. */
-const UNLABELLED_CODES: ErrorCode[] = ['nameAmbiguous', 'amountSigned', 'dateDoesNotExist', 'rowVoid'];
+const UNLABELLED_CODES: ErrorCode[] = [
+  'nameAmbiguous',
+  'amountSigned',
+  'dateDoesNotExist',
+  'rowVoid',
+  'investmentCategoryMissing',
+];
 
 export function truncateText(text: string): string {
   return text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;

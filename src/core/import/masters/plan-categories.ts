@@ -4,6 +4,7 @@ import { validateInput } from '@/core/common/validation';
 import { categorySchema, subcategorySchema } from '@/core/masters/categories';
 import { insertMasters, listMasters, type MasterValues } from '@/core/masters/master-records';
 
+import { listCategoryNames } from '../category-names';
 import { CATEGORY_TYPE_CHOICES, FLAG_CHOICES } from '../choices';
 import type { ImportPlan, PlanRequest } from '../import-plan';
 import { createLookupKey } from '../name-index';
@@ -71,7 +72,11 @@ async function insertCategoryRows(
 }
 
 export async function planCategories(context: CoreContext, request: PlanRequest): Promise<ImportPlan> {
-  const categories = await listMasters(context, 'categories');
+  const storedCategories = await listMasters(context, 'categories');
+  // A system category appears once for each of its names.
+  const categories = storedCategories.flatMap((category) =>
+    listCategoryNames(category, storedCategories).map((name) => ({ ...category, name })),
+  );
   const subcategories = groupBy(await listMasters(context, 'subcategories'), ({ categoryId }) => categoryId);
   const idsByKey = new Map(categories.map((category) => [getCategoryKey(category), category.id]));
   return planMasters<CategoryRow>(request, {

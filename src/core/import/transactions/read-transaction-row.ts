@@ -50,6 +50,7 @@ function readCategory(
   if (reader.readText('category') !== null) {
     return reader.readMaster('category', masters.categories, ({ appliesTo }) => appliesTo === type);
   }
+  if (type === 'investment') return reader.addError('category', { code: 'investmentCategoryMissing' });
   const category = type === 'income' || type === 'expense' ? masters.uncategorised[type] : undefined;
   if (category) reader.setValue('category', category.name);
   return category ?? null;

@@ -4,6 +4,7 @@ import { listMasters } from '@/core/masters/master-records';
 import { getPersonLabel } from '@/core/masters/people';
 import type { Account, Asset, Category, CostCentre, Person, Subcategory, Zone } from '@/db/tables/masters';
 
+import { listCategoryNames } from '../category-names';
 import { createCostCentreIndex, createNameIndex, type NameIndex } from '../name-index';
 
 /** Every master that a transaction row can name. */
@@ -31,7 +32,11 @@ export async function loadTransactionMasters(context: CoreContext): Promise<Tran
   const allMasters = [accounts, categories, subcategories, people, costCentres, zones, assets].flat();
   return {
     accounts: createNameIndex(accounts),
-    categories: createNameIndex(categories),
+    categories: createNameIndex(
+      categories,
+      ({ name }) => name,
+      (category) => listCategoryNames(category, categories),
+    ),
     subcategories: createNameIndex(subcategories),
     people: createNameIndex(people, getPersonLabel),
     costCentres: createCostCentreIndex(costCentres),

@@ -42,6 +42,8 @@ export const importErrors: Record<ImportErrorCode, string> = {
   wageWithoutWorkerRole: 'Only a worker can have a wage. Add the role “worker”, or leave the wage empty.',
   totalRow: 'This looks like a row of totals.',
   rowVoid: 'This transaction is marked void in the file.',
+  investmentCategoryMissing:
+    'An investment needs a category: only income and expenses can be Uncategorised. Write one of your investment categories in this row, then choose the file again.',
   nothingToImport: 'There are no rows to import.',
   previewOutdated:
     'Your records changed after this file was checked. Nothing was imported; look at the rows again.',
