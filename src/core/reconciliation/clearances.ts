@@ -5,7 +5,13 @@ import type { CoreContext, WriteContext } from '@/core/common/context';
 import type { Result } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
 
-import { buildEntryConditions, type ReconciledAccount, selectAccountEntries } from './account-entries';
+import {
+  buildEntryConditions,
+  isCountedAccount,
+  type ReconciledAccount,
+  selectEntries,
+  selectNextNumber,
+} from './account-entries';
 import { requireDraft } from './drafts';
 
 export interface SetClearedInput {
@@ -15,42 +21,78 @@ export interface SetClearedInput {
   isCleared: boolean;
 }
 
-/** Ticks the entries of `account` that meet `condition`, as cleared no later than `date`. Returns their count. */
+/**
+ * Ticks the due entries of `account` that meet `condition`, as cleared no later than `date`. A reconciled entry
+ * and one that is already ticked for `date` do not change. Returns the count of the others.
+ */
 export async function insertClearances(
   context: WriteContext,
   account: ReconciledAccount,
   date: CalendarDate,
   condition: RawBuilder<unknown>,
 ): Promise<number> {
+  const { isDue } = buildEntryConditions(account, date);
+  // An upsert, because a SELECT that reads `clearances` would be copied to a temporary table first.
   const { numInsertedOrUpdatedRows } = await context.database
-    .replaceInto('clearances')
-    .columns(['transactionSequence', 'accountId', 'netAmount', 'clearedDate'])
+    .insertInto('clearances')
+    .columns(['transactionSequence', 'accountId', 'netAmount', 'clearedDate', 'reconciliationNumber'])
     .expression(
-      sql`select entries.sequence, ${account.id}, entries.netAmount, min(entries.date, ${date})
-        from ${selectAccountEntries(account)} where ${condition}`,
+      sql`select entries.sequence, ${account.id}, entries.netAmount, min(entries.date, ${date}),
+          ${selectNextNumber(account.id)}
+        from ${selectEntries(account)} where ${condition} and ${isDue}`,
+    )
+    .onConflict((conflict) =>
+      conflict
+        .doUpdateSet(({ ref }) => ({
+          netAmount: ref('excluded.netAmount'),
+          clearedDate: ref('excluded.clearedDate'),
+          reconciliationNumber: ref('excluded.reconciliationNumber'),
+          importBatchId: null,
+        }))
+        .where(
+          sql<boolean>`netAmount != excluded.netAmount
+            or (reconciliationNumber = excluded.reconciliationNumber and clearedDate > ${date})`,
+        ),
     )
     .executeTakeFirstOrThrow();
   return Number(numInsertedOrUpdatedRows);
 }
 
+async function tickEntries(
+  context: WriteContext,
+  accountId: string,
+  condition: RawBuilder<boolean>,
+): Promise<number> {
+  const { account, draft } = await requireDraft(context, accountId);
+  // Cash gets its ticks when the count is finished.
+  return isCountedAccount(account) ? 0 : insertClearances(context, account, draft.date, condition);
+}
+
+async function untickEntries(
+  context: WriteContext,
+  accountId: string,
+  condition: RawBuilder<boolean>,
+): Promise<void> {
+  const { draft } = await requireDraft(context, accountId);
+  await context.database
+    .deleteFrom('clearances')
+    .where(condition)
+    .where('accountId', '=', accountId)
+    .where('reconciliationNumber', '=', selectNextNumber(accountId))
+    .where('clearedDate', '<=', draft.date)
+    .execute();
+}
+
 /** Ticks or unticks transactions in the unfinished reconciliation. Reconciled transactions never change. */
-export function setCleared(context: CoreContext, input: SetClearedInput): Promise<Result<void>> {
+export function setCleared(
+  context: CoreContext,
+  { accountId, transactionSequence, isCleared }: SetClearedInput,
+): Promise<Result<void>> {
+  const matchSequence = (column: string): RawBuilder<boolean> =>
+    transactionSequence === undefined ? sql`true` : sql`${sql.ref(column)} = ${transactionSequence}`;
   return runWrite(context, async (writeContext) => {
-    const { account, draft } = await requireDraft(writeContext, input.accountId);
-    const { isListed, isCleared } = buildEntryConditions(account, draft.date);
-    const isSelected =
-      input.transactionSequence === undefined
-        ? isListed
-        : sql`entries.sequence = ${input.transactionSequence} and ${isListed}`;
-    if (input.isCleared) {
-      await insertClearances(writeContext, account, draft.date, sql`${isSelected} and not ${isCleared}`);
-      return;
-    }
-    await sql`
-      delete from clearances where accountId = ${account.id} and transactionSequence in (
-        select entries.sequence from ${selectAccountEntries(account)} where ${isSelected} and ${isCleared}
-      )
-    `.execute(writeContext.database);
+    if (isCleared) await tickEntries(writeContext, accountId, matchSequence('entries.sequence'));
+    else await untickEntries(writeContext, accountId, matchSequence('clearances.transactionSequence'));
   });
 }
 
@@ -59,10 +101,7 @@ export function tickLaterEntries(
   context: CoreContext,
   { accountId, afterSequence }: { accountId: string; afterSequence: number },
 ): Promise<Result<number>> {
-  return runWrite(context, async (writeContext) => {
-    const { account, draft } = await requireDraft(writeContext, accountId);
-    const { isListed, isCleared } = buildEntryConditions(account, draft.date);
-    const condition = sql`entries.sequence > ${afterSequence} and ${isListed} and not ${isCleared}`;
-    return insertClearances(writeContext, account, draft.date, condition);
-  });
+  return runWrite(context, (writeContext) =>
+    tickEntries(writeContext, accountId, sql`entries.sequence > ${afterSequence}`),
+  );
 }

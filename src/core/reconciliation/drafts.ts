@@ -30,7 +30,7 @@ export async function findLastReconciliation(
     .selectFrom('reconciliations')
     .selectAll()
     .where('accountId', '=', accountId)
-    .orderBy('sequence', 'desc')
+    .orderBy('number', 'desc')
     .limit(1);
   return (await query.executeTakeFirst()) ?? null;
 }

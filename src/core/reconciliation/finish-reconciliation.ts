@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import { writeAuditEntries } from '@/core/common/audit';
 import type { CoreContext, WriteContext } from '@/core/common/context';
-import type { Money } from '@/core/common/money';
+import { type Money, sumMoney } from '@/core/common/money';
 import { rejectInput, type Result } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
 import { validateTransaction } from '@/core/ledger/validate-transaction';
@@ -12,7 +12,7 @@ import { getSystemCategory } from '@/core/masters/system-categories';
 import type { Account } from '@/db/tables/masters';
 import type { Reconciliation } from '@/db/tables/reconciliation';
 
-import { buildEntryConditions, isCountedAccount, selectAccountEntries } from './account-entries';
+import { isCountedAccount } from './account-entries';
 import { insertClearances } from './clearances';
 import {
   deleteDraft,
@@ -21,7 +21,13 @@ import {
   validateStatedBalance,
   writeDraft,
 } from './drafts';
-import { summariseDraft } from './reconciliation-summary';
+import {
+  deferLaterClearances,
+  deleteStaleClearances,
+  getClearedTotal,
+  releaseClearances,
+  tickCountedEntries,
+} from './reconciled-clearances';
 
 export interface FinishReconciliationInput {
   accountId: string;
@@ -29,12 +35,10 @@ export interface FinishReconciliationInput {
   adjustment?: Money;
 }
 
-type NewReconciliation = Omit<Reconciliation, 'sequence'>;
-
 async function insertAdjustment(
   context: WriteContext,
   account: Account,
-  { id, date }: NewReconciliation,
+  { id, date }: Reconciliation,
   difference: Money,
 ): Promise<void> {
   const category = await getSystemCategory(
@@ -54,50 +58,30 @@ async function insertAdjustment(
   await insertClearances(context, account, date, isAdjustment);
 }
 
-async function markClearancesReconciled(
-  context: WriteContext,
-  account: Account,
-  { id, date }: NewReconciliation,
-): Promise<void> {
-  if (isCountedAccount(account)) {
-    await insertClearances(context, account, date, buildEntryConditions(account, date).isCleared);
-  }
-  // This reconciliation balanced without the ticks that no longer apply. Deleting them makes a transaction that
-  // is later restored appear as unreconciled, instead of changing the reconciled balance silently.
-  await sql`
-    delete from clearances where accountId = ${account.id} and transactionSequence not in (
-      select entries.sequence from ${selectAccountEntries(account)} where clearances.netAmount is not null
-    )
-  `.execute(context.database);
-  await context.database
-    .updateTable('clearances')
-    .set({ reconciliationId: id })
-    .where('accountId', '=', account.id)
-    .where('reconciliationId', 'is', null)
-    .where('clearedDate', '<=', date)
-    .execute();
-}
-
 export function finishReconciliation(
   context: CoreContext,
   { accountId, adjustment = 0 }: FinishReconciliationInput,
 ): Promise<Result<void>> {
   return runWrite(context, async (writeContext) => {
     const { account, draft } = await requireDraft(writeContext, accountId);
-    const values = await validateStatedBalance(writeContext, draft);
-    const { difference } = await summariseDraft(writeContext, account, draft);
+    const reconciliation: Reconciliation = {
+      ...(await validateStatedBalance(writeContext, draft)),
+      id: context.generateId(),
+      number: ((await findLastReconciliation(writeContext, accountId))?.number ?? 0) + 1,
+      createdAt: context.clock.now().toISOString(),
+    };
+
+    await deleteStaleClearances(writeContext, account);
+    if (isCountedAccount(account)) await tickCountedEntries(writeContext, account, reconciliation);
+    const clearedTotal = await getClearedTotal(writeContext, reconciliation);
+    const difference = sumMoney([draft.balance, -account.openingBalance, -clearedTotal]);
     if (difference !== adjustment) {
       rejectInput({ code: 'differenceChanged', params: { amount: Math.abs(difference) } });
     }
 
-    const reconciliation = {
-      ...values,
-      id: context.generateId(),
-      createdAt: context.clock.now().toISOString(),
-    };
-    await writeContext.database.insertInto('reconciliations').values(reconciliation).execute();
     if (difference !== 0) await insertAdjustment(writeContext, account, reconciliation, difference);
-    await markClearancesReconciled(writeContext, account, reconciliation);
+    await deferLaterClearances(writeContext, reconciliation);
+    await writeContext.database.insertInto('reconciliations').values(reconciliation).execute();
     await deleteDraft(writeContext, accountId);
     await writeAuditEntries(writeContext, [
       { entityType: 'reconciliations', entityId: reconciliation.id, action: 'create', after: reconciliation },
@@ -114,13 +98,7 @@ export function undoLastReconciliation(context: CoreContext, accountId: string):
 
     const adjustments = database.selectFrom('transactions').selectAll().where('sourceRef', '=', last.id);
     await markTransactionsVoid(writeContext, await adjustments.execute());
-    const releaseClearances = isCountedAccount(account)
-      ? database.deleteFrom('clearances').where('reconciliationId', '=', last.id)
-      : database
-          .updateTable('clearances')
-          .set({ reconciliationId: null })
-          .where('reconciliationId', '=', last.id);
-    await releaseClearances.execute();
+    await releaseClearances(writeContext, account, last);
     await database.deleteFrom('reconciliations').where('id', '=', last.id).execute();
     await writeDraft(writeContext, {
       accountId,

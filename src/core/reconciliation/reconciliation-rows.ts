@@ -6,7 +6,7 @@ import { HISTORY_PAGE_SIZE, type HistoryCursor } from '@/core/ledger/history';
 import { type TransactionView, VIEW_COLUMNS, VIEW_TABLES } from '@/core/ledger/transaction-views';
 import { requireMaster } from '@/core/masters/master-records';
 
-import { buildEntryConditions, selectAccountEntries } from './account-entries';
+import { buildEntryConditions, selectEntriesWithClearances } from './account-entries';
 import { findDraft } from './drafts';
 
 export interface ReconciliationRow extends TransactionView {
@@ -36,7 +36,7 @@ export async function getReconciliationPage(
     : sql`true`;
   const page = sql<{ sequence: number; netAmount: Money; isCleared: boolean }>`(
     select entries.sequence, entries.netAmount, ${isCleared} as isCleared
-    from ${selectAccountEntries(account)} where ${isAfterCursor} and ${isListed}
+    from ${selectEntriesWithClearances(account)} where ${isAfterCursor} and ${isListed}
     order by entries.date, entries.sequence limit ${sql.lit(HISTORY_PAGE_SIZE + 1)}
   )`;
   const { rows } = await sql<ReconciliationRow>`

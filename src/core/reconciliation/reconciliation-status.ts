@@ -5,6 +5,8 @@ import type { CoreContext } from '@/core/common/context';
 import { type AccountWithBalance, listAccountBalances } from '@/core/ledger/balances';
 import { IS_ACTIVE } from '@/core/ledger/transaction-sql';
 
+import { RECONCILIATION_JOIN } from './account-entries';
+
 export type ReconciliationStatus = 'uncleared' | 'cleared' | 'reconciled';
 
 /** One side of a transaction. A transfer has two. */
@@ -37,7 +39,7 @@ export async function listReconciliationStatuses(
     left join clearances on clearances.transactionSequence = transactions.sequence
       and clearances.accountId = accounts.id
       and clearances.netAmount = iif(type = 'income' or toAccountId = accounts.id, amount, -amount)
-    left join reconciliations on reconciliations.id = clearances.reconciliationId
+    ${RECONCILIATION_JOIN}
     where transactions.id = ${transactionId}
       and ${IS_ACTIVE} and transactions.date >= accounts.openingDate
     order by accounts.id = toAccountId

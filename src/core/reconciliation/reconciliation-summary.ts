@@ -7,7 +7,7 @@ import { requireMaster } from '@/core/masters/master-records';
 import type { Account } from '@/db/tables/masters';
 import type { Reconciliation, ReconciliationDraft } from '@/db/tables/reconciliation';
 
-import { buildEntryConditions, IS_RECONCILED, selectAccountEntries } from './account-entries';
+import { buildEntryConditions, selectEntriesWithClearances } from './account-entries';
 import { findDraft, findLastReconciliation } from './drafts';
 
 export interface DraftSummary extends ReconciliationDraft {
@@ -44,26 +44,18 @@ async function getEntryTotals(
   account: Account,
   date: CalendarDate,
 ): Promise<EntryTotals> {
-  const { isListed, isCleared } = buildEntryConditions(account, date);
+  const { isReconciled, isListed, isCleared } = buildEntryConditions(account, date);
   const { rows } = await sql<EntryTotals>`
     select
-      total(entries.netAmount) filter (where ${IS_RECONCILED}) as reconciledTotal,
+      total(entries.netAmount) filter (where ${isReconciled}) as reconciledTotal,
       total(entries.netAmount) filter (where ${isCleared}) as clearedTotal,
       count(*) filter (where ${isCleared}) as clearedCount,
       total(entries.netAmount) filter (where ${isListed}) as listedTotal,
       count(*) filter (where ${isListed}) as listedCount,
       coalesce(max(entries.sequence), 0) as lastSequence
-    from ${selectAccountEntries(account)}
+    from ${selectEntriesWithClearances(account)}
   `.execute(context.database);
   return rows[0] as EntryTotals;
-}
-
-export async function summariseDraft(
-  context: CoreContext,
-  account: Account,
-  draft: ReconciliationDraft,
-): Promise<DraftSummary> {
-  return createDraftSummary(account, draft, await getEntryTotals(context, account, draft.date));
 }
 
 function createDraftSummary(account: Account, draft: ReconciliationDraft, totals: EntryTotals): DraftSummary {

@@ -156,6 +156,19 @@ describe('finishing', () => {
     expect(await listDraftRows(context)).toMatchObject([{ id: cheque.id, isCleared: false }]);
   });
 
+  test('keeps a tick that lies after its date for the next reconciliation', async () => {
+    const context = await createBankContext();
+    const expense = await insertExpense(context, { accountId: context.accountId, date: '2026-04-25' });
+    await startDraft(context, 10_000_00);
+    await tickTransaction(context, expense);
+    await startDraft(context, 10_000_00, '2026-04-24');
+
+    await finishReconciliation(context, { accountId: context.accountId });
+
+    await startDraft(context, 10_000_00);
+    expect(await listDraftRows(context)).toMatchObject([{ id: expense.id, isCleared: true }]);
+  });
+
   test.each([
     [9_950_00, -50_00, 'adjustmentExpense'],
     [10_050_00, 50_00, 'adjustmentIncome'],
@@ -235,6 +248,17 @@ describe('a cash count', () => {
     ]);
   });
 
+  test('reconciles an earlier transaction that was entered after the last count', async () => {
+    const context = await createCashContext();
+    await insertExpense(context, { amount: 300_00, date: '2026-04-10' });
+    await reconcileAll(context, 700_00, '2026-04-15');
+    await insertExpense(context, { amount: 50_00, date: '2026-04-05' });
+
+    await reconcileAll(context, 650_00);
+
+    expect((await getSummary(context)).changeSinceReconciliation).toBe(0);
+  });
+
   test('cannot be negative', async () => {
     const context = await createCashContext();
 
@@ -262,6 +286,21 @@ describe('undoing the last reconciliation', () => {
       lastReconciliation: { date: '2026-03-31' },
       draft: { date: '2026-04-30', balance: 9_700_00, clearedCount: 1, difference: 0 },
     });
+  });
+
+  test('reconciles the ticks set since when it is finished again', async () => {
+    const context = await createBankContext();
+    await reconcileAll(context, 10_000_00);
+    const expense = await insertExpense(context, { accountId: context.accountId, amount: 200_00 });
+    await startDraft(context, 9_800_00);
+    await tickTransaction(context, expense);
+
+    await undoLastReconciliation(context, context.accountId);
+
+    await finishReconciliation(context, { accountId: context.accountId, adjustment: 200_00 });
+    expect(await listReconciliationStatuses(context, expense.id)).toMatchObject([
+      { reconciliationStatus: 'reconciled' },
+    ]);
   });
 
   test('voids its adjustment', async () => {

@@ -1,5 +1,3 @@
-import type { Generated, Selectable } from 'kysely';
-
 /** What the bank's records, or a cash count, show for an account at the end of `date`. */
 export interface StatedBalance {
   accountId: string;
@@ -13,14 +11,12 @@ export interface ReconciliationDraft extends StatedBalance {
   importBatchId: string | null;
 }
 
-interface ReconciliationTable extends StatedBalance {
-  /** Finishing order. */
-  sequence: Generated<number>;
+export interface Reconciliation extends StatedBalance {
   id: string;
+  /** Counts the account's reconciliations from 1, in finishing order. */
+  number: number;
   createdAt: string;
 }
-
-export type Reconciliation = Selectable<ReconciliationTable>;
 
 /**
  * A tick on one side of a transaction. It applies only while the transaction is active and changes the balance
@@ -32,8 +28,11 @@ interface Clearance {
   transactionSequence: number;
   netAmount: number;
   clearedDate: string;
-  /** Null until a reconciliation that counts the tick is finished. */
-  reconciliationId: string | null;
+  /**
+   * The `number` of the reconciliation that counted the tick, or else of the account's next one. Finishing
+   * therefore reconciles the ticks without rewriting them.
+   */
+  reconciliationNumber: number;
   /** The statement import that set the tick; null when the user did. */
   importBatchId: string | null;
 }
@@ -59,7 +58,7 @@ interface StatementMapping {
 
 export interface ReconciliationTables {
   reconciliationDrafts: ReconciliationDraft;
-  reconciliations: ReconciliationTable;
+  reconciliations: Reconciliation;
   clearances: Clearance;
   statementLines: StatementLine;
   statementMappings: StatementMapping;

@@ -14,6 +14,7 @@ import {
 } from '@/core/ledger/write-transactions';
 import { listMasters, requireMaster } from '@/core/masters/master-records';
 import { isAdvanceCategory } from '@/core/masters/system-categories';
+import { selectNextNumber } from '@/core/reconciliation/account-entries';
 import { findLastReconciliation, writeDraft } from '@/core/reconciliation/drafts';
 import { insertRows } from '@/db/insert-rows';
 import { selectValues } from '@/db/select-values';
@@ -126,13 +127,17 @@ async function insertLines(
 }
 
 /** Ticks the transactions of the batch's lines. A tick that already applies stays the user's own. */
-async function insertLineClearances(context: WriteContext, importBatchId: string): Promise<void> {
+async function insertLineClearances(
+  context: WriteContext,
+  accountId: string,
+  importBatchId: string,
+): Promise<void> {
   await sql`
-    insert into clearances (transactionSequence, accountId, netAmount, clearedDate, importBatchId)
-    select transactionSequence, accountId, netAmount, date, importBatchId from statementLines
-    where importBatchId = ${importBatchId}
+    insert into clearances (transactionSequence, accountId, netAmount, clearedDate, importBatchId, reconciliationNumber)
+    select transactionSequence, accountId, netAmount, date, importBatchId, ${selectNextNumber(accountId)}
+    from statementLines where importBatchId = ${importBatchId}
     on conflict do update set netAmount = excluded.netAmount, clearedDate = excluded.clearedDate,
-      importBatchId = excluded.importBatchId, reconciliationId = null
+      importBatchId = excluded.importBatchId, reconciliationNumber = excluded.reconciliationNumber
     where netAmount != excluded.netAmount
   `.execute(context.database);
 }
@@ -183,7 +188,7 @@ export function commitStatement(
         .id;
       const batch = { accountId: account.id, importBatchId, masters: await loadMasters(writeContext) };
       await processInChunks(rows, CHUNK_SIZE, (chunk) => insertLines(writeContext, batch, chunk), onProgress);
-      await insertLineClearances(writeContext, importBatchId);
+      await insertLineClearances(writeContext, account.id, importBatchId);
     }
     await writeColumnMapping(writeContext, file);
 

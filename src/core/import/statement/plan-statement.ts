@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { addDays } from '@/core/common/calendar-date';
 import type { CoreContext } from '@/core/common/context';
 import type { DateRange } from '@/core/common/date-range';
-import { selectAccountEntries } from '@/core/reconciliation/account-entries';
+import { RECONCILIATION_JOIN, selectEntriesWithClearances } from '@/core/reconciliation/account-entries';
 import { selectValues } from '@/db/select-values';
 import type { Account } from '@/db/tables/masters';
 
@@ -43,10 +43,10 @@ async function listMatchCandidates(
   const { rows } = await sql<MatchCandidate>`
     select entries.sequence, entries.date, entries.netAmount, transactions.referenceKey, transactions.noteKey,
       people.nameKey as personKey, reconciliations.date as reconciledDate
-    from ${selectAccountEntries(account)}
+    from ${selectEntriesWithClearances(account)}
     cross join transactions on transactions.sequence = entries.sequence
     left join people on people.id = transactions.personId
-    left join reconciliations on reconciliations.id = clearances.reconciliationId
+    ${RECONCILIATION_JOIN}
     where entries.date between ${addDays(start, -CHEQUE_CLEARING_DAYS)} and ${addDays(end, LATE_ENTRY_DAYS)}
       and +entries.netAmount in ${selectValues(movements.map(({ netAmount }) => netAmount))}
       and not exists (select 1 from statementLines where statementLines.transactionSequence = entries.sequence

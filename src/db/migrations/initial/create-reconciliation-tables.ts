@@ -8,10 +8,9 @@ import {
   defineTable,
   extendType,
   INTEGER,
-  SEQUENCE,
+  ID,
   SIGNED_AMOUNT,
   TEXT,
-  UNIQUE_TEXT,
 } from '../column-builders';
 
 const ACCOUNT_ID = createReferenceType('accounts');
@@ -50,20 +49,24 @@ export async function createReconciliationTables(schema: SchemaModule): Promise<
   }).execute();
 
   await defineTable(schema, 'reconciliations', {
-    sequence: SEQUENCE,
-    id: UNIQUE_TEXT,
+    id: ID,
     accountId: ACCOUNT_ID,
+    number: INTEGER,
     date: DATE,
     balance: SIGNED_AMOUNT,
     createdAt: TEXT,
-  }).execute();
+  })
+    .addUniqueConstraint('uniqueReconciliationNumber', ['accountId', 'number'])
+    .execute();
 
   await defineTable(schema, 'clearances', {
-    transactionSequence: TRANSACTION_SEQUENCE,
+    // Not a foreign key, whose check reads the whole transactions table when all are ticked. A clearance applies
+    // only through a join to its transaction, and a transaction is never deleted.
+    transactionSequence: INTEGER,
     accountId: createReferenceType('accounts', 'cascade'),
     netAmount: SIGNED_AMOUNT,
     clearedDate: DATE,
-    reconciliationId: allowNull(createReferenceType('reconciliations')),
+    reconciliationNumber: INTEGER,
     importBatchId: allowNull(IMPORT_BATCH_ID),
   })
     .addPrimaryKeyConstraint('clearanceKey', ['transactionSequence', 'accountId'])
