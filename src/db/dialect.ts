@@ -11,6 +11,7 @@ import {
 
 import { StorageError } from './errors';
 import type { SqliteConnection, SqliteParameter } from './sqlite-connection';
+import { createCachingReader } from './statement-cache';
 
 const WRITE_QUERY_KINDS = new Set(['InsertQueryNode', 'UpdateQueryNode', 'DeleteQueryNode']);
 
@@ -19,12 +20,13 @@ function convertParameter(value: unknown): SqliteParameter {
 }
 
 function createConnection(sqlite: SqliteConnection): DatabaseConnection {
+  const readRows = createCachingReader(sqlite);
   return {
     async executeQuery<Row>({ sql, parameters, query }: CompiledQuery): Promise<QueryResult<Row>> {
       const values = parameters.map(convertParameter);
       const hasResultRows = !WRITE_QUERY_KINDS.has(query.kind) || ('returning' in query && query.returning);
       try {
-        if (hasResultRows) return { rows: await sqlite.getAllAsync<Row>(sql, values) };
+        if (hasResultRows) return { rows: await readRows<Row>(sql, values) };
         const { changes } = await sqlite.runAsync(sql, values);
         return { rows: [], numAffectedRows: BigInt(changes) };
       } catch (error) {

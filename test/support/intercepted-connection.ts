@@ -9,17 +9,32 @@ export interface InterceptedConnection extends SqliteConnection {
   interceptor: StatementInterceptor | null;
 }
 
+/** Returns `sqlite` with each execution of a statement passing through `interceptor`. */
+export function interceptStatements(
+  sqlite: SqliteConnection,
+  interceptor: StatementInterceptor,
+): SqliteConnection {
+  return {
+    ...sqlite,
+    getAllAsync: (sql, parameters) => interceptor(sql, () => sqlite.getAllAsync(sql, parameters)),
+    runAsync: (sql, parameters) => interceptor(sql, () => sqlite.runAsync(sql, parameters)),
+    async prepareAsync(sql) {
+      const statement = await sqlite.prepareAsync(sql);
+      return {
+        ...statement,
+        executeAsync: (parameters) => interceptor(sql, () => statement.executeAsync(parameters)),
+      };
+    },
+  };
+}
+
 /** A real SQLite connection that passes each statement through `interceptor` while one is set. */
 export function openInterceptedConnection(path?: string): InterceptedConnection {
-  const sqlite = openNodeSqliteConnection(path);
-  function runStatement<Value>(sql: string, execute: () => Promise<Value>): Promise<Value> {
-    return connection.interceptor ? connection.interceptor(sql, execute) : execute();
-  }
   const connection: InterceptedConnection = {
-    ...sqlite,
+    ...interceptStatements(openNodeSqliteConnection(path), (sql, execute) =>
+      connection.interceptor ? connection.interceptor(sql, execute) : execute(),
+    ),
     interceptor: null,
-    getAllAsync: (sql, parameters) => runStatement(sql, () => sqlite.getAllAsync(sql, parameters)),
-    runAsync: (sql, parameters) => runStatement(sql, () => sqlite.runAsync(sql, parameters)),
   };
   return connection;
 }

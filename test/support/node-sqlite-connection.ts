@@ -2,7 +2,7 @@ import { DatabaseSync } from 'node:sqlite';
 
 import type { SqliteConnection, SqliteParameter } from '@/db/sqlite-connection';
 
-/** `node:sqlite` behind the expo-sqlite methods. Like expo-sqlite, it prepares a statement on every call. */
+/** `node:sqlite` behind the expo-sqlite methods. As there, `getAllAsync` and `runAsync` prepare on every call. */
 export function openNodeSqliteConnection(path = ':memory:'): SqliteConnection {
   const database = new DatabaseSync(path);
   return {
@@ -11,6 +11,17 @@ export function openNodeSqliteConnection(path = ':memory:'): SqliteConnection {
     runAsync: async (source, parameters) => ({
       changes: Number(database.prepare(source).run(...parameters).changes),
     }),
+    async prepareAsync(source) {
+      const statement = database.prepare(source);
+      return {
+        async executeAsync<Row>(parameters: SqliteParameter[]) {
+          const rows = statement.all(...parameters) as Row[];
+          return { getAllAsync: async () => rows };
+        },
+        // Node finalises a statement when it is garbage-collected.
+        finalizeAsync: async () => {},
+      };
+    },
     isInTransactionAsync: async () => database.isTransaction,
     closeAsync: async () => database.close(),
   };

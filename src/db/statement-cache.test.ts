@@ -1,0 +1,60 @@
+import { openNodeSqliteConnection } from '@test/support/node-sqlite-connection';
+
+import { createCachingReader, MAX_CACHED_STATEMENT_COUNT } from './statement-cache';
+
+function createReader() {
+  const sqlite = openNodeSqliteConnection();
+  const preparedSources = [];
+  const finalisedSources = [];
+  const readRows = createCachingReader({
+    ...sqlite,
+    async prepareAsync(source) {
+      preparedSources.push(source);
+      return {
+        ...(await sqlite.prepareAsync(source)),
+        finalizeAsync: async () => void finalisedSources.push(source),
+      };
+    },
+  });
+  return { readRows, preparedSources, finalisedSources };
+}
+
+async function fillCache(readRows) {
+  for (let index = 0; index < MAX_CACHED_STATEMENT_COUNT; index += 1) await readRows(`select ${index}`, []);
+}
+
+test('prepares a repeated statement once and binds its new parameters', async () => {
+  const { readRows, preparedSources } = createReader();
+  await readRows('select ? as value', ['first']);
+
+  expect(await readRows('select ? as value', ['second'])).toMatchObject([{ value: 'second' }]);
+  expect(preparedSources).toHaveLength(1);
+});
+
+test('does not cache a pragma, which can take effect when it is compiled', async () => {
+  const { readRows, preparedSources } = createReader();
+
+  await readRows('pragma foreign_keys = on', []);
+
+  expect(preparedSources).toEqual([]);
+});
+
+test('finalises only the least recently used statement when the limit is exceeded', async () => {
+  const { readRows, finalisedSources } = createReader();
+  await fillCache(readRows);
+  await readRows('select 0', []);
+
+  await readRows("select 'another'", []);
+
+  expect(finalisedSources).toEqual(['select 1']);
+});
+
+test('finalises a statement that fails and prepares it again for the next call', async () => {
+  const { readRows, preparedSources, finalisedSources } = createReader();
+
+  await expect(readRows('select json(?)', ['{'])).rejects.toThrow('malformed JSON');
+  await readRows('select json(?)', ['{}']);
+
+  expect(finalisedSources).toHaveLength(1);
+  expect(preparedSources).toHaveLength(2);
+});

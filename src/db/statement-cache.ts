@@ -1,0 +1,38 @@
+import type { SqliteConnection, SqliteParameter, SqliteStatement } from './sqlite-connection';
+
+export const MAX_CACHED_STATEMENT_COUNT = 100;
+
+const SELECT_PATTERN = /^\s*select\b/;
+
+/**
+ * Returns `sqlite.getAllAsync`, except that the most recently used SELECT statements stay prepared. That saves
+ * compiling each again and, on a phone, two native calls.
+ */
+export function createCachingReader(sqlite: SqliteConnection): SqliteConnection['getAllAsync'] {
+  /** The idle statements by SQL text, least recently used first. */
+  const statements = new Map<string, SqliteStatement>();
+
+  async function storeStatement(source: string, statement: SqliteStatement): Promise<void> {
+    statements.set(source, statement);
+    for (const [oldestSource, oldestStatement] of statements) {
+      if (statements.size <= MAX_CACHED_STATEMENT_COUNT) return;
+      statements.delete(oldestSource);
+      await oldestStatement.finalizeAsync();
+    }
+  }
+
+  return async <Row>(source: string, parameters: SqliteParameter[]) => {
+    if (!SELECT_PATTERN.test(source)) return sqlite.getAllAsync<Row>(source, parameters);
+    const statement = statements.get(source) ?? (await sqlite.prepareAsync(source));
+    statements.delete(source);
+    let rows: Row[];
+    try {
+      rows = await (await statement.executeAsync<Row>(parameters)).getAllAsync();
+    } catch (error) {
+      await statement.finalizeAsync();
+      throw error;
+    }
+    await storeStatement(source, statement);
+    return rows;
+  };
+}
