@@ -4,10 +4,13 @@ import { formatFixedDecimal } from './decimal';
 export type CsvCell = string | number | null | { decimalText: string };
 
 const BYTE_ORDER_MARK = '\uFEFF';
-const LINE_ENDING = '\r\n';
+export const LINE_ENDING = '\r\n';
 
-/** Text that a spreadsheet would evaluate. Leading apostrophes also match, which makes escaping reversible. */
-const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
+/** A character class, for a regular expression or a GLOB, of what starts a formula in a spreadsheet. */
+export const FORMULA_CHARACTERS = '=+@\t\r-';
+
+/** Leading apostrophes also match, which makes escaping reversible. */
+const FORMULA_PATTERN = new RegExp(`^'*[${FORMULA_CHARACTERS}]`);
 
 /** Text that needs quotes under RFC 4180, or of which a reader would drop a character. */
 const QUOTED_TEXT_PATTERN = /[",\r\n\uFEFF]|^ | $/;
@@ -26,7 +29,7 @@ export function unescapeFormula(text: string): string {
   return text.startsWith("'") && FORMULA_PATTERN.test(text) ? text.slice(1) : text;
 }
 
-/** Papa Parse's `unparse` gives the same text, but takes longer than the rest of an export. */
+/** Papa Parse's `unparse` gives the same text, but takes longer than building a report. */
 export function formatCsvCell(cell: CsvCell): string {
   if (cell === null) return '';
   if (typeof cell !== 'string') return typeof cell === 'number' ? String(cell) : cell.decimalText;
@@ -34,14 +37,9 @@ export function formatCsvCell(cell: CsvCell): string {
   return QUOTED_TEXT_PATTERN.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
 }
 
-/** Returns a terminated line. Each of `cellTexts` must be a result of `formatCsvCell` or need no escaping. */
-export function formatCsvLine(cellTexts: readonly string[]): string {
-  return cellTexts.join(',') + LINE_ENDING;
-}
-
 /** Returns `rows` as terminated lines, to append to the result of `formatCsvFile`. */
 export function formatCsvRows(rows: readonly (readonly CsvCell[])[]): string {
-  return rows.map((row) => formatCsvLine(row.map(formatCsvCell))).join('');
+  return rows.map((row) => row.map(formatCsvCell).join(',') + LINE_ENDING).join('');
 }
 
 /** Returns `rows` after a byte-order mark, without which Excel does not read the file as UTF-8. */

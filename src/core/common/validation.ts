@@ -37,12 +37,12 @@ export function createMessage(code: ErrorCode, params?: AppError['params']): Rec
 const REQUIRED = createMessage('required');
 const INVALID_VALUE = createMessage('invalidValue');
 
-/** Trimmed text; blank text becomes null. */
+/** Trimmed text without NUL characters, at which SQLite's functions and iOS end a text. Blank text becomes null. */
 export function defineOptionalText(
   maxLength = MAX_NAME_LENGTH,
 ): StringSchema<string | null, object, null, 'd'> {
   return string()
-    .transform((value: string | null) => value?.trim() || null)
+    .transform((value: string | null) => value?.replaceAll('\0', '').trim() || null)
     .max(maxLength, createMessage('textTooLong', { maxLength }))
     .nullable()
     .defined()

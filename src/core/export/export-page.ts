@@ -4,47 +4,38 @@ import type { CalendarDate } from '@/core/common/calendar-date';
 import type { CoreContext } from '@/core/common/context';
 import { buildFilterCondition, type TransactionFilter } from '@/core/ledger/transaction-filter';
 
-import type { StoredValue } from './transaction-columns';
-
 /** The key of a row in export order. */
 export interface RowKey {
   date: CalendarDate;
   sequence: number;
 }
 
-/** Precedes the key of every row. */
+/** No row's key precedes this one. */
 export const FIRST_KEY: RowKey = { date: '', sequence: 0 };
 
 /** Consecutive rows of a filter, oldest first. */
 export interface ExportRange {
-  offset: number;
+  startKey: RowKey;
   rowCount: number;
 }
 
-interface PageRequest extends ExportRange {
-  filter: TransactionFilter;
-  expressions: RawBuilder<unknown>[];
-  /** `offset` counts from the row after this one. */
-  previousKey: RowKey;
+/** The WHERE, ORDER BY and LIMIT clauses that select `range` of `filter` from `transactions`. */
+export function buildRangeClauses(
+  filter: TransactionFilter,
+  { startKey, rowCount }: ExportRange,
+): RawBuilder<unknown> {
+  return sql`where ${buildFilterCondition(filter)} and (date, sequence) >= (${startKey.date}, ${startKey.sequence})
+    order by date, sequence limit ${sql.lit(rowCount)}`;
 }
 
-/**
- * Each row holds the values of `expressions`, then its date and sequence.
- * The page is read as one JSON text, which crosses from SQLite
- * to JavaScript faster than rows do.
- */
-export async function readExportPage<Row extends unknown[] = (StoredValue | null)[]>(
+/** Returns the key of the row of `filter` that follows `range`, or null if there is none. */
+export async function findNextKey(
   context: CoreContext,
-  { filter, expressions, previousKey, offset, rowCount }: PageRequest,
-): Promise<{ rows: Row[]; lastKey: RowKey }> {
-  const result = await sql<{ json: string | null }>`
-    select '[' || group_concat(rowJson) || ']' as json
-    from (select json_array(${sql.join(expressions)}, date, sequence) as rowJson from transactions
-      where ${buildFilterCondition(filter)} and (date, sequence) > (${previousKey.date}, ${previousKey.sequence})
-      order by date, sequence limit ${sql.lit(rowCount)} offset ${sql.lit(offset)})`.execute(
-    context.database,
-  );
-  const rows = JSON.parse(result.rows[0]?.json ?? '[]') as Row[];
-  const [date, sequence] = rows.at(-1)?.slice(expressions.length) ?? [];
-  return { rows, lastKey: { date, sequence } as RowKey };
+  filter: TransactionFilter,
+  { startKey, rowCount }: ExportRange,
+): Promise<RowKey | null> {
+  const { rows } = await sql<RowKey>`
+    select date, sequence from transactions ${buildRangeClauses(filter, { startKey, rowCount: 1 })}
+    offset ${sql.lit(rowCount)}`.execute(context.database);
+  return rows[0] ?? null;
 }

@@ -3,15 +3,14 @@ import { type RawBuilder, sql } from 'kysely';
 import type { CalendarDate } from '@/core/common/calendar-date';
 import type { CoreContext } from '@/core/common/context';
 import type { TransactionFilter } from '@/core/ledger/transaction-filter';
+import { REFERENCE_FIELDS, REFERENCE_TABLES } from '@/core/ledger/transaction-references';
 
-import { type ExportRange, FIRST_KEY, readExportPage } from './export-page';
-import { type ExportColumn, listExportColumns } from './transaction-columns';
-import { formatHeader } from './transactions-csv';
+import { buildRangeClauses, type ExportRange, findNextKey, FIRST_KEY, type RowKey } from './export-page';
+import { loadMasterLabels, type MasterLabels } from './master-labels';
+import { EXPORT_COLUMNS, HEADER_TEXT } from './transaction-columns';
 
-const PAGE_ROW_COUNT = 5000;
-
-/** The most that a cell adds to its text: a delimiter or line ending, with quotes and an apostrophe or `0.00`. */
-const MAX_CELL_OVERHEAD_BYTE_COUNT = 6;
+/** The most that a line holds besides stored text and labels: numbers, verbatim cells, quotes and delimiters. */
+const MAX_LINE_OVERHEAD_BYTE_COUNT = 128;
 
 export interface ExportPart extends ExportRange {
   startDate: CalendarDate;
@@ -23,16 +22,25 @@ export interface PartLimits {
   byteCount: number;
 }
 
+interface RangeSummary extends Omit<ExportPart, 'startKey'> {
+  maxByteCount: number;
+}
+
+function countBytes(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
 /** An upper bound of the UTF-8 length of a row's line. Stored text counts twice, because quotes are doubled. */
-function selectMaxLineByteCount(columns: ExportColumn[]): RawBuilder<number> {
-  const fixedByteCount = columns.reduce(
-    (sum, { maxLabelByteCount = 0 }) => sum + maxLabelByteCount + MAX_CELL_OVERHEAD_BYTE_COUNT,
-    0,
+function selectMaxLineByteCount(labels: MasterLabels): RawBuilder<number> {
+  let fixedByteCount = MAX_LINE_OVERHEAD_BYTE_COUNT;
+  for (const field of REFERENCE_FIELDS) {
+    const rows = labels[REFERENCE_TABLES[field]];
+    fixedByteCount += rows.reduce((maximum, [, cellText]) => Math.max(maximum, countBytes(cellText)), 0);
+  }
+  const textByteCounts = EXPORT_COLUMNS.filter(({ kind }) => kind === 'text').map(
+    ({ source }) => `coalesce(octet_length(${source}), 0)`,
   );
-  const storedByteCounts = columns
-    .filter(({ maxLabelByteCount }) => maxLabelByteCount === undefined)
-    .map(({ source }) => sql`coalesce(octet_length(${sql.ref(source)}), 0)`);
-  return sql`${sql.lit(fixedByteCount)} + 2 * (${sql.join(storedByteCounts, sql` + `)})`;
+  return sql.raw(`${fixedByteCount} + 2 * (${textByteCounts.join(' + ')})`);
 }
 
 /** Splits the rows of `filter` into parts whose files are within `limits`. */
@@ -41,30 +49,27 @@ export async function listExportParts(
   filter: TransactionFilter,
   limits: PartLimits,
 ): Promise<ExportPart[]> {
-  const columns = await listExportColumns(context);
-  const headerByteCount = new TextEncoder().encode(formatHeader(columns)).length;
+  const maxLineByteCount = selectMaxLineByteCount(await loadMasterLabels(context));
+  const availableByteCount = limits.byteCount - countBytes(HEADER_TEXT);
+
+  /** Returns `range`, shortened until it fits `availableByteCount`. Its `rowCount` is 0 if it has no row. */
+  async function fitPart(range: ExportRange): Promise<ExportPart> {
+    const { rows } = await sql<RangeSummary>`
+      select count(*) as rowCount, min(date) as startDate, max(date) as endDate, total(byteCount) as maxByteCount
+      from (select date, ${maxLineByteCount} as byteCount from transactions ${buildRangeClauses(filter, range)})
+    `.execute(context.database);
+    const { maxByteCount, ...summary } = rows[0] as RangeSummary;
+    if (maxByteCount <= availableByteCount || summary.rowCount <= 1) return { ...range, ...summary };
+    const rowCount = Math.floor((summary.rowCount * availableByteCount) / maxByteCount);
+    return fitPart({ ...range, rowCount: Math.max(rowCount, 1) });
+  }
+
   const parts: ExportPart[] = [];
-  let partByteCount = 0;
-
-  function addRow([byteCount, date]: [number, CalendarDate]): void {
-    let part = parts.at(-1);
-    if (!part || part.rowCount >= limits.rowCount || partByteCount + byteCount > limits.byteCount) {
-      part = { offset: part ? part.offset + part.rowCount : 0, rowCount: 0, startDate: date, endDate: date };
-      parts.push(part);
-      partByteCount = headerByteCount;
-    }
-    part.rowCount += 1;
-    part.endDate = date;
-    partByteCount += byteCount;
+  let startKey: RowKey | null = FIRST_KEY;
+  while (startKey) {
+    const part = await fitPart({ startKey, rowCount: limits.rowCount });
+    if (part.rowCount > 0) parts.push(part);
+    startKey = await findNextKey(context, filter, part);
   }
-
-  const expressions = [selectMaxLineByteCount(columns)];
-  const request = { filter, expressions, offset: 0, rowCount: PAGE_ROW_COUNT };
-  let previousKey = FIRST_KEY;
-  for (;;) {
-    const page = await readExportPage<[number, CalendarDate]>(context, { ...request, previousKey });
-    page.rows.forEach(addRow);
-    if (page.rows.length < PAGE_ROW_COUNT) return parts;
-    previousKey = page.lastKey;
-  }
+  return parts;
 }

@@ -1,95 +1,65 @@
-import type { CoreContext } from '@/core/common/context';
-import { formatCsvCell } from '@/core/common/csv-text';
-import { getCurrency } from '@/core/common/currency';
-import { formatFixedDecimal } from '@/core/common/decimal';
-import { formatQuantity } from '@/core/ledger/quantity';
-import { listMasters } from '@/core/masters/master-records';
-import { getPersonLabel } from '@/core/masters/people';
-import { requireOrganisation } from '@/core/settings/organisation';
+import { type RawBuilder, sql } from 'kysely';
+
+import { formatCsvFile, LINE_ENDING } from '@/core/common/csv-text';
+import { QUANTITY_DECIMALS } from '@/core/ledger/quantity';
+import { REFERENCE_FIELDS, REFERENCE_TABLES } from '@/core/ledger/transaction-references';
 import type { Transaction } from '@/db/tables/ledger';
-import type { CostCentre, MasterTable, MasterTables } from '@/db/tables/masters';
 
-export type StoredValue = string | number;
+import { buildDecimalCell, buildFixedDecimalCell, buildTextCell } from './csv-cell-sql';
+import { getLabelTable } from './master-labels';
 
-export interface ExportColumn {
+/** `verbatim` is for the columns whose CHECK constraint admits nothing that needs escaping. */
+type CellKind = 'verbatim' | 'text' | 'label' | 'amount' | 'quantity';
+
+interface ExportColumn {
   header: string;
   source: keyof Transaction;
-  /** Returns the escaped text of the cell. It is not called for null. */
-  formatValue: (value: StoredValue) => string;
-  /** For a column of master ids: the UTF-8 length of the longest cell. */
-  maxLabelByteCount?: number;
-}
-
-type LabelFormat = Pick<ExportColumn, 'formatValue' | 'maxLabelByteCount'>;
-
-/** Looking names up here takes half the time of joining the masters in SQL, and escapes each name once. */
-async function createLabelFormat<Table extends MasterTable>(
-  context: CoreContext,
-  table: Table,
-  getLabel: (record: MasterTables[Table], records: MasterTables[Table][]) => string = ({ name }) => name,
-): Promise<LabelFormat> {
-  const records = await listMasters(context, table);
-  const labels = new Map<StoredValue, string>(
-    records.map((record) => [record.id, formatCsvCell(getLabel(record, records))]),
-  );
-  const encoder = new TextEncoder();
-  return {
-    formatValue: (id) => labels.get(id) ?? '',
-    maxLabelByteCount: [...labels.values()].reduce(
-      (maximum, label) => Math.max(maximum, encoder.encode(label).length),
-      0,
-    ),
-  };
-}
-
-/** A name that two cost centres share is written as `Name (code)`, which the importer reads. */
-function getCostCentreLabel({ id, name, nameKey, code }: CostCentre, costCentres: CostCentre[]): string {
-  const isShared = costCentres.some((other) => other.nameKey === nameKey && other.id !== id);
-  return isShared ? `${name} (${code})` : name;
+  kind: CellKind;
 }
 
 /** The 12 import columns, then those that the importer treats as optional. */
-export async function listExportColumns(context: CoreContext): Promise<ExportColumn[]> {
-  const { decimals } = getCurrency((await requireOrganisation(context)).currencyCode);
-  const accountFormat = await createLabelFormat(context, 'accounts');
-  // `String` is for the columns whose CHECK constraint admits nothing that needs escaping.
-  return [
-    { header: 'date', source: 'date', formatValue: String },
-    { header: 'type', source: 'type', formatValue: String },
-    {
-      header: 'amount',
-      source: 'amount',
-      formatValue: (value) => formatFixedDecimal(Number(value), decimals),
-    },
-    { header: 'account', source: 'accountId', ...accountFormat },
-    { header: 'to_account', source: 'toAccountId', ...accountFormat },
-    { header: 'category', source: 'categoryId', ...(await createLabelFormat(context, 'categories')) },
-    {
-      header: 'subcategory',
-      source: 'subcategoryId',
-      ...(await createLabelFormat(context, 'subcategories')),
-    },
-    { header: 'party', source: 'personId', ...(await createLabelFormat(context, 'people', getPersonLabel)) },
-    {
-      header: 'cost_centre',
-      source: 'costCentreId',
-      ...(await createLabelFormat(context, 'costCentres', getCostCentreLabel)),
-    },
-    { header: 'zone', source: 'zoneId', ...(await createLabelFormat(context, 'zones')) },
-    { header: 'reference', source: 'reference', formatValue: formatCsvCell },
-    { header: 'note', source: 'note', formatValue: formatCsvCell },
-    {
-      header: 'asset_tag',
-      source: 'assetId',
-      ...(await createLabelFormat(context, 'assets', ({ tag }) => tag)),
-    },
-    {
-      header: 'quantity',
-      source: 'quantityThousandths',
-      formatValue: (value) => formatQuantity(Number(value)),
-    },
-    { header: 'unit', source: 'unit', formatValue: formatCsvCell },
-    { header: 'id', source: 'id', formatValue: formatCsvCell },
-    { header: 'status', source: 'status', formatValue: String },
-  ];
+export const EXPORT_COLUMNS: ExportColumn[] = [
+  { header: 'date', source: 'date', kind: 'verbatim' },
+  { header: 'type', source: 'type', kind: 'verbatim' },
+  { header: 'amount', source: 'amount', kind: 'amount' },
+  { header: 'account', source: 'accountId', kind: 'label' },
+  { header: 'to_account', source: 'toAccountId', kind: 'label' },
+  { header: 'category', source: 'categoryId', kind: 'label' },
+  { header: 'subcategory', source: 'subcategoryId', kind: 'label' },
+  { header: 'party', source: 'personId', kind: 'label' },
+  { header: 'cost_centre', source: 'costCentreId', kind: 'label' },
+  { header: 'zone', source: 'zoneId', kind: 'label' },
+  { header: 'reference', source: 'reference', kind: 'text' },
+  { header: 'note', source: 'note', kind: 'text' },
+  { header: 'asset_tag', source: 'assetId', kind: 'label' },
+  { header: 'quantity', source: 'quantityThousandths', kind: 'quantity' },
+  { header: 'unit', source: 'unit', kind: 'text' },
+  { header: 'id', source: 'id', kind: 'verbatim' },
+  { header: 'status', source: 'status', kind: 'verbatim' },
+];
+
+export const HEADER_TEXT = formatCsvFile([EXPORT_COLUMNS.map(({ header }) => header)]);
+
+/** Joins the tables of `runWithLabelTables` to `transactions`. */
+export const LABEL_JOINS = sql.raw(
+  REFERENCE_FIELDS.map(
+    (field) =>
+      `left join ${getLabelTable(REFERENCE_TABLES[field])} as ${field}Label on ${field}Label.masterId = ${field}`,
+  ).join(' '),
+);
+
+/**
+ * The terminated line of a transaction, for a query with `LABEL_JOINS`. SQLite builds it in less time than
+ * JavaScript takes to receive the columns, and on a phone it does so off the JavaScript thread.
+ */
+export function selectLineText(currencyDecimals: number): RawBuilder<string> {
+  const cellBuilders: Record<CellKind, (source: string) => string> = {
+    verbatim: (source) => source,
+    text: buildTextCell,
+    label: (source) => `${source}Label.label`,
+    amount: (source) => buildFixedDecimalCell(source, currencyDecimals),
+    quantity: (source) => buildDecimalCell(source, QUANTITY_DECIMALS),
+  };
+  const cells = EXPORT_COLUMNS.map(({ source, kind }) => cellBuilders[kind](source));
+  return sql`concat(${sql.raw(cells.join(", ',', "))}, ${LINE_ENDING})`;
 }

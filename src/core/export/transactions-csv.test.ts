@@ -1,10 +1,14 @@
+import * as fc from 'fast-check';
 import Papa from 'papaparse';
 
 import { addDays } from '@/core/common/calendar-date';
+import { escapeFormula } from '@/core/common/csv-text';
 import { unwrapResult } from '@/core/common/result';
 import { MAX_NOTE_LENGTH } from '@/core/common/validation';
 import { IMPORT_LIMITS, MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from '@/core/import/limits';
 import { voidTransaction } from '@/core/ledger/transaction-commands';
+import { updateOrganisation } from '@/core/settings/organisation';
+import { StorageError } from '@/db/errors';
 import { insertRows } from '@/db/insert-rows';
 import {
   insertAccount,
@@ -73,7 +77,7 @@ test('writes every column of an expense', async () => {
   });
 
   expect((await exportText(context)).split('\r\n')[1]).toBe(
-    `2026-04-30,expense,1200.50,Cash,,Fuel,Diesel,Ramesh (Wadi),Rice,North,B7,डीज़ल,T1,12.5,litre,${id},active`,
+    `2026-04-30,expense,1200.50,Cash,,Fuel,Diesel,Ramesh (Wadi),Rice,North,"B7","डीज़ल",T1,12.5,"litre",${id},active`,
   );
 });
 
@@ -167,7 +171,7 @@ test.each([
   const { context } = await createLargeLedger(200);
   await context.database.updateTable(table).set(values).execute();
 
-  const parts = await listExportParts(context, {}, { rowCount: Infinity, byteCount: 20_000 });
+  const parts = await listExportParts(context, {}, { rowCount: MAX_IMPORT_ROW_COUNT, byteCount: 20_000 });
 
   expect(Math.max(...(await listPartByteCounts(context, parts)))).toBeLessThanOrEqual(20_000);
 });
@@ -175,9 +179,87 @@ test.each([
 test('holds each row once in parts that are split by size', async () => {
   const { context, ids } = await createLargeLedger();
 
-  const parts = await listExportParts(context, {}, { rowCount: Infinity, byteCount: 100_000 });
+  const parts = await listExportParts(context, {}, { rowCount: MAX_IMPORT_ROW_COUNT, byteCount: 100_000 });
 
   const partRows = await Promise.all(parts.map((part) => exportRows(context, {}, part)));
   expect(partRows.length).toBeGreaterThan(1);
   expect(partRows.flat().map(({ id }) => id)).toEqual(ids);
+});
+
+test('escapes any note so that it is read back unchanged and never as a formula', async () => {
+  const context = await createTestContext();
+  await insertExpense(context);
+  const notes = fc.string({ unit: fc.constantFrom(...'\'"=+-@%,;\\\t\r\n 1aAक'), minLength: 1 });
+
+  await fc.assert(
+    fc.asyncProperty(notes, async (note) => {
+      await context.database.updateTable('transactions').set({ note }).execute();
+      const { data } = Papa.parse(await exportText(context), {
+        header: true,
+        delimiter: ',',
+        newline: '\r\n',
+      });
+      expect(data[0].note).toBe(escapeFormula(note));
+    }),
+    { seed: 1, numRuns: 300 },
+  );
+});
+
+test.each([
+  ['INR', 5, '0.05'],
+  ['INR', 1e12, '10000000000.00'],
+  ['JPY', 1200, '1200'],
+  ['KWD', 1005, '1.005'],
+])('writes the %s amount %i as %s', async (currencyCode, amount, expectedText) => {
+  const context = await createTestContext();
+  unwrapResult(await updateOrganisation(context, { currencyCode }));
+  await insertExpense(context, { amount });
+
+  expect(await exportRows(context)).toMatchObject([{ amount: expectedText }]);
+});
+
+test.each([
+  [600_000, '600'],
+  [1, '0.001'],
+  [10_050, '10.05'],
+])('writes the quantity of %i thousandths as %s', async (quantityThousandths, expectedText) => {
+  const context = await createTestContext();
+  await insertExpense(context, { quantityThousandths });
+
+  expect(await exportRows(context)).toMatchObject([{ quantity: expectedText }]);
+});
+
+test('writes no NUL character, at which iOS would cut off the following rows', async () => {
+  const { context } = await createLargeLedger(3);
+  await context.database.updateTable('transactions').set({ note: 'a\0b' }).execute();
+
+  expect(await exportText(context)).not.toContain('\0');
+});
+
+test('writes the whole of a note that was entered with a NUL character', async () => {
+  const context = await createTestContext();
+  await insertExpense(context, { note: 'seed\0 bags' });
+
+  expect(await exportRows(context)).toMatchObject([{ note: 'seed bags' }]);
+});
+
+test('exports again after a failed export', async () => {
+  const { context, ids } = await createLargeLedger(3);
+  const appendText = jest
+    .fn()
+    .mockResolvedValueOnce(undefined)
+    .mockRejectedValue(new Error('storage is full'));
+  await expect(writeTransactionsCsv(context, { filter: {} }, { uri: '', appendText })).rejects.toThrow(
+    'full',
+  );
+
+  expect((await exportRows(context)).map(({ id }) => id)).toEqual(ids);
+});
+
+test('refuses to store an id that the export would have to escape', async () => {
+  const { context } = await createLargeLedger(1);
+
+  await expect(context.database.updateTable('transactions').set({ id: '=A1' }).execute()).rejects.toThrow(
+    StorageError,
+  );
 });

@@ -1,35 +1,37 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { CoreContext } from '@/core/common/context';
-import { formatCsvFile, formatCsvLine } from '@/core/common/csv-text';
 import type { WritableFile } from '@/core/common/devices/files';
 import type { ProgressListener } from '@/core/common/progress';
 import { buildFilterCondition, type TransactionFilter } from '@/core/ledger/transaction-filter';
+import { getBaseCurrency } from '@/core/settings/organisation';
 
-import { type ExportRange, FIRST_KEY, readExportPage } from './export-page';
-import { type ExportColumn, listExportColumns, type StoredValue } from './transaction-columns';
+import { buildRangeClauses, type ExportRange, findNextKey, FIRST_KEY, type RowKey } from './export-page';
+import { loadMasterLabels, runWithLabelTables } from './master-labels';
+import { HEADER_TEXT, LABEL_JOINS, selectLineText } from './transaction-columns';
 
-const CHUNK_ROW_COUNT = 1000;
+const CHUNK_ROW_COUNT = 2000;
 
-export function formatHeader(columns: ExportColumn[]): string {
-  return formatCsvFile([columns.map(({ header }) => header)]);
-}
-
-function formatRow(columns: ExportColumn[], values: (StoredValue | null)[]): string {
-  const cellTexts = columns.map(({ formatValue }, index) => {
-    const value = values[index] ?? null;
-    return value === null ? '' : formatValue(value);
-  });
-  return formatCsvLine(cellTexts);
-}
-
-async function countTransactions(context: CoreContext, filter: TransactionFilter): Promise<number> {
+async function getWholeRange(context: CoreContext, filter: TransactionFilter): Promise<ExportRange> {
   const { rowCount } = await context.database
     .selectFrom('transactions')
     .select(({ fn }) => fn.countAll<number>().as('rowCount'))
     .where(buildFilterCondition(filter))
     .executeTakeFirstOrThrow();
-  return rowCount;
+  return { startKey: FIRST_KEY, rowCount };
+}
+
+async function readLines(
+  context: CoreContext,
+  lineText: RawBuilder<string>,
+  filter: TransactionFilter,
+  range: ExportRange,
+): Promise<string> {
+  const { rows } = await sql<{ text: string | null }>`
+    select group_concat(line, '') as text
+    from (select ${lineText} as line from transactions ${LABEL_JOINS} ${buildRangeClauses(filter, range)})
+  `.execute(context.database);
+  return rows[0]?.text ?? '';
 }
 
 /** Writes the rows of `filter`, or only those of `range`, oldest first and from one snapshot. */
@@ -41,26 +43,23 @@ export function writeTransactionsCsv(
 ): Promise<void> {
   return context.database.transaction().execute(async (database) => {
     const snapshot = { ...context, database };
-    const columns = await listExportColumns(snapshot);
-    const totalCount = range?.rowCount ?? (await countTransactions(snapshot, filter));
-    const expressions = columns.map(({ source }) => sql.ref(source));
-    let previousKey = FIRST_KEY;
+    const lineText = selectLineText((await getBaseCurrency(snapshot)).decimals);
+    const { startKey: firstKey, rowCount: totalCount } = range ?? (await getWholeRange(snapshot, filter));
 
-    await file.appendText(formatHeader(columns));
-    for (let rowIndex = 0; rowIndex < totalCount; rowIndex += CHUNK_ROW_COUNT) {
-      const offset = rowIndex === 0 ? (range?.offset ?? 0) : 0;
-      const rowCount = Math.min(CHUNK_ROW_COUNT, totalCount - rowIndex);
-      const { rows, lastKey } = await readExportPage(snapshot, {
-        filter,
-        expressions,
-        previousKey,
-        offset,
-        rowCount,
-      });
-      if (rows.length === 0) return;
-      await file.appendText(rows.map((values) => formatRow(columns, values)).join(''));
-      previousKey = lastKey;
-      onProgress?.({ completedCount: rowIndex + rowCount, totalCount });
-    }
+    await file.appendText(HEADER_TEXT);
+    await runWithLabelTables(database, await loadMasterLabels(snapshot), async () => {
+      let startKey: RowKey | null = firstKey;
+      let completedCount = 0;
+      while (startKey && completedCount < totalCount) {
+        const chunk: ExportRange = {
+          startKey,
+          rowCount: Math.min(CHUNK_ROW_COUNT, totalCount - completedCount),
+        };
+        await file.appendText(await readLines(snapshot, lineText, filter, chunk));
+        startKey = await findNextKey(snapshot, filter, chunk);
+        completedCount += chunk.rowCount;
+        onProgress?.({ completedCount, totalCount });
+      }
+    });
   });
 }

@@ -14,11 +14,17 @@ import {
   createReferenceType,
   DATE,
   defineTable,
+  extendType,
   POSITIVE_AMOUNT,
   SEQUENCE,
   TEXT,
   UNIQUE_TEXT,
 } from '../column-builders';
+
+/** The CSV export writes an id without escaping it. */
+const TRANSACTION_ID = extendType(UNIQUE_TEXT, (column) =>
+  column.check(sql`id not glob '*[^0-9a-z-]*' and id not glob '-*' and length(id) <= 36`),
+);
 
 const INDEXES = [
   // History pages, whose key is (date, sequence). The other columns let a search skip a row without reading it.
@@ -46,7 +52,7 @@ const INDEXES = [
 export async function createLedgerTables(schema: SchemaModule): Promise<void> {
   await defineTable(schema, 'transactions', {
     sequence: SEQUENCE,
-    id: UNIQUE_TEXT,
+    id: TRANSACTION_ID,
     type: createEnumType(TRANSACTION_TYPES),
     date: DATE,
     amount: POSITIVE_AMOUNT,
