@@ -24,6 +24,7 @@ import { Text } from '@/ui/text';
 import {
   AllocationAndNoteFields,
   DateAndAccountFields,
+  ReferenceField,
   useOutstandingAmount,
   WorkerField,
 } from './entry-fields';
@@ -31,11 +32,13 @@ import { EntryFormScreen } from './entry-form-screen';
 import {
   type EntryRouteParams,
   type EntryValues,
+  hasAllocation,
   loadNewEntryValues,
   loadSavedEntryValues,
 } from './entry-values';
 
 type AdvanceParams = EntryRouteParams & { instalment?: string };
+type AdvanceEditorProps = { params: AdvanceParams; isInitiallyDirty?: boolean };
 type AdvanceFormState = { advance: AdvanceView | null; defaultValues: EntryValues };
 
 async function loadFormState(
@@ -55,22 +58,32 @@ export function AdvanceEditorScreen(): ReactNode {
   return <AdvanceEditor params={useLocalSearchParams<AdvanceParams>()} />;
 }
 
-export function AdvanceEditor({ params }: { params: AdvanceParams }): ReactNode {
+export function AdvanceEditor(props: AdvanceEditorProps): ReactNode {
+  const { params } = props;
   const { t } = useTranslation();
   const currency = useCurrency();
   const query = useCoreQuery(['advanceForm', params], (context) => loadFormState(context, params, currency));
   const title = t(params.id ? 'advances.editor.editTitle' : 'advances.editor.newTitle');
   return (
     <QueryScreen query={query} variant="modal" title={title}>
-      {(state) => <AdvanceForm {...state} title={title} />}
+      {(state) => <AdvanceForm {...props} {...state} title={title} />}
     </QueryScreen>
   );
 }
 
-function AdvanceForm({ advance, defaultValues, title }: AdvanceFormState & { title: string }): ReactNode {
+type AdvanceFormProps = AdvanceEditorProps & AdvanceFormState & { title: string };
+
+function AdvanceForm({
+  params,
+  isInitiallyDirty,
+  advance,
+  defaultValues,
+  title,
+}: AdvanceFormProps): ReactNode {
   const { t } = useTranslation();
   const { form, duplicatePrompt } = useCheckedForm({
     defaultValues,
+    isInitiallyDirty,
     isEdit: advance !== null,
     getMovement: ({ kind, date, accountId }) => ({ date, accountId: kind === 'cash' ? accountId : null }),
     command: (context, values, { parseMoney }, { allowsDuplicate }) =>
@@ -107,6 +120,7 @@ function AdvanceForm({ advance, defaultValues, title }: AdvanceFormState & { tit
       <WorkerField
         form={form}
         isReadOnly={isRecovered}
+        keepsAllocation={hasAllocation(params)}
         showsArchived={kind !== 'cash'}
         hint={
           !advance && outstandingAmount > 0
@@ -128,6 +142,7 @@ function AdvanceForm({ advance, defaultValues, title }: AdvanceFormState & { tit
         hint={t('advances.fields.instalmentHint')}
       />
       <AllocationAndNoteFields form={form} />
+      {kind === 'cash' && <ReferenceField form={form} />}
     </EntryFormScreen>
   );
 }

@@ -11,6 +11,9 @@ export type EntryEditorParams = {
   accountId?: string;
   amount?: Money;
   date?: CalendarDate;
+  zoneId?: string;
+  costCentreId?: string;
+  reference?: string;
   note?: string;
 };
 

@@ -26,15 +26,20 @@ export function useOutstandingAmount({ form }: EntryFormProps, excludedSettlemen
   return query.data ?? 0;
 }
 
-type WorkerFieldProps = EntryFormProps & { hint?: string; isReadOnly?: boolean; showsArchived?: boolean };
+type WorkerFieldProps = EntryFormProps & {
+  hint?: string;
+  isReadOnly?: boolean;
+  showsArchived?: boolean;
+  keepsAllocation?: boolean;
+};
 
-/** Choosing a worker also fills in their zone and cost centre. */
-export function WorkerField({ form, ...props }: WorkerFieldProps): ReactNode {
+/** Choosing a worker also fills in their zone and cost centre, unless `keepsAllocation` is true. */
+export function WorkerField({ form, keepsAllocation, ...props }: WorkerFieldProps): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
 
   async function fillAllocation(personId: string | null): Promise<void> {
-    if (!personId) return;
+    if (!personId || keepsAllocation) return;
     const { zoneId, costCentreId } = await resolveCostAllocation(services, personId);
     form.setValue('zoneId', zoneId);
     form.setValue('costCentreId', costCentreId);
@@ -94,5 +99,19 @@ export function AllocationAndNoteFields({ form }: EntryFormProps): ReactNode {
         placeholder={t('common.optional')}
       />
     </>
+  );
+}
+
+export function ReferenceField({ form }: EntryFormProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <FormTextField
+      form={form}
+      name="reference"
+      label={t('transactions.fields.reference')}
+      placeholder={t('common.optional')}
+      autoCapitalize="characters"
+      autoCorrect={false}
+    />
   );
 }

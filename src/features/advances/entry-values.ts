@@ -19,34 +19,43 @@ export type EntryValues = CostAllocation & {
   amount: string;
   date: CalendarDate;
   accountId: string | null;
+  /** Stored on the transaction, so only for an entry that moves money. */
+  reference: string | null;
   note: string | null;
   /** The advance form only, like `instalment`. */
   kind?: AdvanceKind;
   instalment?: string;
-  /** The labour transaction form only. */
-  reference?: string | null;
 };
 
 /** `EntryEditorParams` as a route delivers them. */
 export type EntryRouteParams = Partial<Record<keyof EntryEditorParams, string>>;
 
+/** True when `params` supply a zone or a cost centre, which then replace the worker's. */
+export function hasAllocation({ zoneId, costCentreId }: EntryRouteParams): boolean {
+  return Boolean(zoneId ?? costCentreId);
+}
+
 /** `personId` is dropped unless that person is a worker or still owes an advance. */
 export async function loadNewEntryValues(
   context: CoreContext,
-  { personId = '', accountId, amount, date = '', note }: EntryRouteParams,
+  params: EntryRouteParams,
   currency: Currency,
 ): Promise<EntryValues> {
+  const { personId = '', accountId, amount, date = '', zoneId = null, costCentreId = null } = params;
   const person = await findMaster(context, 'people', personId);
   const isEligible = person && (person.isWorker || (await getOutstandingAmount(context, { personId })) > 0);
-  const workerValues = isEligible
-    ? { personId, ...(await resolveCostAllocation(context, personId)) }
-    : { personId: null, zoneId: null, costCentreId: null };
+  const allocation =
+    isEligible && !hasAllocation(params)
+      ? await resolveCostAllocation(context, personId)
+      : { zoneId, costCentreId };
   return {
-    ...workerValues,
+    personId: isEligible ? personId : null,
+    ...allocation,
     amount: formatMoneyInput(parseAmountParam(amount), currency),
     date: isCalendarDate(date) ? date : getToday(context.clock),
     accountId: accountId ?? (await findDefaultAccount(context))?.id ?? null,
-    note: note ?? null,
+    reference: params.reference ?? null,
+    note: params.note ?? null,
   };
 }
 
@@ -56,12 +65,13 @@ export async function loadSavedEntryValues(
   currency: Currency,
 ): Promise<EntryValues> {
   const { personId, date, note, zoneId, costCentreId, transactionId } = entry;
-  const accountId = transactionId && (await requireTransaction(context, transactionId)).accountId;
+  const transaction = transactionId ? await requireTransaction(context, transactionId) : null;
   return {
     personId,
     amount: formatMoneyInput(entry.amount, currency),
     date,
-    accountId,
+    accountId: transaction?.accountId ?? null,
+    reference: transaction?.reference ?? null,
     note,
     zoneId,
     costCentreId,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { listFixedFields, updateLabourTransaction } from '@/core/labour/labour-transactions';
 import type { Transaction, TransactionFields } from '@/db/tables/ledger';
-import { FormMoneyField, FormTextField } from '@/features/common/form/form-text-fields';
+import { FormMoneyField } from '@/features/common/form/form-text-fields';
 import { QueryScreen } from '@/features/common/query-screen';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { useMasterLabel } from '@/features/masters/master-queries';
@@ -13,7 +13,7 @@ import { FieldButton } from '@/ui/field-button';
 import { useCurrency } from '@/ui/locale';
 import { goBack } from '@/ui/navigation';
 
-import { AllocationAndNoteFields, DateAndAccountFields, WorkerField } from './entry-fields';
+import { AllocationAndNoteFields, DateAndAccountFields, ReferenceField, WorkerField } from './entry-fields';
 import { EntryFormScreen } from './entry-form-screen';
 import { type EntryValues, loadSavedEntryValues } from './entry-values';
 
@@ -37,9 +37,9 @@ export function LabourTransactionEditor({ transaction, title }: EditorProps): Re
 
 function LabourTransactionForm({ transaction, title, values, fixedFields }: FormProps): ReactNode {
   const { t } = useTranslation();
-  const { id, source, type, reference } = transaction;
+  const { id, source, type } = transaction;
   const { form, duplicatePrompt } = useCheckedForm<EntryValues>({
-    defaultValues: { ...values, reference },
+    defaultValues: values,
     isEdit: true,
     getMovement: (movement) => movement,
     command: (context, newValues, { parseMoney }, { allowsDuplicate }) =>
@@ -73,14 +73,7 @@ function LabourTransactionForm({ transaction, title, values, fixedFields }: Form
         isDateReadOnly={isDateFixed}
       />
       <AllocationAndNoteFields form={form} />
-      <FormTextField
-        form={form}
-        name="reference"
-        label={t('transactions.fields.reference')}
-        placeholder={t('common.optional')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <ReferenceField form={form} />
     </EntryFormScreen>
   );
 }

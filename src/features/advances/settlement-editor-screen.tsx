@@ -18,6 +18,7 @@ import { Row } from '@/ui/stack';
 import {
   AllocationAndNoteFields,
   DateAndAccountFields,
+  ReferenceField,
   useOutstandingAmount,
   WorkerField,
 } from './entry-fields';
@@ -25,19 +26,21 @@ import { EntryFormScreen } from './entry-form-screen';
 import {
   type EntryRouteParams,
   type EntryValues,
+  hasAllocation,
   loadNewEntryValues,
   loadSavedEntryValues,
 } from './entry-values';
 
 type SettlementParams = EntryRouteParams & { advanceId?: string };
-type SettlementEditorProps = { kind: SettlementKind; params: SettlementParams };
+type SettlementEditorProps = { kind: SettlementKind; params: SettlementParams; isInitiallyDirty?: boolean };
 
 export function SettlementEditorScreen(): ReactNode {
   const { kind, ...params } = useLocalSearchParams<SettlementParams & { kind?: string }>();
   return <SettlementEditor kind={kind === 'writeOff' ? 'writeOff' : 'repayment'} params={params} />;
 }
 
-export function SettlementEditor({ kind, params }: SettlementEditorProps): ReactNode {
+export function SettlementEditor(props: SettlementEditorProps): ReactNode {
+  const { kind, params } = props;
   const { t } = useTranslation();
   const currency = useCurrency();
   const query = useCoreQuery(['settlementForm', params], async (context) =>
@@ -48,9 +51,7 @@ export function SettlementEditor({ kind, params }: SettlementEditorProps): React
   const title = t(`advances.settlement.${params.id ? 'editTitles' : 'newTitles'}.${kind}`);
   return (
     <QueryScreen query={query} variant="modal" title={title}>
-      {(defaultValues) => (
-        <SettlementForm kind={kind} params={params} defaultValues={defaultValues} title={title} />
-      )}
+      {(defaultValues) => <SettlementForm {...props} defaultValues={defaultValues} title={title} />}
     </QueryScreen>
   );
 }
@@ -59,15 +60,18 @@ type SettlementFormProps = SettlementEditorProps & { defaultValues: EntryValues;
 
 function SettlementForm({
   kind,
-  params: { id, advanceId },
+  params,
+  isInitiallyDirty,
   defaultValues,
   title,
 }: SettlementFormProps): ReactNode {
   const { t } = useTranslation();
   const currency = useCurrency();
+  const { id, advanceId } = params;
   const isRepayment = kind === 'repayment';
   const { form, duplicatePrompt } = useCheckedForm({
     defaultValues,
+    isInitiallyDirty,
     isEdit: id !== undefined,
     getMovement: ({ date, accountId }) => ({ date, accountId: isRepayment ? accountId : null }),
     command: (context, values, { parseMoney }, { allowsDuplicate }) =>
@@ -92,7 +96,7 @@ function SettlementForm({
   return (
     <EntryFormScreen form={form} duplicatePrompt={duplicatePrompt} title={title}>
       {!isRepayment && <Banner tone="info" message={t('advances.settlement.writeOffHint')} />}
-      <WorkerField form={form} showsArchived />
+      <WorkerField form={form} keepsAllocation={hasAllocation(params)} showsArchived />
       <FormMoneyField form={form} name="amount" label={t('advances.fields.amount')} />
       {outstandingAmount > 0 && (
         <Row isWrapping>
@@ -105,6 +109,7 @@ function SettlementForm({
       )}
       <DateAndAccountFields form={form} accountLabel={isRepayment ? t('advances.fields.paidInto') : null} />
       <AllocationAndNoteFields form={form} />
+      {isRepayment && <ReferenceField form={form} />}
     </EntryFormScreen>
   );
 }

@@ -1,10 +1,11 @@
-import { savePerson } from '@/core/masters/people';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { voidLabourTransaction } from '@/core/labour/labour-transactions';
 import { listPayrollRuns } from '@/core/labour/payroll/run-list';
+import { savePerson } from '@/core/masters/people';
 import { pickMaster, pressControl } from '@test/support/editor-steps';
-import { insertAccount } from '@test/support/factories';
+import { insertAccount, insertCostCentre, insertZone } from '@test/support/factories';
+import { listStoredTransactions } from '@test/support/import-factories';
 import { insertAttendance, insertWorker } from '@test/support/labour-factories';
 import {
   insertAdvance,
@@ -117,12 +118,71 @@ describe('a wage payment', () => {
   });
 });
 
+async function chooseCategory(user, name) {
+  await pressControl(user, /^All/);
+  await pressControl(user, name, 'radio');
+}
+
+describe('the labour form that replaces the transaction editor', () => {
+  test.each([
+    ['expense', /Labour advance/, 'Advance saved'],
+    ['income', /Advance repaid/, 'Repayment saved'],
+  ])('saves the zone, cost centre and reference of the %s', async (type, categoryName, toastMessage) => {
+    await insertAdvance(farm, { personId, amount: 900_00 });
+    const { id: zoneId } = await insertZone(farm);
+    const { id: costCentreId } = await insertCostCentre(farm);
+    const details = { type, zoneId, costCentreId, reference: 'CHQ 17' };
+    const { user } = await renderApp(farm, {
+      url: `/transactions/edit?amount=50000&${new URLSearchParams(details)}`,
+    });
+
+    await chooseCategory(user, categoryName);
+    await pickMaster(user, 'Worker', 'Ramesh');
+    await pressControl(user, 'Save');
+
+    await screen.findByText(toastMessage);
+    expect((await listStoredTransactions(farm)).at(-1)).toMatchObject({
+      ...details,
+      personId,
+      amount: 500_00,
+    });
+  });
+
+  test('opens only after the user agrees to drop a quantity', async () => {
+    const { user, services } = await renderApp(farm, { url: '/transactions/edit' });
+    await pressControl(user, /^More details/);
+    await user.paste(await screen.findByLabelText('Quantity'), '3');
+    await pressControl(user, 'Done');
+
+    services.confirm.mockResolvedValueOnce(false);
+    await chooseCategory(user, /Labour advance/);
+    expect(await screen.findByRole('button', { name: /^More details: 3/ })).toBeOnTheScreen();
+    await chooseCategory(user, /Labour advance/);
+
+    expect(await screen.findByRole('button', { name: /^Worker:/ })).toBeOnTheScreen();
+    expect(services.confirm.mock.calls).toMatchObject(
+      Array(2).fill([{ message: expect.stringMatching(/does not keep: Quantity\.$/) }]),
+    );
+  });
+
+  test('asks before Back discards the values that it received', async () => {
+    const { user, services } = await renderApp(farm, { url: '/transactions/edit?amount=50000' });
+    await chooseCategory(user, /Labour advance/);
+    await screen.findByRole('button', { name: /^Worker:/ });
+
+    services.confirm.mockResolvedValueOnce(false);
+    await navigateBack();
+
+    expect(services.confirm.mock.calls).toMatchObject([[{ title: 'Discard your changes?' }]]);
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('500');
+  });
+});
+
 describe('an advance', () => {
   test('is entered by choosing Labour advance in the transaction editor', async () => {
     const { user, services } = await renderApp(farm, { url: '/transactions/edit?amount=50000' });
 
-    await pressControl(user, /^All/);
-    await pressControl(user, /Labour advance/, 'radio');
+    await chooseCategory(user, /Labour advance/);
     await pickMaster(user, 'Worker', 'Ramesh');
     await pressControl(user, 'Save');
 

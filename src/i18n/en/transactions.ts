@@ -55,6 +55,10 @@ export const transactions = {
     amountRequired: 'Enter the amount.',
     categoryRequired: 'Choose a category.',
     saveAnyway: 'Save anyway',
+    droppedDetails: {
+      title: 'Continue without these details?',
+      message: 'Advances and repayments have their own form, which does not keep: {{fields}}.',
+    },
     workerWages:
       '{{name}} is a worker. Pay wages from Labour, so that advances are deducted and the cost is not counted twice.',
     beforeOpening: {

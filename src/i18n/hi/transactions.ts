@@ -57,6 +57,10 @@ export const transactions: Translation<typeof english> = {
     amountRequired: 'रकम लिखें।',
     categoryRequired: 'श्रेणी चुनें।',
     saveAnyway: 'फिर भी सेव करें',
+    droppedDetails: {
+      title: 'इस जानकारी के बिना आगे बढ़ें?',
+      message: 'पेशगी और उसकी वापसी का फ़ॉर्म अलग है। उसमें यह जानकारी नहीं रहेगी: {{fields}}।',
+    },
     workerWages: '{{name}} मज़दूर हैं। मज़दूरी “मज़दूरी” टैब से दें, ताकि पेशगी कटे और ख़र्च दो बार न गिना जाए।',
     beforeOpening: {
       title: 'खाता शुरू होने से पहले की तारीख़',

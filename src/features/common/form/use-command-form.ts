@@ -33,6 +33,8 @@ type CommandFormOptions<Values extends FieldValues, Value, Argument> = Omit<
   /** Maps `AppError.field` to the name of a form field, where the two differ. */
   fieldNames?: Partial<Record<string, FieldPath<Values>>>;
   asksBeforeLeaving?: boolean;
+  /** True when `defaultValues` hold unsaved input from another form, which leaving would discard. */
+  isInitiallyDirty?: boolean;
 };
 
 /** What a field needs from its form. */
@@ -58,6 +60,7 @@ export function useCommandForm<Values extends FieldValues, Value, Argument = voi
   command,
   fieldNames = {},
   asksBeforeLeaving = true,
+  isInitiallyDirty = false,
   onSuccess,
   ...commandOptions
 }: CommandFormOptions<Values, Value, Argument>): CommandForm<Values, Argument> {
@@ -68,10 +71,12 @@ export function useCommandForm<Values extends FieldValues, Value, Argument = voi
   const [formError, setFormError] = useState<FormStatus['formError']>();
   const clearFormError = useCallback(() => setFormError(undefined), []);
   const [{ revealFunctions, registerField }] = useState(createFieldRegistry);
+  const [hasUnsavedDefaults, setHasUnsavedDefaults] = useState(isInitiallyDirty);
   const { confirmDiscard, allowLeaving } = useDiscardGuard(
-    asksBeforeLeaving && form.formState.isDirty,
+    asksBeforeLeaving && (form.formState.isDirty || hasUnsavedDefaults),
     () => {
       form.reset();
+      setHasUnsavedDefaults(false);
       clearFormError();
     },
   );
@@ -111,6 +116,7 @@ export function useCommandForm<Values extends FieldValues, Value, Argument = voi
       onSuccess: (value, argument) => {
         if (commandOptions.isSaved?.(value) !== false) {
           form.reset(form.getValues());
+          setHasUnsavedDefaults(false);
           allowLeaving();
           isUnchangedSinceSaveRef.current = true;
         }

@@ -92,8 +92,8 @@ export function TransactionEditorScreen(): ReactNode {
   const title = t(params.id ? 'transactions.editor.editTitle' : 'transactions.editor.newTitle');
   const [labourEntry, setLabourEntry] = useState<LabourEntry | null>(null);
   const editedTransaction = query.data?.editedTransaction;
-  if (labourEntry?.kind === 'advance') return <AdvanceEditor params={labourEntry.params} />;
-  if (labourEntry) return <SettlementEditor kind="repayment" params={labourEntry.params} />;
+  if (labourEntry?.kind === 'advance') return <AdvanceEditor params={labourEntry.params} isInitiallyDirty />;
+  if (labourEntry) return <SettlementEditor kind="repayment" params={labourEntry.params} isInitiallyDirty />;
   if (editedTransaction && isOwnedByLabour(editedTransaction)) {
     return <LabourTransactionEditor title={title} transaction={editedTransaction} />;
   }

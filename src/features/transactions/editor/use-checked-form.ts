@@ -22,6 +22,7 @@ export type CheckedForm<Values extends FieldValues> = {
 
 type CheckedFormOptions<Values extends FieldValues> = {
   defaultValues: Values;
+  isInitiallyDirty?: boolean;
   /** True when `defaultValues` are those of a saved record, whose early date needs no second warning. */
   isEdit: boolean;
   getMovement: (values: Values) => DatedAccounts;
@@ -41,6 +42,7 @@ type PendingSave = { matches: TransactionView[]; options: SaveOptions };
 /** A form that writes a transaction. It asks about a duplicate and about a date before the account's opening. */
 export function useCheckedForm<Values extends FieldValues>({
   defaultValues,
+  isInitiallyDirty,
   isEdit,
   getMovement,
   command,
@@ -53,6 +55,7 @@ export function useCheckedForm<Values extends FieldValues>({
 
   const form = useCommandForm<Values, Outcome, SaveOptions>({
     defaultValues,
+    isInitiallyDirty,
     async command(context, values, parsers, options): Promise<Result<Outcome>> {
       // "Save anyway" repeats a save that has already passed the confirmations.
       const isConfirmed =
