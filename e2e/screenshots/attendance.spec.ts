@@ -120,3 +120,15 @@ test('attendance with long names and large amounts', async ({ app }) => {
   await app.open('/extra-pay');
   await app.capture('extra-pay-stress');
 });
+
+test('attendance after a restart', async ({ app }) => {
+  const { t } = app;
+  await app.open('/labour', { sample: 'farm' });
+  await app.press(t('attendance.markAllPresent'));
+  await app.press(`Anita Gaikwad: ${t('attendance.statuses.half')}`, 'radio');
+  await app.capture('attendance-before-restart');
+
+  await app.open('/labour', { startTime: '2026-04-29T08:00' });
+  await app.getText(t('attendance.recovered', { date: '2026-04-28' })).waitFor();
+  await app.capture('attendance-recovered');
+});

@@ -46,9 +46,9 @@ export async function readAllTables({ database }: CoreContext) {
   return tables;
 }
 
-/** `readAllTables` without the data that is kept for "Undo restore". */
+/** `readAllTables` without the tables that a backup omits. */
 export async function readDataTables(context: CoreContext) {
-  const { replacedDataChunks: _, ...tables } = await readAllTables(context);
+  const { replacedDataChunks, attendanceDraftMarks, ...tables } = await readAllTables(context);
   return tables;
 }
 

@@ -9,7 +9,7 @@ export interface RecordChange<Row> {
 }
 
 /** Audits each of `changes` as a create, an update or a delete. */
-export function writeAuditChanges<Table extends keyof LabourTables>(
+export function writeAuditChanges<Table extends Exclude<keyof LabourTables, 'attendanceDraftMarks'>>(
   context: WriteContext,
   entityType: Table,
   changes: RecordChange<LabourTables[Table]>[],

@@ -10,7 +10,7 @@ import type { LabourTables } from '@/db/tables/labour';
 import type { RecordStatus } from '@/db/tables/ledger';
 
 /** The labour tables whose primary key is `id`. */
-type RecordTable = Exclude<keyof LabourTables, 'attendance'>;
+type RecordTable = Exclude<keyof LabourTables, 'attendance' | 'attendanceDraftMarks'>;
 
 /** A view of the database in which each of those tables has only the shared column. */
 function getRecordDatabase(context: CoreContext): Kysely<Record<RecordTable, { id: string }>> {

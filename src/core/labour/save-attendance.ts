@@ -102,11 +102,14 @@ async function writeAttendance(context: WriteContext, input: AttendanceInput): P
   await requireOpenDate(context, date);
 
   const changes = await listChanges(context, input);
-  await context.database
-    .deleteFrom('attendance')
-    .where('date', '=', date)
-    .where('personId', 'in', selectValues(personIds))
-    .execute();
+  // A draft mark that outlived this write could later overwrite the saved one.
+  for (const table of ['attendance', 'attendanceDraftMarks'] as const) {
+    await context.database
+      .deleteFrom(table)
+      .where('date', '=', date)
+      .where('personId', 'in', selectValues(personIds))
+      .execute();
+  }
   const marks = changes.flatMap(({ after }) => after ?? []);
   await insertRows(context.database, 'attendance', marks);
   await writeAuditChanges(context, 'attendance', changes);

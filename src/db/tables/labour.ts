@@ -35,6 +35,15 @@ export interface Attendance extends CostAllocation {
   overtimeMinutes: number;
 }
 
+/** A mark on the attendance sheet that is not saved yet. All rows have the same date. A backup omits them. */
+export interface AttendanceDraftMark extends Pick<
+  Attendance,
+  'personId' | 'date' | 'overtimeMinutes' | 'zoneId'
+> {
+  /** Null removes the saved mark. */
+  status: AttendanceStatus | null;
+}
+
 export interface ExtraPay extends CostAllocation {
   id: string;
   personId: string;
@@ -116,6 +125,7 @@ export interface PayrollLine {
 export interface LabourTables {
   wageRates: WageRate;
   attendance: Attendance;
+  attendanceDraftMarks: AttendanceDraftMark;
   extraPay: ExtraPay;
   advances: Advance;
   advanceRecoveries: AdvanceRecovery;

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { AttendanceDay, SheetWorker } from '@/core/labour/attendance-day';
 import { listSheetWorkers } from '@/core/labour/attendance-sheet';
 import { FinalisedBanner } from '@/features/labour/finalised-banner';
+import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Column } from '@/ui/stack';
@@ -37,6 +38,7 @@ export function AttendanceList({ day, scope }: { day: AttendanceDay; scope: Shee
   const [isAddingWorker, setIsAddingWorker] = useState(false);
   const [openWorker, setOpenWorker] = useState<SheetWorker | null>(null);
   const sheetWorkers = useSheetWorkers(day.workers, scope);
+  const isRecovered = useDraftSelector((draft) => draft.isRecovered);
   const hasRows = sheetWorkers.length > 0;
   const addAction = {
     icon: UserPlus,
@@ -53,6 +55,9 @@ export function AttendanceList({ day, scope }: { day: AttendanceDay; scope: Shee
         ListHeaderComponent={
           <Column style={{ marginBottom: SPACING.sm }}>
             {day.finalisedRun && <FinalisedBanner run={day.finalisedRun} />}
+            {isRecovered && !scope.isReadOnly && (
+              <Banner message={t('attendance.recovered', { date: scope.date })} />
+            )}
             {hasRows && !scope.isReadOnly && <FillActions sheetWorkers={sheetWorkers} scope={scope} />}
           </Column>
         }

@@ -1,8 +1,8 @@
-import { deleteMaster } from '@/core/masters/master-lifecycle';
 import { screen, waitFor } from '@testing-library/react-native';
 import { sql } from 'kysely';
 
 import { listWageRates } from '@/core/labour/wage-rates';
+import { deleteMaster } from '@/core/masters/master-lifecycle';
 import { backgroundApp } from '@test/support/app-state';
 import { insertZone } from '@test/support/factories';
 import { pickDate } from '@test/support/fake-date-picker';
@@ -91,6 +91,25 @@ describe('attendance sheet', () => {
     expect(await listRows(context, 'attendance')).toMatchObject([
       { status: 'absent', zoneId: north.id },
       { status: 'leave', zoneId: river.id },
+    ]);
+  });
+
+  test('opens on the date of the unsaved marks after a restart, and saves them', async () => {
+    const { context, ramesh } = await createFarm();
+    const { user } = await renderApp(context, { url: '/labour?date=2026-04-28' });
+    await user.press(await findRadio('Ramesh: Half day'));
+    await screen.unmount();
+
+    await renderApp(context, { url: '/labour' });
+
+    expect(await findRadio('Ramesh: Half day')).toBeChecked();
+    expect(screen.getByText(/^Your marks for 28 Apr are not saved yet/)).toBeOnTheScreen();
+    expect(await listRows(context, 'attendance')).toEqual([]);
+    await user.press(await findButton('Save day'));
+    await screen.findByText('0 of 2 marked');
+    expect(screen.queryByText(/^Your marks/)).toBeNull();
+    expect(await listRows(context, 'attendance')).toMatchObject([
+      { personId: ramesh.id, date: '2026-04-28', status: 'half' },
     ]);
   });
 

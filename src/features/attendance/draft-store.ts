@@ -1,12 +1,12 @@
 import { createContext, use, useSyncExternalStore } from 'react';
 
 import type { CalendarDate } from '@/core/common/calendar-date';
+import type { AttendanceDraft } from '@/core/labour/attendance-draft';
 import { applyMarkChanges, type DraftMarks, type MarkChange } from '@/core/labour/attendance-sheet';
 
-export type Draft = {
-  /** The date of `marks`; null while there are none. */
-  date: CalendarDate | null;
-  marks: DraftMarks;
+export type Draft = AttendanceDraft & {
+  /** True until the marks that an earlier launch left are saved or discarded. */
+  isRecovered: boolean;
 };
 
 /** The unsaved marks. They live outside React state, so that a change re-renders only its subscribers. */
@@ -18,12 +18,13 @@ export type DraftStore = {
   removeMarks: (marks: DraftMarks) => void;
 };
 
-export function createDraftStore(): DraftStore {
+export function createDraftStore(storedDraft: AttendanceDraft): DraftStore {
   const listeners = new Set<() => void>();
-  let draft: Draft = { date: null, marks: new Map() };
+  let draft: Draft = { ...storedDraft, isRecovered: storedDraft.marks.size > 0 };
 
   function setDraft(date: CalendarDate | null, marks: DraftMarks): void {
-    draft = { date: marks.size > 0 ? date : null, marks };
+    const hasMarks = marks.size > 0;
+    draft = { date: hasMarks ? date : null, marks, isRecovered: hasMarks && draft.isRecovered };
     listeners.forEach((listener) => listener());
   }
 

@@ -44,7 +44,7 @@ export function useSheetDate(): SheetDate {
   async function changeDate(newDate: CalendarDate): Promise<void> {
     const { marks } = store.getDraft();
     if (newDate === date || (marks.size > 0 && !(await confirmDiscard(marks.size)))) return;
-    store.removeMarks(marks);
+    if (marks.size > 0) store.removeMarks(marks);
     setParams({ date: newDate === today ? undefined : newDate });
   }
 

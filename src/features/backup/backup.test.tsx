@@ -94,7 +94,7 @@ describe('backup', () => {
     await pressControl(user, 'Back up');
 
     await screen.findByText('Your books are backed up');
-    await waitFor(() => expect(screen.queryByText(/^This payday/)).not.toBeOnTheScreen());
+    await waitFor(() => expect(screen.queryByText('Payday is not backed up')).not.toBeOnTheScreen());
   });
 
   test('deletes cached files at launch', async () => {
@@ -199,6 +199,21 @@ describe('restore', () => {
 
     await screen.findByRole('button', { name: /^Total balance ?−₹200.00/ });
     expect((await readDataTables(context)).transactions).toHaveLength(2);
+  });
+
+  test('discards the unsaved attendance marks of the open Labour tab', async () => {
+    const context = await createTestContext();
+    await insertWorker(context, { name: 'Ramesh' });
+    const backupText = await createBackupText(context);
+    const app = await renderApp(context, { url: '/labour' });
+    await pressControl(app.user, 'Ramesh: Absent', 'radio');
+    await navigateTo('/backup/restore');
+    await chooseFile(app, backupText);
+
+    await confirmRestore(app.user);
+    await pressControl(app.user, 'Labour', 'tab');
+
+    expect(await screen.findByText('0 of 1 marked')).toBeOnTheScreen();
   });
 
   test('restores on first run', async () => {

@@ -2,10 +2,19 @@ import { useNavigation } from 'expo-router';
 import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getLastRestoreTime } from '@/core/backup/replaced-data';
+import {
+  type AttendanceDraft,
+  loadAttendanceDraft,
+  storeAttendanceDraft,
+} from '@/core/labour/attendance-draft';
 import { AdvancesSegment } from '@/features/advances/advances-segment';
 import { AttendanceSegment } from '@/features/attendance/attendance-segment';
 import { createDraftStore, type DraftStore, DraftStoreContext } from '@/features/attendance/draft-store';
+import { FallbackScreen } from '@/features/common/query-screen';
+import { useCoreQuery } from '@/features/common/use-core-query';
 import { PayrollSegment } from '@/features/payroll/payroll-segment';
+import { useServices } from '@/services/services-context';
 import { useToast } from '@/ui/toast';
 
 import type { LabourSegment } from './labour-href';
@@ -17,7 +26,7 @@ const SEGMENT_COMPONENTS: Record<LabourSegment, ComponentType> = {
   payroll: PayrollSegment,
 };
 
-/** The tab stays mounted and keeps its marks, but they are lost if the app is then closed. */
+/** Unsaved marks are kept, but no payroll or report counts them. */
 function useUnsavedReminder(draftStore: DraftStore): void {
   const { t } = useTranslation();
   const { showToast } = useToast();
@@ -32,9 +41,20 @@ function useUnsavedReminder(draftStore: DraftStore): void {
   );
 }
 
+/** Stores each change at once, because the system can kill the app without notice. */
+function useDraftPersistence(draftStore: DraftStore): void {
+  const services = useServices();
+  useEffect(
+    // After a failed write the marks are still in memory, and the next change stores all of them.
+    () => draftStore.subscribe(() => void storeAttendanceDraft(services, draftStore.getDraft())),
+    [draftStore, services],
+  );
+}
+
 /** Owns the unsaved attendance, so that it outlives a change of segment. */
-export function LabourScreen(): ReactNode {
-  const [draftStore] = useState(createDraftStore);
+function LabourSegments({ storedDraft }: { storedDraft: AttendanceDraft }): ReactNode {
+  const [draftStore] = useState(() => createDraftStore(storedDraft));
+  useDraftPersistence(draftStore);
   useUnsavedReminder(draftStore);
   const Segment = SEGMENT_COMPONENTS[useLabourParams().segment];
   return (
@@ -42,4 +62,15 @@ export function LabourScreen(): ReactNode {
       <Segment />
     </DraftStoreContext>
   );
+}
+
+export function LabourScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useCoreQuery(['attendanceDraft'], async (context) => ({
+    storedDraft: await loadAttendanceDraft(context),
+    restoreTime: await getLastRestoreTime(context),
+  }));
+  if (!query.data) return <FallbackScreen variant="tab" title={t('labour.title')} query={query} />;
+  // The tab stays mounted during a restore. The key discards the marks that were made on the replaced data.
+  return <LabourSegments key={query.data.restoreTime} storedDraft={query.data.storedDraft} />;
 }

@@ -24,6 +24,7 @@ export const attendance = {
   save: 'Save day',
   saved: 'Attendance saved for {{date, shortDate}}',
   nothingToSave: 'Mark at least one worker first.',
+  recovered: 'Your marks for {{date, shortDate}} are not saved yet. Check them and tap “Save day”.',
   discardTitle: 'Discard the marks for {{date, shortDate}}?',
   discardMessage_one: 'The mark of {{count}} worker is not saved.',
   discardMessage_other: 'The marks of {{count}} workers are not saved.',

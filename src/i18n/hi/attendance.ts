@@ -27,6 +27,7 @@ export const attendance: Translation<typeof english> = {
   save: 'सेव करें',
   saved: '{{date, shortDate}} की हाज़िरी सेव हो गई',
   nothingToSave: 'पहले कम से कम एक मज़दूर की हाज़िरी लगाएँ।',
+  recovered: '{{date, shortDate}} की आपकी लगाई हाज़िरी यहीं है, पर अभी सेव नहीं हुई। जाँचकर “सेव करें” दबाएँ।',
   discardTitle: '{{date, shortDate}} के बदलाव छोड़ दें?',
   discardMessage_one: '{{count}} मज़दूर की हाज़िरी सेव नहीं हुई है।',
   discardMessage_other: '{{count}} मज़दूरों की हाज़िरी सेव नहीं हुई है।',

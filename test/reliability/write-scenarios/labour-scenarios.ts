@@ -6,6 +6,7 @@ import {
   saveSettlement,
   voidSettlement,
 } from '@/core/labour/advances/settlement-commands';
+import { storeAttendanceDraft } from '@/core/labour/attendance-draft';
 import { restoreExtraPay, saveExtraPay, voidExtraPay } from '@/core/labour/extra-pay';
 import { updateLabourTransaction } from '@/core/labour/labour-transactions';
 import { saveAttendance, saveAttendanceDraft } from '@/core/labour/save-attendance';
@@ -70,6 +71,18 @@ export const LABOUR_SCENARIOS: WriteScenario[] = [
       return { date: DATE, entries: [{ personId, status: 'half' }] };
     },
   })),
+  {
+    command: storeAttendanceDraft,
+    async prepareInput(context) {
+      const personId = await insertWorkerId(context);
+      const createDraft = (status) => ({
+        date: DATE,
+        marks: new Map([[personId, { status, overtimeMinutes: 0, zoneId: null }]]),
+      });
+      await storeAttendanceDraft(context, createDraft('present'));
+      return createDraft('half');
+    },
+  },
   {
     command: saveExtraPay,
     variant: 'create',

@@ -62,6 +62,15 @@ async function createEarningTables(schema: SchemaModule): Promise<void> {
     .execute();
   await createIndex(schema, 'attendanceByDate', 'attendance', ['date']);
 
+  // No foreign keys: an open sheet may still hold the mark of a person or a zone that has been deleted.
+  await defineTable(schema, 'attendanceDraftMarks', {
+    personId: ID,
+    date: DATE,
+    status: allowNull(createEnumType(ATTENDANCE_STATUSES)),
+    overtimeMinutes: INTEGER,
+    zoneId: allowNull(TEXT),
+  }).execute();
+
   await defineTable(schema, 'extraPay', {
     ...AMOUNT_RECORD_COLUMNS,
     personId: PERSON_ID,
