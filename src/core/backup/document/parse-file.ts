@@ -1,5 +1,5 @@
 import type { ReadableFile } from '@/core/common/devices/files';
-import { processInChunks, type ProgressListener } from '@/core/common/progress';
+import { processInChunks, type ProgressListener, yieldToEventLoop } from '@/core/common/progress';
 import { rejectInput } from '@/core/common/result';
 
 import { MAX_REFORMATTED_BYTE_COUNT } from '../limits';
@@ -12,7 +12,9 @@ import {
 } from './format';
 import { createLineParser, HEADER_LINE_PATTERN } from './line-parser';
 
-const CHUNK_BYTE_COUNT = 96 * 1024;
+const READ_BYTE_COUNT = 512 * 1024;
+/** Parsing less at a time keeps the tasks short and the heap small. */
+const PARSE_BYTE_COUNT = 96 * 1024;
 const CHUNK_ROW_COUNT = 500;
 const SAMPLE_BYTE_COUNT = 4096;
 const LINE_FEED = 0x0a;
@@ -33,13 +35,26 @@ function decodeText(bytes: Uint8Array): string {
 
 /** Returns at least one whole line from `offset`. A line feed is never part of a multi-byte character. */
 async function readWholeLines(file: ReadableFile, offset: number): Promise<Uint8Array> {
-  for (let length = CHUNK_BYTE_COUNT; length <= MAX_REFORMATTED_BYTE_COUNT; length *= 2) {
+  for (let length = READ_BYTE_COUNT; length <= MAX_REFORMATTED_BYTE_COUNT; length *= 2) {
     const bytes = await readBytes(file, offset, length);
     if (bytes.length < length) return bytes;
     const lineFeedIndex = bytes.lastIndexOf(LINE_FEED);
     if (lineFeedIndex >= 0) return bytes.subarray(0, lineFeedIndex + 1);
   }
   return rejectInput({ code: 'backupMalformed' });
+}
+
+/** Splits `bytes` at the first line feed after each `PARSE_BYTE_COUNT` bytes. */
+function splitAtLines(bytes: Uint8Array): Uint8Array[] {
+  const slices: Uint8Array[] = [];
+  let start = 0;
+  while (start < bytes.length) {
+    const lineFeedIndex = bytes.indexOf(LINE_FEED, start + PARSE_BYTE_COUNT);
+    const end = lineFeedIndex < 0 ? bytes.length : lineFeedIndex + 1;
+    slices.push(bytes.subarray(start, end));
+    start = end;
+  }
+  return slices;
 }
 
 /** Parses a file in the layout of `writeDocument`, in bounded memory. */
@@ -53,7 +68,10 @@ export async function parseFileByLine(
   while (offset < file.byteCount) {
     const bytes = await readWholeLines(file, offset);
     if (bytes.length === 0) rejectInput({ code: 'fileReadFailed' });
-    await parser.parseLines(decodeText(bytes));
+    for (const slice of splitAtLines(bytes)) {
+      await parser.parseLines(decodeText(slice));
+      await yieldToEventLoop();
+    }
     offset += bytes.length;
     onProgress?.({ completedCount: offset, totalCount: file.byteCount });
   }
