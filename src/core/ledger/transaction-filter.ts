@@ -40,7 +40,8 @@ export interface TransactionFilter {
 }
 
 // A unary plus hides a column from the query planner. It marks conditions that match much of the table, where an
-// index would cost a random table read for each row and a sort.
+// index would cost a random table read for each row and a sort. The index by category is partial, so a query that
+// needs it states `IS_ACTIVE` without the plus.
 type Condition = RawBuilder<boolean>;
 
 const IS_INCOME: Condition = sql`transactions.type = 'income'`;
@@ -90,7 +91,8 @@ export function buildFilterCondition(filter: TransactionFilter): Condition {
   const searchKey = createNameKey(filter.search ?? '');
   const conditions: Condition[] = [];
 
-  if (status !== 'all') conditions.push(sql`+transactions.status = ${sql.lit(status)}`);
+  if (status === 'active' && filter.categoryId) conditions.push(IS_ACTIVE);
+  else if (status !== 'all') conditions.push(sql`+transactions.status = ${sql.lit(status)}`);
   if (duplicateFlag) conditions.push(sql`transactions.duplicateFlag = ${sql.lit(duplicateFlag)}`);
   if (startDate) conditions.push(sql`transactions.date >= ${startDate}`);
   if (endDate) conditions.push(sql`transactions.date <= ${endDate}`);

@@ -1,10 +1,10 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { CoreContext } from '@/core/common/context';
 import type { DateRange } from '@/core/common/date-range';
 import { type Money, requireSafeTotal, sumAmounts, sumMoney } from '@/core/common/money';
 import { buildFilterCondition, type TransactionFilter } from '@/core/ledger/transaction-filter';
-import { TOTAL_AMOUNT } from '@/core/ledger/transaction-sql';
+import { IS_ACTIVE, TOTAL_AMOUNT } from '@/core/ledger/transaction-sql';
 import type { Category, Subcategory } from '@/db/tables/masters';
 
 // Each query loops over a master table and scans one index range for each master.
@@ -28,15 +28,17 @@ export interface CategoryPeriodTotals extends GroupTotals {
 
 export type SubcategoryTotals = Totals & Pick<Subcategory, 'id' | 'name' | 'categoryId'>;
 
-const CATEGORY_COLUMNS = [
-  'categories.id as categoryId',
-  'name',
-  'icon',
-  'colour',
-  'appliesTo',
-  'isOperating',
-] as const;
-const TOTALS = [TOTAL_AMOUNT.as('amount'), sql<number>`count(*)`.as('transactionCount')] as const;
+// SQL text, because the query builder takes longer to assemble these statements than a year takes to total.
+const CATEGORY_COLUMNS = sql.raw('categories.id as categoryId, name, icon, colour, appliesTo, isOperating');
+const TOTALS = sql`${TOTAL_AMOUNT} as amount, count(*) as transactionCount`;
+
+type CategoryColumns = Omit<GroupTotals, keyof Totals | 'groupId'>;
+
+/** Selects the active transactions of `filter` in the current row of `categories`, through the partial index. */
+function matchCategory(filter: TransactionFilter): RawBuilder<boolean> {
+  return sql`transactions.categoryId = categories.id and ${IS_ACTIVE}
+    and ${buildFilterCondition({ ...filter, status: 'all' })}`;
+}
 
 export function sumTotals(totalsList: Totals[]): Totals {
   return {
@@ -51,15 +53,11 @@ export async function listGroupTotals(
   filter: TransactionFilter,
   groupColumn: 'costCentreId' | 'zoneId',
 ): Promise<GroupTotals[]> {
-  const rows = await context.database
-    .selectFrom('categories')
-    .crossJoin('transactions')
-    .select(CATEGORY_COLUMNS)
-    .select([`transactions.${groupColumn} as groupId`, ...TOTALS])
-    .whereRef('transactions.categoryId', '=', 'categories.id')
-    .where(buildFilterCondition(filter))
-    .groupBy(['categories.id', `transactions.${groupColumn}`])
-    .execute();
+  const groupId = sql.ref(`transactions.${groupColumn}`);
+  const { rows } = await sql<GroupTotals>`
+    select ${CATEGORY_COLUMNS}, ${groupId} as groupId, ${TOTALS} from categories cross join transactions
+    where ${matchCategory(filter)}
+    group by categories.id, ${groupId}`.execute(context.database);
   for (const { amount } of rows) requireSafeTotal(amount);
   return rows;
 }
@@ -73,47 +71,51 @@ export async function listCategoryPeriodTotals(
   filter: TransactionFilter,
   periods: DateRange[],
 ): Promise<CategoryPeriodTotals[]> {
-  const condition = buildFilterCondition({ ...filter, startDate: undefined, endDate: undefined });
+  const condition = matchCategory({ ...filter, startDate: undefined, endDate: undefined });
   const periodRows = sql.join(periods.map(({ start, end }) => sql`(${start}, ${end})`));
-  const rows = await context.database
-    .selectFrom('categories')
-    .select(CATEGORY_COLUMNS)
-    .select(
-      // The columns of a VALUES table are named column1 and column2. `group_concat` keeps its row order.
-      sql<string>`(select group_concat((
+  // The columns of a VALUES table are named column1 and column2. `group_concat` keeps its row order.
+  const { rows } = await sql<CategoryColumns & { pairsText: string }>`
+    select ${CATEGORY_COLUMNS}, (
+      select group_concat((
         select printf('[%d,%d]', ${TOTAL_AMOUNT}, count(*)) from transactions
-        where categoryId = categories.id and date between column1 and column2 and ${condition}
-      )) from (values ${periodRows}))`.as('pairsText'),
-    )
-    .execute();
-  return rows
-    .map(({ pairsText, ...category }) => {
-      const pairs = JSON.parse(`[${pairsText}]`) as [amount: Money, count: number][];
-      const periodAmounts = pairs.map(([amount]) => amount);
-      const transactionCount = pairs.reduce((total, [, count]) => total + count, 0);
-      return {
-        ...category,
-        groupId: category.categoryId,
-        amount: sumMoney(periodAmounts),
-        transactionCount,
-        periodAmounts,
-      };
-    })
-    .filter(({ transactionCount }) => transactionCount > 0);
+        where ${condition} and date between column1 and column2
+      )) from (values ${periodRows})
+    ) as pairsText from categories`.execute(context.database);
+
+  const totalsList: CategoryPeriodTotals[] = [];
+  for (const { categoryId, name, icon, colour, appliesTo, isOperating, pairsText } of rows) {
+    const periodAmounts: Money[] = [];
+    let transactionCount = 0;
+    for (const pair of JSON.parse(`[${pairsText}]`) as [amount: Money, count: number][]) {
+      periodAmounts.push(pair[0]);
+      transactionCount += pair[1];
+    }
+    if (transactionCount === 0) continue;
+    const amount = sumMoney(periodAmounts);
+    totalsList.push({
+      categoryId,
+      groupId: categoryId,
+      name,
+      icon,
+      colour,
+      appliesTo,
+      isOperating,
+      amount,
+      transactionCount,
+      periodAmounts,
+    });
+  }
+  return totalsList;
 }
 
 /** Returns the subcategories that have transactions in `filter`, largest total first. */
-export function listSubcategoryTotals(
+export async function listSubcategoryTotals(
   context: CoreContext,
   filter: TransactionFilter,
 ): Promise<SubcategoryTotals[]> {
-  return context.database
-    .selectFrom('subcategories')
-    .crossJoin('transactions')
-    .select(['subcategories.id', 'subcategories.name', 'subcategories.categoryId', ...TOTALS])
-    .whereRef('transactions.subcategoryId', '=', 'subcategories.id')
-    .where(buildFilterCondition(filter))
-    .groupBy('subcategories.id')
-    .orderBy(TOTAL_AMOUNT, 'desc')
-    .execute();
+  const { rows } = await sql<SubcategoryTotals>`
+    select subcategories.id, name, subcategories.categoryId, ${TOTALS} from subcategories cross join transactions
+    where transactions.subcategoryId = subcategories.id and ${buildFilterCondition(filter)}
+    group by subcategories.id order by amount desc`.execute(context.database);
+  return rows;
 }

@@ -1,3 +1,4 @@
+import { CompiledQuery } from 'kysely';
 import { type InferType, object } from 'yup';
 
 import { writeAuditEntries } from '@/core/common/audit';
@@ -44,14 +45,19 @@ const AMOUNT_TABLES = [
   'reconciliations',
 ] as const;
 
+const ORGANISATION_QUERY = CompiledQuery.raw('select * from organisation');
+
 /** Returns null before first run. */
 export async function getOrganisation(context: CoreContext): Promise<Organisation | null> {
-  return (await context.database.selectFrom('organisation').selectAll().executeTakeFirst()) ?? null;
+  const { rows } = await context.database.executeQuery<Organisation>(ORGANISATION_QUERY);
+  return rows[0] ?? null;
 }
 
 /** For code that runs only after first run. */
-export function requireOrganisation(context: CoreContext): Promise<Organisation> {
-  return context.database.selectFrom('organisation').selectAll().executeTakeFirstOrThrow();
+export async function requireOrganisation(context: CoreContext): Promise<Organisation> {
+  const organisation = await getOrganisation(context);
+  if (!organisation) throw new Error('expected a row in the organisation table');
+  return organisation;
 }
 
 export async function getBaseCurrency(context: CoreContext): Promise<Currency> {

@@ -37,7 +37,7 @@ const INDEXES = [
     condition: 'toAccountId is not null',
   },
   // Covers category totals.
-  { name: 'Category', columns: ['categoryId', 'date', 'status', 'amount'] },
+  { name: 'Category', columns: ['categoryId', 'date', 'amount'], condition: "status = 'active'" },
   {
     name: 'Subcategory',
     columns: ['subcategoryId', 'date', 'status', 'amount'],
