@@ -4,7 +4,7 @@ import { selectPersonLabel } from '@/core/masters/person-label-sql';
 import type { AttendanceStatus, PayrollRun } from '@/db/tables/labour';
 
 import type { PayRate } from './calculate-pay';
-import { RATE_INTERVALS } from './earnings';
+import { selectRateIntervals } from './earnings';
 import { findFinalisedRun } from './finalised-runs';
 
 export interface AttendanceMark {
@@ -35,7 +35,7 @@ export interface AttendanceDay {
 
 export async function getAttendanceDay(context: CoreContext, date: CalendarDate): Promise<AttendanceDay> {
   const rows = await context.database
-    .selectFrom(RATE_INTERVALS.as('rates'))
+    .selectFrom(selectRateIntervals({ start: date, end: date }).as('rates'))
     .innerJoin('people', 'people.id', 'rates.personId')
     .leftJoin('attendance as saved', (join) =>
       join.onRef('saved.personId', '=', 'people.id').on('saved.date', '=', date),
@@ -46,8 +46,6 @@ export async function getAttendanceDay(context: CoreContext, date: CalendarDate)
     .select(['rates.personId', selectPersonLabel().as('label'), 'people.zoneId as homeZoneId'])
     .select(['isWorker', 'isArchived', 'joinDate', 'dailyWage', 'overtimeRate'])
     .select(['saved.status', 'saved.overtimeMinutes', 'saved.zoneId', 'previous.status as previousDayStatus'])
-    .where('startDate', '<=', date)
-    .where('endDate', '>=', date)
     .where((builder) => builder.and({ isWorker: true, isArchived: false }).or('saved.status', 'is not', null))
     .orderBy('nameKey')
     .orderBy('disambiguationLabel')

@@ -3,6 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { CalendarDate } from '@/core/common/calendar-date';
 import type { CoreContext } from '@/core/common/context';
 import type { DateRange } from '@/core/common/date-range';
+import { selectValues } from '@/db/select-values';
 import type { AttendanceStatus, CostAllocation } from '@/db/tables/labour';
 
 import type { PayRate, RatedWork } from './calculate-pay';
@@ -10,7 +11,7 @@ import { IS_OPEN_DATE } from './finalised-runs';
 
 export interface EarningsFilter {
   range: DateRange;
-  personId?: string;
+  personIds?: string[];
   /** Leaves out the dates of finalised and paid runs. */
   excludesFinalised?: boolean;
 }
@@ -19,8 +20,6 @@ export interface EarningsFilter {
 export interface Earnings extends RatedWork {
   personId: string;
   rate: (PayRate & { effectiveFrom: CalendarDate }) | null;
-  absentDayCount: number;
-  leaveDayCount: number;
 }
 
 export type AllocatedEarnings = Earnings & CostAllocation;
@@ -43,16 +42,22 @@ interface RateInterval {
 }
 
 /**
- * Each person's rates as inclusive date intervals that cover all dates: the first rate also covers earlier
+ * Each person's rates as inclusive date intervals that cover `range` exactly: the first rate also covers earlier
  * dates, and a person with no rate has one interval with null rate columns.
  */
-export const RATE_INTERVALS = sql<RateInterval>`(
-  select people.id as personId, effectiveFrom, dailyWage, overtimeRate,
-    iif(row_number() over personRates = 1, '0000-01-01', effectiveFrom) as startDate,
-    date(lead(effectiveFrom, 1, '9999-12-31') over personRates, '-1 day') as endDate
-  from people left join wageRates on wageRates.personId = people.id
-  window personRates as (partition by people.id order by effectiveFrom)
-)`;
+export function selectRateIntervals({ start, end }: DateRange): RawBuilder<RateInterval> {
+  const personRates = sql`wageRates where personId = people.id`;
+  const hasEarlierRate = sql`exists (select 1 from ${personRates} and effectiveFrom < rate.effectiveFrom)`;
+  return sql`(
+    select people.id as personId, effectiveFrom, dailyWage, overtimeRate,
+      iif(effectiveFrom > ${start} and ${hasEarlierRate}, effectiveFrom, ${start}) as startDate,
+      coalesce((select date(min(effectiveFrom), '-1 day') from ${personRates}
+        and effectiveFrom > rate.effectiveFrom and effectiveFrom <= ${end}), ${end}) as endDate
+    from people left join wageRates as rate on rate.personId = people.id
+      and effectiveFrom >= coalesce((select max(effectiveFrom) from ${personRates} and effectiveFrom <= ${start}), '')
+      and (effectiveFrom <= ${end} or not ${hasEarlierRate})
+  )`;
+}
 
 export function countDays(status: AttendanceStatus): RawBuilder<number> {
   return sql`count(*) filter (where attendance.status = ${sql.lit(status)})`;
@@ -60,7 +65,7 @@ export function countDays(status: AttendanceStatus): RawBuilder<number> {
 
 async function queryEarnings<Column extends keyof CostAllocation>(
   context: CoreContext,
-  { range, personId, excludesFinalised }: EarningsFilter,
+  { range, personIds, excludesFinalised }: EarningsFilter,
   allocationColumns: Column[],
 ): Promise<(Earnings & Pick<CostAllocation, Column>)[]> {
   const columns = allocationColumns.map((column) => sql.ref(column));
@@ -68,22 +73,23 @@ async function queryEarnings<Column extends keyof CostAllocation>(
   const members = sql.join([
     ...allocationMembers,
     sql`'presentDayCount', ${countDays('present')}, 'halfDayCount', ${countDays('half')},
-      'absentDayCount', ${countDays('absent')}, 'leaveDayCount', ${countDays('leave')},
       'overtimeMinutes', sum(overtimeMinutes)`,
   ]);
+  const grouping =
+    columns.length > 0
+      ? sql`and (status = 'present' or status = 'half') group by ${sql.join(columns)}`
+      : sql`having count(*) > 0`;
   // The subquery scans one index range for each rate. Grouping a join instead would sort every day of `range`.
   const { rows } = await sql<RateRow>`
     select personId, effectiveFrom, dailyWage, overtimeRate,
       (select '[' || coalesce(group_concat(totals), '') || ']' from (
         select json_object(${members}) as totals from attendance
-        where attendance.personId = rates.personId
-          and date between max(startDate, ${range.start}) and min(endDate, ${range.end})
+        where attendance.personId = rates.personId and date between startDate and endDate
           ${excludesFinalised ? sql`and ${IS_OPEN_DATE}` : sql``}
-        ${columns.length > 0 ? sql`group by ${sql.join(columns)}` : sql`having count(*) > 0`}
+        ${grouping}
       )) as totalsJson
-    from ${RATE_INTERVALS} as rates
-    where startDate <= ${range.end} and endDate >= ${range.start}
-      ${personId ? sql`and rates.personId = ${personId}` : sql``}
+    from ${selectRateIntervals(range)} as rates
+    ${personIds ? sql`where rates.personId in ${selectValues(personIds)}` : sql``}
     order by personId, effectiveFrom
   `.execute(context.database);
   return rows.flatMap(({ personId, effectiveFrom, dailyWage, overtimeRate, totalsJson }) => {
@@ -98,7 +104,7 @@ export function listEarnings(context: CoreContext, filter: EarningsFilter): Prom
   return queryEarnings(context, filter, []);
 }
 
-/** Like `listEarnings`, but also split by zone and cost centre, for labour cost. */
+/** Like `listEarnings`, but of the days worked only and also split by zone and cost centre, for labour cost. */
 export function listAllocatedEarnings(
   context: CoreContext,
   filter: EarningsFilter,

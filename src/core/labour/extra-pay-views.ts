@@ -1,9 +1,8 @@
 import type { CoreContext } from '@/core/common/context';
+import type { DateRange } from '@/core/common/date-range';
 import { type Money, sumAmounts } from '@/core/common/money';
 import { selectPersonLabel } from '@/core/masters/person-label-sql';
 import type { ExtraPay } from '@/db/tables/labour';
-
-import type { EarningsFilter } from './earnings';
 
 export interface ExtraPayView extends ExtraPay {
   personName: string;
@@ -12,7 +11,7 @@ export interface ExtraPayView extends ExtraPay {
 /** Returns the extra pay in `range`, void records included, newest first. */
 export function listExtraPayViews(
   context: CoreContext,
-  { range, personId }: Pick<EarningsFilter, 'range' | 'personId'>,
+  { range, personId }: { range: DateRange; personId?: string },
 ): Promise<ExtraPayView[]> {
   const query = context.database
     .selectFrom('extraPay')

@@ -33,7 +33,11 @@ export async function getWorkerBalance(context: CoreContext, personId: string): 
     .where('status', '=', 'active')
     .where(IS_OPEN_DATE)
     .execute();
-  const openWork = await listEarnings(context, { range: ALL_DATES, personId, excludesFinalised: true });
+  const openWork = await listEarnings(context, {
+    range: ALL_DATES,
+    personIds: [personId],
+    excludesFinalised: true,
+  });
 
   const unpaidNet = sumMoney(unpaidLines.map(({ net }) => net));
   const openEarnings = sumMoney([

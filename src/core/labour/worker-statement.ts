@@ -74,7 +74,7 @@ export async function getWorkerStatement(
     .where('date', '>=', range.start)
     .where('date', '<=', range.end)
     .execute();
-  const work = await listEarnings(context, { range, personId });
+  const work = await listEarnings(context, { range, personIds: [personId] });
   const extraPay = await listExtraPayViews(context, { range, personId });
   return {
     marks,

@@ -6,15 +6,13 @@ import type { DateRange } from '@/core/common/date-range';
 import { divideRounded } from '@/core/common/decimal';
 import { groupBy } from '@/core/common/group-by';
 import { type Money, requireSafeTotal } from '@/core/common/money';
-import { processInChunks } from '@/core/common/progress';
-import { calculateExactPay, EXACT_PAY_SCALE } from '@/core/labour/calculate-pay';
-import { type AllocatedEarnings, listAllocatedEarnings } from '@/core/labour/earnings';
+import { calculateAttendancePay, calculateExactPay, EXACT_PAY_SCALE } from '@/core/labour/calculate-pay';
+import { type AllocatedEarnings, listAllocatedEarnings, listEarnings } from '@/core/labour/earnings';
 import { countDaysWorked } from '@/core/labour/payroll/calculate-line';
 import type { CostAllocation } from '@/db/tables/labour';
 
 import type { ReportFilters } from './report-request';
-
-const WORKERS_PER_CHUNK = 200;
+import { processAttendingWorkers, type ProgressContext } from './report-steps';
 
 interface CostItem extends CostAllocation {
   personId: string;
@@ -37,6 +35,10 @@ interface AdjustmentCost extends CostItem {
 }
 
 export type LabourCostItem = AttendanceCost | AdjustmentCost;
+
+function getPersonId({ personId }: { personId: string }): string {
+  return personId;
+}
 
 /**
  * Prices the `earningsList` of one worker. Each amount is the step of the rounded running total, so the amounts
@@ -81,15 +83,14 @@ async function listAdjustments(context: CoreContext, { start, end }: DateRange):
 
 /** Returns every part of the labour cost of `range`. `filters` apply after rounding, so they change no amount. */
 export async function listLabourCostItems(
-  context: CoreContext,
+  context: ProgressContext,
   range: DateRange,
   filters: ReportFilters = {},
 ): Promise<LabourCostItem[]> {
-  const earningsList = await listAllocatedEarnings(context, { range, personId: filters.personId });
-  const workers = [...groupBy(earningsList, ({ personId }) => personId).values()];
   const attendanceCosts: AttendanceCost[] = [];
-  await processInChunks(workers, WORKERS_PER_CHUNK, (chunk) => {
-    attendanceCosts.push(...chunk.flatMap(priceEarnings).filter(({ daysWorked }) => daysWorked > 0));
+  await processAttendingWorkers(context, range, filters.personId, async (personIds) => {
+    const workers = groupBy(await listAllocatedEarnings(context, { range, personIds }), getPersonId);
+    for (const earningsList of workers.values()) attendanceCosts.push(...priceEarnings(earningsList));
   });
   const filterKeys = (['personId', 'zoneId', 'costCentreId'] as const).filter(
     (key) => filters[key] !== undefined,
@@ -97,6 +98,21 @@ export async function listLabourCostItems(
   return [...attendanceCosts, ...(await listAdjustments(context, range))].filter((item) =>
     filterKeys.every((key) => item[key] === filters[key]),
   );
+}
+
+/** Returns the parts of the labour cost of `range` with one amount for each worker's attendance, which is faster. */
+export async function listUnallocatedLabourCosts(
+  context: CoreContext,
+  range: DateRange,
+): Promise<{ amount: Money }[]> {
+  const earningsList = (await listEarnings(context, { range })).filter(
+    (earnings) => countDaysWorked(earnings) > 0,
+  );
+  const workers = [...groupBy(earningsList, getPersonId).values()];
+  return [
+    ...workers.map((work) => ({ amount: calculateAttendancePay(work) })),
+    ...(await listAdjustments(context, range)),
+  ];
 }
 
 /** The workers whose attendance is priced at 0 because they have no wage rate. */

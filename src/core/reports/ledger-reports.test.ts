@@ -1,6 +1,7 @@
 import { MAX_AMOUNT, UnsafeTotalError } from '@/core/common/money';
 import { unwrapResult } from '@/core/common/result';
 import { archiveMaster } from '@/core/masters/master-lifecycle';
+import { getSystemCategory } from '@/core/masters/system-categories';
 import { insertRows } from '@/db/insert-rows';
 import {
   insertAccount,
@@ -20,7 +21,7 @@ import { createTestContext } from '@test/support/test-context';
 import { listChartPeriods } from './chart-periods';
 import { sumColumn } from './report-parts';
 import { REPORT_OPTIONS, type ReportKind } from './report-request';
-import { STATEMENT_PAGE_SIZE } from './statement-page';
+import { TRANSACTIONS_PER_STEP } from './transaction-entries';
 
 const RANGE_KINDS = (Object.keys(REPORT_OPTIONS) as ReportKind[]).filter(
   (kind) => REPORT_OPTIONS[kind].period !== 'payrollRun',
@@ -131,7 +132,7 @@ describe('account statement', () => {
   test('lists each transaction once when a page ends inside a date', async () => {
     const context = await createTestContext();
     const { sequence: _, ...expense } = await insertExpense(context, { date: '2026-04-03', amount: 1 });
-    const copies = Array.from({ length: STATEMENT_PAGE_SIZE + 1 }, (_value, index) => ({
+    const copies = Array.from({ length: TRANSACTIONS_PER_STEP + 1 }, (_value, index) => ({
       ...expense,
       id: String(index),
       date: '2026-04-02',
@@ -186,6 +187,15 @@ describe('sales', () => {
       'averagePrice',
     );
   }
+
+  test('leaves out a reconciliation adjustment', async () => {
+    const context = await createTestContext();
+    const categoryId = (await getSystemCategory(context, 'adjustmentIncome')).id;
+    await insertIncome(context, { categoryId, amount: 50_00 });
+    await insertIncome(context, { amount: 700_00 });
+
+    expect((await buildTestReport(context, 'sales')).headline.value).toBe(700_00);
+  });
 
   test('averages 600 kg for 30,000 to 50.00 a kg, whatever the case of the unit', async () => {
     expect(

@@ -1,4 +1,3 @@
-import type { CoreContext } from '@/core/common/context';
 import type { DateRange } from '@/core/common/date-range';
 import { groupBy } from '@/core/common/group-by';
 import { type Money, sumAmounts, sumMoney } from '@/core/common/money';
@@ -6,15 +5,29 @@ import { getCashFlowKey } from '@/core/ledger/category-totals';
 import type { TransactionFilter } from '@/core/ledger/transaction-filter';
 import { getSystemCategory } from '@/core/masters/system-categories';
 
-import { listGroupTotals } from './group-totals';
-import { countWorkersWithoutWage, listLabourCostItems } from './labour-cost-items';
+import type { GroupTotals } from './group-totals';
+import {
+  countWorkersWithoutWage,
+  listLabourCostItems,
+  listUnallocatedLabourCosts,
+} from './labour-cost-items';
 import type { ReportTarget } from './report';
 import { createHistoryTarget, createReportTarget, createTransactionFilter } from './report-parts';
 import type { ReportFilters } from './report-request';
+import { createStageContext, type ProgressContext } from './report-steps';
+import { listGroupTotalsInSteps } from './stepped-group-totals';
+
+/** The share of the progress of a profit report that reading the ledger takes. Labour takes the rest. */
+const LEDGER_PERCENT = 25;
 
 export const PROFIT_PARTS = ['income', 'expense', 'labourCost'] as const;
 type ProfitPart = (typeof PROFIT_PARTS)[number];
 export type ProfitAmounts = Record<ProfitPart | 'profit', Money>;
+
+export interface FarmProfit {
+  total: ProfitAmounts;
+  hasRecords: boolean;
+}
 
 export interface ProfitTotals {
   /** Most profitable first. A null `id` holds the records with no zone or no cost centre. */
@@ -32,26 +45,46 @@ function calculateProfit(parts: Record<ProfitPart, { amount: Money }[]>): Profit
   return { income, expense, labourCost, profit: sumMoney([income, -expense, -labourCost]) };
 }
 
+/** Labour cost already counts the work that the excluded transactions pay for. */
+async function loadExclusions(context: ProgressContext): Promise<TransactionFilter> {
+  const labourAdvance = await getSystemCategory(context, 'labourAdvance');
+  return { excludedSources: ['payroll'], excludedCategoryIds: [labourAdvance.id] };
+}
+
+function selectOperatingTotals(totals: GroupTotals[]): Record<'income' | 'expense', GroupTotals[]> {
+  return {
+    income: totals.filter((total) => getCashFlowKey(total) === 'income'),
+    expense: totals.filter((total) => getCashFlowKey(total) === 'expense'),
+  };
+}
+
+/** The `total` of `getProfitTotals`, without the cost of splitting labour into groups. */
+export async function getFarmProfit(context: ProgressContext, range: DateRange): Promise<FarmProfit> {
+  const totals = await listGroupTotalsInSteps(context, range, await loadExclusions(context), 'zoneId');
+  const labourCost = await listUnallocatedLabourCosts(context, range);
+  const parts = { ...selectOperatingTotals(totals), labourCost };
+  return { total: calculateProfit(parts), hasRecords: PROFIT_PARTS.some((part) => parts[part].length > 0) };
+}
+
 export async function getProfitTotals(
-  context: CoreContext,
+  context: ProgressContext,
   range: DateRange,
   groupColumn: 'zoneId' | 'costCentreId',
   filters: ReportFilters = {},
 ): Promise<ProfitTotals> {
-  const labourAdvance = await getSystemCategory(context, 'labourAdvance');
-  // Labour cost already counts the work that these transactions pay for.
-  const exclusions: TransactionFilter = {
-    excludedSources: ['payroll'],
-    excludedCategoryIds: [labourAdvance.id],
-  };
-  const totals = await listGroupTotals(
-    context,
+  const exclusions = await loadExclusions(context);
+  const totals = await listGroupTotalsInSteps(
+    createStageContext(context, 0, LEDGER_PERCENT),
+    range,
     { ...createTransactionFilter(range, filters), ...exclusions },
     groupColumn,
   );
-  const income = totals.filter((total) => getCashFlowKey(total) === 'income');
-  const expense = totals.filter((total) => getCashFlowKey(total) === 'expense');
-  const labourCost = await listLabourCostItems(context, range, filters);
+  const { income, expense } = selectOperatingTotals(totals);
+  const labourCost = await listLabourCostItems(
+    createStageContext(context, LEDGER_PERCENT, 100),
+    range,
+    filters,
+  );
 
   const incomeByGroup = groupBy(income, ({ groupId }) => groupId);
   const expenseByGroup = groupBy(expense, ({ groupId }) => groupId);

@@ -1,5 +1,6 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
+import type { CalendarDate } from '@/core/common/calendar-date';
 import type { CoreContext } from '@/core/common/context';
 import type { DateRange } from '@/core/common/date-range';
 import type { Money } from '@/core/common/money';
@@ -19,6 +20,32 @@ export interface RegisterLine extends DateRange, ReportCells {
   advancesDeducted: Money;
   net: Money;
   unpaid: Money;
+}
+
+function buildLineCondition({ start, end }: DateRange, personId?: string): RawBuilder<boolean> {
+  return sql`periodEnd between ${start} and ${end} ${personId === undefined ? sql`` : sql`and personId = ${personId}`}`;
+}
+
+interface RegisterRun {
+  periodEnd: CalendarDate;
+  lineCount: number;
+}
+
+/** Returns the runs of `listRegisterLines`, oldest first. */
+export function listRegisterRuns(
+  context: CoreContext,
+  range: DateRange,
+  personId?: string,
+): Promise<RegisterRun[]> {
+  return context.database
+    .selectFrom('payrollRuns')
+    .crossJoin('payrollLines')
+    .select(['periodEnd', sql<number>`count(*)`.as('lineCount')])
+    .whereRef('payrollRunId', '=', 'payrollRuns.id')
+    .where(buildLineCondition(range, personId))
+    .groupBy('payrollRuns.id')
+    .orderBy('periodEnd')
+    .execute();
 }
 
 /** Returns the lines of the finalised runs that end in `range`, so that consecutive ranges share no run. */
@@ -43,9 +70,7 @@ export function listRegisterLines(
       sql<number>`presentDayCount + halfDayCount / 2.0`.as('daysWorked'),
       sql<Money>`iif(transactionId is null, net, 0)`.as('unpaid'),
     ])
-    .where('periodEnd', '>=', range.start)
-    .where('periodEnd', '<=', range.end)
-    .$if(personId !== undefined, (query) => query.where('personId', '=', personId as string))
+    .where(buildLineCondition(range, personId))
     .orderBy('periodEnd')
     .orderBy('people.nameKey')
     .execute();

@@ -1,5 +1,4 @@
 import type { CalendarDate } from '@/core/common/calendar-date';
-import type { CoreContext } from '@/core/common/context';
 import type { Currency } from '@/core/common/currency';
 import type { DateRange } from '@/core/common/date-range';
 import type { CashFlow } from '@/core/ledger/category-totals';
@@ -8,6 +7,7 @@ import type { AssetStatus } from '@/db/tables/masters';
 
 import type { ReportField } from './report-fields';
 import type { ReportKind } from './report-request';
+import type { ProgressContext } from './report-steps';
 
 /** A cell inside a caption, such as `312 transactions`. It receives `value`, `count` and the row's `unit`. */
 export type ReportPhrase =
@@ -105,6 +105,6 @@ export interface ReportLocale {
   formatDateRange(range: DateRange): string;
 }
 
-export interface ReportContext extends CoreContext {
+export interface ReportContext extends ProgressContext {
   locale: ReportLocale;
 }

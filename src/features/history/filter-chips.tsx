@@ -65,8 +65,11 @@ function listConditions(t: TFunction, formatter: Formatter, filter: TransactionF
     addCondition(['isOperating'], t(isOperating ? 'history.operatingOnly' : 'history.otherOnly'));
   addCondition(['duplicateFlag'], duplicateFlag && t(`transactions.duplicateFlags.${duplicateFlag}`));
   addCondition(['status'], status && t(`history.statuses.${status}`));
-  if (filter.excludedCategoryIds ?? filter.excludedSources) {
+  // The profit report excludes both; the sales report excludes a category alone.
+  if (filter.excludedSources) {
     addCondition(['excludedCategoryIds', 'excludedSources'], t('history.chips.withoutPayroll'));
+  } else if (filter.excludedCategoryIds) {
+    addCondition(['excludedCategoryIds'], t('history.chips.withoutAdjustments'));
   }
   if (filter.excludesInvestments)
     addCondition(['excludesInvestments'], t('history.chips.withoutInvestments'));

@@ -3,6 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { WritableFile } from '@/core/common/devices/files';
 import {
   isPrintable,
   MAX_PRINT_ROW_COUNT,
@@ -20,6 +21,7 @@ import { ListRow } from '@/ui/list-row';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Sheet } from '@/ui/sheet';
 
+import { useDelayedProgress } from './use-delayed-progress';
 import { useReportLocale } from './use-report-locale';
 
 /** It stays open under the share sheet, because iOS cannot present one while a modal closes. */
@@ -27,7 +29,8 @@ export function ExportSheet({ report, onClose }: { report: Report; onClose: () =
   const { t } = useTranslation();
   const { pdfPrinter } = useServices();
   const locale = useReportLocale();
-  const { shareFile, isPending, fraction } = useShareFile();
+  const { shareFile, isPending } = useShareFile();
+  const { fraction, runWithProgress } = useDelayedProgress();
   const baseName = report.kind;
 
   async function shareReport(request: ShareRequest): Promise<void> {
@@ -35,7 +38,12 @@ export function ExportSheet({ report, onClose }: { report: Report; onClose: () =
   }
 
   async function printReport(fileName: string): Promise<string> {
-    return pdfPrinter.printToFile(await renderReportDocument(report, locale), fileName);
+    const document = await runWithProgress((onProgress) => renderReportDocument(report, locale, onProgress));
+    return pdfPrinter.printToFile(document, fileName);
+  }
+
+  function writeCsv(file: WritableFile): Promise<void> {
+    return runWithProgress((onProgress) => writeReportCsv(report, locale, file, onProgress));
   }
 
   return (
@@ -66,17 +74,12 @@ export function ExportSheet({ report, onClose }: { report: Report; onClose: () =
           leading={<IconBadge icon={FileSpreadsheet} tint="green" />}
           title={t('reports.export.csv')}
           subtitle={t('reports.export.csvDescription')}
-          onPress={() =>
-            shareReport({
-              baseName,
-              extension: 'csv',
-              write: (file, onProgress) => writeReportCsv(report, locale, file, onProgress),
-            })
-          }
+          onPress={() => shareReport({ baseName, extension: 'csv', write: writeCsv })}
         />
       </ListCard>
-      {isPending && fraction > 0 && <ProgressBar label={t('export.writing')} fraction={fraction} />}
-      {isPending && fraction === 0 && (
+      {fraction !== null && <ProgressBar label={t('export.writing')} fraction={fraction} />}
+      {/* The phone reports no progress while it lays out the pages of a PDF. */}
+      {isPending && fraction === null && (
         <Button variant="text" isLoading label={t('export.writing')} onPress={onClose} />
       )}
     </Sheet>

@@ -1,14 +1,17 @@
 import { router } from 'expo-router';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { REPORT_OPTIONS, type ReportKind } from '@/core/reports/report-request';
+import { MAX_REPORT_ROW_COUNT } from '@/core/reports/row-limit';
 import { getMasterEditorHref, getMastersHref } from '@/features/masters/master-routes';
 import { MasterPicker } from '@/features/masters/pickers/master-picker';
 import { getTransactionEditorHref } from '@/features/transactions/transaction-hrefs';
 import { EmptyState } from '@/ui/empty-state';
 
+import { ReportFilterBar } from './report-filter-bar';
 import { REPORT_STYLES } from './report-styles';
 import type { RequestProps } from './report-toolbar';
 
@@ -53,6 +56,21 @@ export function NoRowsState({ request: { kind, filters }, onChange }: RequestPro
         onPress: ACTIONS[actionName],
       }}
     />
+  );
+}
+
+export function TooLongState(props: RequestProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ReportFilterBar {...props} />
+      <EmptyState
+        tone="neutral"
+        icon={CalendarRange}
+        title={t('reports.empty.tooLongTitle')}
+        message={t('reports.empty.tooLongMessage', { limit: MAX_REPORT_ROW_COUNT })}
+      />
+    </>
   );
 }
 

@@ -16,7 +16,8 @@ function createSectionItems(section: ReportSection): ReportItem[] {
   const { layout, columns, rows, total } = section;
   const valueKey = columns.find(({ role }) => role === 'value')?.key ?? 'amount';
   const getMagnitude = ({ cells }: ReportRow): number => Math.abs(Number(cells[valueKey] ?? 0));
-  const maximum = rows.reduce((largest, row) => Math.max(largest, getMagnitude(row)), 0);
+  const isRanking = layout === 'ranking';
+  const maximum = isRanking ? rows.reduce((largest, row) => Math.max(largest, getMagnitude(row)), 0) : 0;
   // A ranking shows its total in its header.
   const hasTotalRow = total !== undefined && layout === 'list';
   const rowCount = rows.length + (hasTotalRow ? 1 : 0);
@@ -27,7 +28,7 @@ function createSectionItems(section: ReportSection): ReportItem[] {
       section,
       row,
       position: getRowPosition(index, rowCount),
-      fraction: getMagnitude(row) / maximum,
+      fraction: isRanking ? getMagnitude(row) / maximum : 0,
     };
   }
   return [

@@ -3,11 +3,11 @@ import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { buildReport } from '@/core/reports/build-report';
 import { REPORT_OPTIONS, type ReportRequest } from '@/core/reports/report-request';
+import { ReportTooLongError } from '@/core/reports/row-limit';
 import { QueryScreen } from '@/features/common/query-screen';
-import { useCoreQuery } from '@/features/common/use-core-query';
 import { Chip } from '@/ui/chip';
+import { ProgressBar } from '@/ui/progress-bar';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { ListSkeleton, Skeleton } from '@/ui/skeleton';
@@ -15,12 +15,12 @@ import { Spinner } from '@/ui/spinner';
 import { Column } from '@/ui/stack';
 
 import { ExportSheet } from './export-sheet';
-import { NoPartyState, NoPayrollRunState } from './report-empty-states';
+import { NoPartyState, NoPayrollRunState, TooLongState } from './report-empty-states';
 import type { ReportLink } from './report-href';
 import { ReportList } from './report-list';
 import { ReportToolbar } from './report-toolbar';
+import { useReport } from './use-report';
 import { type ReportDefaults, useReportDefaults } from './use-report-defaults';
-import { useReportLocale } from './use-report-locale';
 
 const SUMMARY_SKELETON_HEIGHT = 160;
 
@@ -35,7 +35,6 @@ function ReportSkeleton(): ReactNode {
 
 function ReportView({ request: initialRequest, runs }: ReportDefaults): ReactNode {
   const { t } = useTranslation();
-  const locale = useReportLocale();
   const [request, setRequest] = useState(initialRequest);
   const [isExporting, setIsExporting] = useState(false);
   const changeRequest = (changes: Partial<ReportRequest>): void => setRequest({ ...request, ...changes });
@@ -43,11 +42,9 @@ function ReportView({ request: initialRequest, runs }: ReportDefaults): ReactNod
   const { period, subject } = REPORT_OPTIONS[request.kind];
   const needsRun = period === 'payrollRun' && !request.payrollRunId;
   const needsParty = subject === 'personId' && !request.filters?.personId;
-  const query = useCoreQuery(
-    ['report', request, locale.language],
-    (context) => buildReport({ ...context, locale }, request),
-    { isEnabled: !needsRun && !needsParty, keepsPreviousData: true },
-  );
+  const isComplete = !needsRun && !needsParty;
+  const { query, fraction } = useReport(request, isComplete);
+  const isTooLong = query.error instanceof ReportTooLongError;
   // The previous report stays visible while the next one loads, but it is not what the controls describe.
   const exportableReport =
     query.isSuccess && !query.isPlaceholderData && query.data.sections.length > 0 && query.data;
@@ -55,7 +52,7 @@ function ReportView({ request: initialRequest, runs }: ReportDefaults): ReactNod
   return (
     <Screen
       title={t(`reports.titles.${request.kind}`)}
-      isScrollable={needsRun || needsParty}
+      isScrollable={!isComplete || isTooLong}
       headerRight={
         query.isFetching ? (
           <Spinner />
@@ -68,11 +65,19 @@ function ReportView({ request: initialRequest, runs }: ReportDefaults): ReactNod
           />
         )
       }
-      toolbar={!needsRun && <ReportToolbar request={request} runs={runs} onChange={changeRequest} />}
+      toolbar={
+        !needsRun && (
+          <>
+            <ReportToolbar request={request} runs={runs} onChange={changeRequest} />
+            {fraction !== null && <ProgressBar label={t('reports.building')} fraction={fraction} />}
+          </>
+        )
+      }
     >
       {needsRun && <NoPayrollRunState />}
       {needsParty && <NoPartyState onSelect={(personId) => changeRequest({ filters: { personId } })} />}
-      {!needsRun && !needsParty && (
+      {isTooLong && <TooLongState request={request} onChange={changeRequest} />}
+      {isComplete && !isTooLong && (
         <QueryView query={query} skeleton={<ReportSkeleton />}>
           {(report) => (
             <ReportList

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getMonthRange } from '@/core/common/date-range';
 import { sumMoney } from '@/core/common/money';
-import { getProfitTotals } from '@/core/reports/profit-totals';
+import { getFarmProfit } from '@/core/reports/profit-totals';
 import type { ReportKind } from '@/core/reports/report-request';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { useToday } from '@/services/today';
@@ -33,7 +33,7 @@ function MonthProfitCard(): ReactNode {
   const { t } = useTranslation();
   const range = getMonthRange(useToday());
   const query = useCoreQuery(['monthProfit', range], async (context) => {
-    return (await getProfitTotals(context, range, 'zoneId')).total;
+    return (await getFarmProfit(context, range)).total;
   });
   return (
     <QueryView query={query} skeleton={<Skeleton height={PROFIT_CARD_HEIGHT} />}>

@@ -1,14 +1,15 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { FileError } from '@/core/common/devices/files';
-import { runWrite } from '@/core/common/run-write';
-import { buildTransaction, insertTransactions } from '@/core/ledger/write-transactions';
 import { MAX_PRINT_ROW_COUNT } from '@/core/reports/render/render-report-document';
+import { MAX_REPORT_ROW_COUNT } from '@/core/reports/row-limit';
 import { createAprilFarm } from '@test/support/april-farm';
 import { createAprilFarmWithLabour } from '@test/support/april-labour';
 import { pressControl } from '@test/support/editor-steps';
-import { insertExpense } from '@test/support/factories';
-import { renderApp } from '@test/support/render-app';
+import { createWritableFile } from '@test/support/fake-files';
+import { insertAttendance, insertWorker } from '@test/support/labour-factories';
+import { navigateBack, renderApp } from '@test/support/render-app';
+import { insertManyExpenses } from '@test/support/report-helpers';
 import { createTestContext, type TestContext } from '@test/support/test-context';
 
 import type { ReportLink } from './report-href';
@@ -109,9 +110,7 @@ test('a failed print shows an error and shares nothing', async () => {
 
 test('a report that is too long to print offers CSV', async () => {
   const context = await createTestContext();
-  const { sequence: _sequence, id: _id, ...fields } = await insertExpense(context);
-  const records = Array.from({ length: MAX_PRINT_ROW_COUNT }, () => buildTransaction(context, fields));
-  await runWrite(context, (writeContext) => insertTransactions(writeContext, records));
+  await insertManyExpenses(context, MAX_PRINT_ROW_COUNT + 1);
   const { user, services } = await renderReport(context, { kind: 'accountStatement' });
 
   await openExportSheet(user);
@@ -122,4 +121,112 @@ test('a report that is too long to print offers CSV', async () => {
   await waitFor(() =>
     expect(services.shareSheet.sharedFiles[0]?.name).toBe('account-statement-2026-04-30.csv'),
   );
+});
+
+describe('progress', () => {
+  /** Each call of `waitForRelease` stays pending until `release`, which advances the clock first. */
+  function createGate({ clock }: TestContext) {
+    const resolvers: (() => void)[] = [];
+    return {
+      waitForRelease: jest.fn(() => new Promise<void>((resolve) => resolvers.push(resolve))),
+      async release(milliseconds: number) {
+        await waitFor(() => expect(resolvers).not.toEqual([]));
+        clock.advanceTime(milliseconds);
+        await act(async () => {
+          resolvers.shift()?.();
+          // Lets the task pass its yield and reach the next step.
+          await new Promise((resolve) => setTimeout(resolve, 5));
+        });
+      },
+    };
+  }
+
+  /** Opens a muster roll of four months, whose query for each month waits at the gate. */
+  async function renderGatedMusterRoll() {
+    const context = await createTestContext();
+    const worker = await insertWorker(context);
+    for (const month of [1, 2, 3, 4]) await insertAttendance(context, worker.id, `2026-0${month}-05`);
+    const gate = createGate(context);
+    const database = context.database.withPlugin({
+      transformQuery: ({ node }) => node,
+      async transformResult({ result }) {
+        if (result.rows.some((row) => 'marks' in row)) await gate.waitForRelease();
+        return result;
+      },
+    });
+    const range = { start: '2026-01-01', end: '2026-04-30' };
+    const { user } = await renderReport({ ...context, database }, { kind: 'musterRoll', range });
+    return { gate, user };
+  }
+
+  function getPercent(name: string) {
+    return screen.queryByRole('progressbar', { name })?.props['aria-valuenow'];
+  }
+
+  test('moves while a slow report is built, and disappears with the result', async () => {
+    const { gate } = await renderGatedMusterRoll();
+    const percents = [];
+
+    for (let step = 0; step < 4; step += 1) {
+      await gate.release(400);
+      percents.push(getPercent('Preparing the report'));
+    }
+
+    expect(percents).toEqual([25, 50, 75, undefined]);
+  });
+
+  test('does not appear for a report that is about to finish', async () => {
+    const { gate } = await renderGatedMusterRoll();
+
+    for (let step = 0; step < 3; step += 1) await gate.release(100);
+
+    expect(screen.queryByRole('progressbar', { name: 'Preparing the report' })).toBeNull();
+  });
+
+  test('stops the build when the period changes', async () => {
+    const { gate, user } = await renderGatedMusterRoll();
+    await pressControl(user, 'Previous period');
+
+    await gate.release(400);
+
+    expect(await screen.findByText('Nothing in this period')).toBeOnTheScreen();
+    expect(gate.waitForRelease).toHaveBeenCalledTimes(1);
+  });
+
+  test('stops the build when the screen closes', async () => {
+    const { gate } = await renderGatedMusterRoll();
+    await waitFor(() => expect(gate.waitForRelease).toHaveBeenCalled());
+    await navigateBack();
+
+    await gate.release(400);
+
+    expect(gate.waitForRelease).toHaveBeenCalledTimes(1);
+  });
+
+  test('appears while a slow CSV file is written', async () => {
+    const context = await createTestContext();
+    await insertManyExpenses(context, 999);
+    const { user, services } = await renderReport(context, { kind: 'accountStatement' });
+    const gate = createGate(context);
+    const file = { ...createWritableFile(), appendText: gate.waitForRelease };
+    jest.spyOn(services.fileCache, 'createFile').mockResolvedValue(file);
+    await openExportSheet(user);
+    await pressControl(user, /^CSV/);
+
+    // The heading, the column labels and the first 250 rows.
+    for (let step = 0; step < 3; step += 1) await gate.release(400);
+
+    expect(getPercent('Preparing the file')).toBe(25);
+  });
+});
+
+test('a report that is too long is refused, and another period opens', async () => {
+  const context = await createTestContext();
+  await insertManyExpenses(context, MAX_REPORT_ROW_COUNT + 1);
+  const { user } = await renderReport(context, { kind: 'accountStatement' });
+  expect(await screen.findByText(/^A report can list 1,?00,000 records.*shorter period/)).toBeOnTheScreen();
+
+  await pressControl(user, 'Previous period');
+
+  expect(await findButton(/^Balance brought forward/)).toBeOnTheScreen();
 });

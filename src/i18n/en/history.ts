@@ -22,6 +22,7 @@ export const history = {
     farmInputs: 'Farm inputs',
     noQuantity: 'No quantity',
     unit: 'Unit: {{unit}}',
+    withoutAdjustments: 'Without reconciliation adjustments',
     withoutInvestments: 'Without investments',
     withoutPayroll: 'Without payroll and advances',
     linked: 'Linked transactions',

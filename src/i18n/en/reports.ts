@@ -37,6 +37,7 @@ export const reports = {
     wageSheet: 'One payroll, with signatures',
     wageSlips: 'A slip to hand to each worker',
   },
+  building: 'Preparing the report',
   empty: {
     title: 'Nothing in this period',
     noMatchTitle: 'Nothing matches the filters',
@@ -45,6 +46,9 @@ export const reports = {
     noPartyMessage: 'Choose a person or business to see all dealings with them.',
     noRunTitle: 'No payroll yet',
     noRunMessage: 'Create a payroll in Labour, then print it from here.',
+    tooLongTitle: 'This report is too long',
+    tooLongMessage:
+      'A report can list {{limit, number}} records, and this one has more. Choose a shorter period.',
     addAsset: 'Add asset',
     addTransaction: 'Add transaction',
     chooseParty: 'Choose a party',

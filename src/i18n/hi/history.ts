@@ -25,6 +25,7 @@ export const history: Translation<typeof english> = {
     farmInputs: 'खेती का सामान',
     noQuantity: 'बिना मात्रा',
     unit: 'इकाई: {{unit}}',
+    withoutAdjustments: 'मिलान का अंतर छोड़कर',
     withoutInvestments: 'निवेश छोड़कर',
     withoutPayroll: 'पगार और पेशगी छोड़कर',
     linked: 'जुड़े हुए लेन-देन',

@@ -39,6 +39,7 @@ export const reports: Translation<typeof english> = {
     wageSheet: 'एक पगार, दस्तख़त की जगह के साथ',
     wageSlips: 'हर मज़दूर को देने के लिए पर्ची',
   },
+  building: 'रिपोर्ट बन रही है',
   empty: {
     title: 'इस अवधि में कुछ नहीं है',
     noMatchTitle: 'इन फ़िल्टर से कुछ नहीं मिला',
@@ -47,6 +48,8 @@ export const reports: Translation<typeof english> = {
     noPartyMessage: 'पूरा लेन-देन देखने के लिए व्यक्ति या दुकान चुनें।',
     noRunTitle: 'अभी कोई पगार नहीं बनी',
     noRunMessage: 'पहले “मज़दूरी” में पगार बनाएँ, फिर यहाँ से छापें।',
+    tooLongTitle: 'यह रिपोर्ट बहुत लंबी है',
+    tooLongMessage: 'एक रिपोर्ट में {{limit, number}} लाइनें तक आ सकती हैं और इसमें ज़्यादा हैं। छोटी अवधि चुनें।',
     addAsset: 'संपत्ति जोड़ें',
     addTransaction: 'लेन-देन जोड़ें',
     chooseParty: 'पार्टी चुनें',

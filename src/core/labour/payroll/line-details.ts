@@ -35,7 +35,7 @@ export async function getLineDetails(
   return {
     run,
     line,
-    work: await listEarnings(context, { range, personId }),
+    work: await listEarnings(context, { range, personIds: [personId] }),
     extraPay: extraPay.filter((record) => record.personId === personId),
     deductions: line.recoveries.map(({ advanceId, amount }) => ({
       advance: advances.find(({ id }) => id === advanceId) as Advance,

@@ -1,7 +1,10 @@
+import { sql, type SqlBool } from 'kysely';
+
 import { addDays } from '@/core/common/calendar-date';
+import type { DateRange } from '@/core/common/date-range';
 import { type Money, requireSafeTotal } from '@/core/common/money';
 import { getAccountBalance } from '@/core/ledger/balances';
-import type { TransactionFilter } from '@/core/ledger/transaction-filter';
+import { buildFilterCondition, type TransactionFilter } from '@/core/ledger/transaction-filter';
 import { listMasters, requireMaster } from '@/core/masters/master-records';
 import type { Account } from '@/db/tables/masters';
 
@@ -15,13 +18,7 @@ import {
   sumColumn,
 } from '../report-parts';
 import type { ReportRequest } from '../report-request';
-import {
-  readStatementPage,
-  STATEMENT_PAGE_SIZE,
-  type StatementEntry,
-  type StatementScope,
-} from '../statement-page';
-import { createEntryRow } from '../transaction-entries';
+import { createEntryRow, visitEntries } from '../transaction-entries';
 
 /** Maps the id of each account to the description of a transfer from or to it. */
 async function loadTransferDescriptions(
@@ -39,16 +36,22 @@ async function loadTransferDescriptions(
   );
 }
 
+/** Every transaction of the account moves the balance; only those that match `rowFilter` get a row. */
 async function listStatementRows(
   context: ReportContext,
-  scope: StatementScope,
+  { accountId, range, rowFilter }: { accountId: string; range: DateRange; rowFilter: TransactionFilter },
   broughtForward: Money,
 ): Promise<{ rows: ReportRow[]; closingBalance: Money }> {
   const transferDescriptions = await loadTransferDescriptions(context);
+  const filter = { accountIds: [accountId], isBalance: true };
+  const columns = {
+    isInflow: sql<SqlBool>`type = 'income' or toAccountId is ${accountId}`,
+    otherAccountId: sql<string | null>`iif(toAccountId = ${accountId}, accountId, toAccountId)`,
+    isMatch: buildFilterCondition(rowFilter).$castTo<SqlBool>(),
+  };
   const rows: ReportRow[] = [];
   let balance = broughtForward;
-
-  function addEntry(entry: StatementEntry): void {
+  await visitEntries(context, { range, filter, rowFilter, columns }, (entry) => {
     const { date, amount, party, reference, note, isInflow } = entry;
     balance = requireSafeTotal(balance + (isInflow ? amount : -amount));
     if (!entry.isMatch) return;
@@ -59,13 +62,7 @@ async function listStatementRows(
     rows.push(
       createEntryRow(entry, { date, description, party, reference, note, moneyIn, moneyOut, balance }),
     );
-  }
-
-  let entries: StatementEntry[] = [];
-  do {
-    entries = await readStatementPage(context, scope, entries.at(-1));
-    entries.forEach(addEntry);
-  } while (entries.length === STATEMENT_PAGE_SIZE);
+  });
   return { rows, closingBalance: balance };
 }
 
@@ -81,10 +78,9 @@ export async function buildAccountStatement(
   const account = await requireMaster(context, 'accounts', accountId);
   const previousDate = addDays(range.start, -1);
   const broughtForward = await getAccountBalance(context, accountId, previousDate);
-  const accountFilter = { ...createTransactionFilter(range, { accountId }), isBalance: true };
   const { rows, closingBalance } = await listStatementRows(
     context,
-    { accountId, accountFilter, rowFilter },
+    { accountId, range, rowFilter },
     broughtForward,
   );
 

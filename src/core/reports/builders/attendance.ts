@@ -5,12 +5,15 @@ import type { CoreContext } from '@/core/common/context';
 import { type DateRange, listDates } from '@/core/common/date-range';
 import { countDays } from '@/core/labour/earnings';
 import { selectPersonLabel } from '@/core/masters/person-label-sql';
+import { selectValues } from '@/db/select-values';
 
 import { splitRange } from '../chart-periods';
 import type { ReportCells, ReportColumn, ReportContent, ReportRow, ReportSection } from '../report';
 import type { ReportContext, ReportLocale } from '../report-locale';
 import { createColumns, createFigure, createReportTarget, createTotalRow, sumColumn } from '../report-parts';
 import type { ReportFilters, ReportRequest } from '../report-request';
+import { processAttendingWorkers, processSteps } from '../report-steps';
+import { requireRowCountWithinLimit } from '../row-limit';
 
 /** The widest muster roll that fits a landscape page. */
 const MAX_DAY_COLUMN_COUNT = 31;
@@ -34,7 +37,7 @@ function buildAttendanceCondition(
 async function listWorkerAttendance(
   context: CoreContext,
   { range, filters }: ReportRequest,
-  hasMarks: boolean,
+  { hasMarks = false, personIds }: { hasMarks?: boolean; personIds?: string[] },
 ): Promise<WorkerAttendance[]> {
   const dayKey = sql`'day' || cast(julianday(date) - julianday(${range.start}) as integer)`;
   // CROSS JOIN fixes the join order: one range scan for each worker, and no sort of the days.
@@ -46,7 +49,9 @@ async function listWorkerAttendance(
         ${countDays('absent')} as absentDays, ${countDays('leave')} as leaveDays, sum(overtimeMinutes) as overtime,
         ${hasMarks ? sql`json_group_object(${dayKey}, attendance.status)` : sql`'{}'`} as marks
       from people cross join attendance on attendance.personId = people.id
-      where ${buildAttendanceCondition(range, filters)} group by people.id
+      where ${buildAttendanceCondition(range, filters)}
+        ${personIds ? sql`and people.id in ${selectValues(personIds)}` : sql``}
+      group by people.id
     ) as totals join people on people.id = totals.personId
     order by people.nameKey, people.disambiguationLabel
   `.execute(context.database);
@@ -72,7 +77,11 @@ export async function buildAttendanceSummary(
   request: ReportRequest,
 ): Promise<ReportContent> {
   const { locale } = context;
-  const rows = (await listWorkerAttendance(context, request, false)).map((cells) => ({
+  const workers: WorkerAttendance[] = [];
+  await processAttendingWorkers(context, request.range, request.filters?.personId, async (personIds) => {
+    workers.push(...(await listWorkerAttendance(context, request, { personIds })));
+  });
+  const rows = workers.map((cells) => ({
     cells,
     target: createReportTarget({
       ...request,
@@ -166,15 +175,18 @@ export async function buildMusterRoll(
   const { locale } = context;
   const sections: ReportSection[] = [];
   const personIds = new Set<string>();
-  for (const range of await listMusterRanges(context, request)) {
-    const workers = await listWorkerAttendance(context, { ...request, range }, true);
+  let rowCount = 0;
+  await processSteps(context, await listMusterRanges(context, request), async (range) => {
+    const workers = await listWorkerAttendance(context, { ...request, range }, { hasMarks: true });
+    rowCount += workers.length;
+    requireRowCountWithinLimit(rowCount);
     for (const { personId } of workers) personIds.add(personId);
     sections.push(createMusterSection(locale, range, workers));
-  }
+  });
   return {
     ...createFigures(
       locale,
-      sections.flatMap(({ rows }) => rows),
+      sections.flatMap(({ total }) => total ?? []),
       personIds.size,
     ),
     sections,

@@ -8,7 +8,6 @@ import {
   type CategoryPeriodTotals,
   type GroupTotals,
   listCategoryPeriodTotals,
-  listGroupTotals,
   listSubcategoryTotals,
   type SubcategoryTotals,
   sumTotals,
@@ -26,6 +25,7 @@ import {
   createTransactionFilter,
 } from '../report-parts';
 import { getGrouping, type Grouping, type ReportRequest } from '../report-request';
+import { listGroupTotalsInSteps } from '../stepped-group-totals';
 
 interface GroupingData {
   grouping: Grouping;
@@ -162,7 +162,9 @@ export async function buildIncomeExpense(
   const periods = listChartPeriods(locale, request.range);
   const categories = await listCategoryPeriodTotals(context, filter, periods);
   const totals: GroupTotals[] =
-    grouping === 'category' ? categories : await listGroupTotals(context, filter, `${grouping}Id`);
+    grouping === 'category'
+      ? categories
+      : await listGroupTotalsInSteps(context, request.range, filter, `${grouping}Id`);
   const groupingData = await loadGroupingData(context, grouping, filter, totals);
 
   const totalsByKey = groupBy(totals, getCashFlowKey);

@@ -1,9 +1,9 @@
-import { sumAmounts } from '@/core/common/money';
-import { yieldToEventLoop } from '@/core/common/progress';
+import { sql } from 'kysely';
+
 import type { TransactionFilter } from '@/core/ledger/transaction-filter';
 import { listMasters } from '@/core/masters/master-records';
 
-import type { ReportContent, ReportSection } from '../report';
+import type { ReportContent, ReportRow, ReportSection } from '../report';
 import type { ReportContext } from '../report-locale';
 import {
   createColumns,
@@ -11,17 +11,12 @@ import {
   createHistoryTarget,
   createTotalRow,
   createTransactionFilter,
+  sumColumn,
 } from '../report-parts';
 import type { ReportRequest } from '../report-request';
-import {
-  convertEntries,
-  createEntryRow,
-  groupEntries,
-  selectTransactionEntries,
-} from '../transaction-entries';
+import { createEntryRow, QUANTITY_COLUMNS, visitEntries } from '../transaction-entries';
 
-/** A yield costs a frame on a phone, which a short section does not justify. */
-const MAX_UNYIELDED_ROW_COUNT = 500;
+const ENTRY_COLUMNS = { ...QUANTITY_COLUMNS, zoneId: sql<string | null>`zoneId` };
 
 export async function buildInputRegister(
   context: ReportContext,
@@ -33,14 +28,17 @@ export async function buildInputRegister(
     isFarmInput: true,
     flow: 'out',
   };
-  const purchases = await selectTransactionEntries(context, filter)
-    .select(['transactions.zoneId', 'quantityThousandths as quantity', 'unit'])
-    .execute();
-  const purchasesByZone = await groupEntries(purchases, ({ zoneId }) => zoneId);
   const zones = [
     ...(await listMasters(context, 'zones')),
     { id: null, name: locale.translate('labels.noZone') },
   ];
+  const rowsByZone = new Map(zones.map(({ id }): [string | null, ReportRow[]] => [id, []]));
+  await visitEntries(context, { range, filter, columns: ENTRY_COLUMNS }, (purchase) => {
+    const { date, category, party, quantity, unit, reference, note, amount } = purchase;
+    const cells = { date, category, supplier: party, quantity, unit, billReference: reference, note, amount };
+    rowsByZone.get(purchase.zoneId)?.push(createEntryRow(purchase, cells));
+  });
+
   const columns = createColumns(locale, {
     date: 'caption',
     category: 'title',
@@ -51,34 +49,22 @@ export async function buildInputRegister(
     note: 'caption',
     amount: 'value',
   });
-
-  const sections: ReportSection[] = [];
-  for (const { id: zoneId, name } of zones) {
-    const rows = await convertEntries(purchasesByZone.get(zoneId) ?? [], (purchase) => {
-      const { date, category, party, quantity, unit, reference, note, amount } = purchase;
-      return createEntryRow(purchase, {
-        date,
-        category,
-        supplier: party,
-        quantity,
-        unit,
-        billReference: reference,
-        note,
-        amount,
-      });
-    });
-    const total = createTotalRow(
-      locale,
+  const sections = zones.map(({ id: zoneId, name }): ReportSection => {
+    const rows = rowsByZone.get(zoneId) ?? [];
+    const target = createHistoryTarget({ ...filter, zoneId });
+    return {
+      title: name,
+      layout: 'list',
+      columns,
       rows,
-      'category',
-      ['amount'],
-      createHistoryTarget({ ...filter, zoneId }),
-    );
-    sections.push({ title: name, layout: 'list', columns, rows, total });
-    if (rows.length > MAX_UNYIELDED_ROW_COUNT) await yieldToEventLoop();
-  }
+      total: createTotalRow(locale, rows, 'category', ['amount'], target),
+    };
+  });
 
-  const totalAmount = sumAmounts(purchases);
+  const totalAmount = sumColumn(
+    sections.flatMap(({ total }) => total ?? []),
+    'amount',
+  );
   return {
     headline: createFigure(locale, 'purchases', totalAmount, createHistoryTarget(filter)),
     figures: [],

@@ -10,7 +10,14 @@ import {
 
 import { listAdvanceBalances } from '../advance-movements';
 import { createNameLookup } from '../master-names';
-import { getProfitTotals, PROFIT_PARTS, type ProfitTotals } from '../profit-totals';
+import {
+  type FarmProfit,
+  getFarmProfit,
+  getProfitTotals,
+  PROFIT_PARTS,
+  type ProfitAmounts,
+  type ProfitTotals,
+} from '../profit-totals';
 import type { ReportContent, ReportRow, ReportSection, ReportTarget } from '../report';
 import type { ReportField } from '../report-fields';
 import type { ReportContext, ReportLabel, ReportLocale } from '../report-locale';
@@ -25,6 +32,7 @@ import {
   sumColumn,
 } from '../report-parts';
 import type { ReportRequest } from '../report-request';
+import { createStageContext } from '../report-steps';
 
 /** Keeps the summary on one page. */
 const MAX_NAMED_ROW_COUNT = 5;
@@ -61,10 +69,10 @@ function createShortSection(
 function createComparisonSection(
   locale: ReportLocale,
   month: ProfitTotals,
-  previousMonth: ProfitTotals,
+  previousMonth: FarmProfit,
 ): ReportSection {
   const targets = month.createTargets();
-  function createRow(field: keyof ProfitTotals['total'], target?: ReportTarget): ReportRow {
+  function createRow(field: keyof ProfitAmounts, target?: ReportTarget): ReportRow {
     const thisMonth = month.total[field];
     const lastMonth = previousMonth.total[field];
     const description = locale.translate(`fields.${field}`);
@@ -73,7 +81,7 @@ function createComparisonSection(
       target,
     };
   }
-  const hasActivity = month.groups.length + previousMonth.groups.length > 0;
+  const hasActivity = month.groups.length > 0 || previousMonth.hasRecords;
   return {
     title: locale.translate('labels.profitAgainstLastMonth'),
     layout: 'list',
@@ -159,8 +167,11 @@ export async function buildMonthlySummary(
 ): Promise<ReportContent> {
   const { locale } = context;
   const range = getMonthRange(request.range.start);
-  const month = await getProfitTotals(context, range, 'zoneId');
-  const previousMonth = await getProfitTotals(context, getMonthRange(range.start, -1), 'zoneId');
+  const month = await getProfitTotals(createStageContext(context, 0, 40), range, 'zoneId');
+  const previousMonth = await getFarmProfit(
+    createStageContext(context, 40, 60),
+    getMonthRange(range.start, -1),
+  );
   const categories = await listCategoryTotals(context, range);
   const balances = await loadBalanceList(context, range);
   const advances = await loadAdvanceList(context, range);

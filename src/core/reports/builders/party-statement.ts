@@ -2,6 +2,8 @@ import { sql } from 'kysely';
 
 import type { DateRange } from '@/core/common/date-range';
 import { sumAmounts, sumMoney } from '@/core/common/money';
+import { listMasters } from '@/core/masters/master-records';
+import type { TransactionType } from '@/db/tables/ledger';
 
 import { type AdvanceMovement, listAdvanceMovements } from '../advance-movements';
 import { listRegisterLines } from '../register-lines';
@@ -17,7 +19,7 @@ import {
   sumColumns,
 } from '../report-parts';
 import type { ReportRequest } from '../report-request';
-import { convertEntries, createEntryRow, selectTransactionEntries } from '../transaction-entries';
+import { createEntryRow, visitEntries } from '../transaction-entries';
 
 async function createTransactionSection(
   context: ReportContext,
@@ -26,20 +28,16 @@ async function createTransactionSection(
 ): Promise<ReportSection> {
   const { locale } = context;
   const filter = createTransactionFilter(range, { personId });
-  const entries = await selectTransactionEntries(context, filter)
-    .select(['type', sql<string>`(select name from accounts where id = accountId)`.as('account')])
-    .where('type', '!=', 'transfer')
-    .execute();
-  const rows = await convertEntries(entries, (entry) => {
-    const { date, category, account, reference, note, amount, type } = entry;
-    return createEntryRow(entry, {
-      date,
-      category,
-      account,
-      reference,
-      note,
-      [type === 'income' ? 'received' : 'paid']: amount,
-    });
+  const accountNames = new Map((await listMasters(context, 'accounts')).map(({ id, name }) => [id, name]));
+  const columns = { type: sql<TransactionType>`type`, accountId: sql<string>`accountId` };
+  const rows: ReportRow[] = [];
+  await visitEntries(context, { range, filter, columns }, (entry) => {
+    const { date, category, reference, note, amount, type } = entry;
+    if (type === 'transfer') return;
+    const account = accountNames.get(entry.accountId);
+    const received = type === 'income' ? amount : null;
+    const paid = type === 'income' ? null : amount;
+    rows.push(createEntryRow(entry, { date, category, account, reference, note, received, paid }));
   });
   return {
     title: locale.translate('labels.transactions'),

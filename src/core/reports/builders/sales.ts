@@ -1,7 +1,8 @@
-import { requireSafeTotal, sumAmounts } from '@/core/common/money';
+import { type Money, requireSafeTotal } from '@/core/common/money';
 import { createNameKey } from '@/core/common/name-key';
 import { QUANTITY_DECIMALS } from '@/core/ledger/quantity';
 import type { TransactionFilter } from '@/core/ledger/transaction-filter';
+import { getSystemCategory } from '@/core/masters/system-categories';
 
 import type { ReportContent, ReportRow } from '../report';
 import type { ReportContext, ReportLocale } from '../report-locale';
@@ -16,18 +17,24 @@ import {
 } from '../report-parts';
 import type { ReportRequest } from '../report-request';
 import {
-  convertEntries,
   createEntryRow,
-  groupEntries,
-  selectTransactionEntries,
+  QUANTITY_COLUMNS,
   type TransactionEntry,
+  visitEntries,
 } from '../transaction-entries';
 
 interface Sale extends TransactionEntry {
-  categoryId: string | null;
-  subcategoryId: string | null;
   quantity: number | null;
   unit: string | null;
+}
+
+interface ProductTotals {
+  firstSale: Sale;
+  amount: Money;
+  quantity: number;
+  transactionCount: number;
+  /** Each spelling of the product's unit. */
+  units: Set<string>;
 }
 
 /** Sales in different units, and sales with no quantity, never share an average. `kg` and `Kg` are one unit. */
@@ -35,14 +42,27 @@ function getProductKey({ categoryId, subcategoryId, quantity, unit }: Sale): str
   return `${categoryId} ${subcategoryId} ${quantity === null ? '' : `/${createNameKey(unit ?? '')}`}`;
 }
 
-function createProductRow(sales: Sale[], filter: TransactionFilter, locale: ReportLocale): ReportRow {
-  const [{ category, categoryId, subcategoryId, icon, colour, unit, quantity: firstQuantity }] = sales as [
-    Sale,
-  ];
-  const amount = sumAmounts(sales);
-  const quantity = requireSafeTotal(sales.reduce((total, sale) => total + (sale.quantity ?? 0), 0));
-  const hasQuantity = firstQuantity !== null;
-  const units = hasQuantity ? [...new Set(sales.map((sale) => sale.unit ?? ''))] : null;
+function addSale(products: Map<string, ProductTotals>, sale: Sale): void {
+  const key = getProductKey(sale);
+  const totals = products.get(key) ?? {
+    firstSale: sale,
+    amount: 0,
+    quantity: 0,
+    transactionCount: 0,
+    units: new Set(),
+  };
+  totals.amount = requireSafeTotal(totals.amount + sale.amount);
+  totals.quantity = requireSafeTotal(totals.quantity + (sale.quantity ?? 0));
+  totals.transactionCount += 1;
+  totals.units.add(sale.unit ?? '');
+  products.set(key, totals);
+}
+
+function createProductRow(totals: ProductTotals, filter: TransactionFilter, locale: ReportLocale): ReportRow {
+  const { firstSale, amount, quantity, transactionCount } = totals;
+  const { category, categoryId, subcategoryId, icon, colour, unit } = firstSale;
+  const hasQuantity = firstSale.quantity !== null;
+  const units = hasQuantity ? [...totals.units] : null;
   return {
     cells: {
       product: category,
@@ -52,7 +72,7 @@ function createProductRow(sales: Sale[], filter: TransactionFilter, locale: Repo
         averagePrice: calculateUnitAmount(amount, quantity, QUANTITY_DECIMALS),
       }),
       note: hasQuantity ? null : locale.translate('labels.noQuantity'),
-      transactionCount: sales.length,
+      transactionCount,
       amount,
     },
     icon,
@@ -73,20 +93,24 @@ export async function buildSales(
   { range, filters }: ReportRequest,
 ): Promise<ReportContent> {
   const { locale } = context;
+  const adjustments = await getSystemCategory(context, 'adjustmentIncome');
   const filter: TransactionFilter = {
     ...createTransactionFilter(range, filters),
     type: 'income',
     isOperating: true,
+    // Money that a reconciliation found is income, but nothing was sold for it.
+    excludedCategoryIds: [adjustments.id],
   };
-  const sales = await selectTransactionEntries(context, filter)
-    .select(['transactions.categoryId', 'subcategoryId', 'quantityThousandths as quantity', 'unit'])
-    .execute();
+  const products = new Map<string, ProductTotals>();
+  const saleRows: ReportRow[] = [];
+  await visitEntries(context, { range, filter, columns: QUANTITY_COLUMNS }, (sale) => {
+    addSale(products, sale);
+    saleRows.push(createSaleRow(sale, locale));
+  });
 
-  const salesByProduct = await groupEntries(sales, getProductKey);
-  const productRows = [...salesByProduct.values()]
-    .map((productSales) => createProductRow(productSales, filter, locale))
+  const productRows = [...products.values()]
+    .map((totals) => createProductRow(totals, filter, locale))
     .sort((first, second) => Number(second.cells.amount) - Number(first.cells.amount));
-  const saleRows = await convertEntries(sales, (sale) => createSaleRow(sale, locale));
   const target = createHistoryTarget(filter);
 
   return {

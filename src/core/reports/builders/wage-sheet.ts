@@ -1,10 +1,11 @@
 import type { DateRange } from '@/core/common/date-range';
 import { groupBy } from '@/core/common/group-by';
 import { processInChunks } from '@/core/common/progress';
+import { requireRecord } from '@/core/labour/audited-records';
 import { type Earnings, listEarnings } from '@/core/labour/earnings';
 import { countDaysWorked } from '@/core/labour/payroll/calculate-line';
 import { getRunPeriod } from '@/core/labour/payroll/run-commands';
-import { getRunDetails, type RunLine } from '@/core/labour/payroll/run-details';
+import { listRunLines, type RunLine } from '@/core/labour/payroll/run-details';
 
 import { formatNumber } from '../render/format-value';
 import type { ReportCells, ReportContent, ReportRow } from '../report';
@@ -49,13 +50,17 @@ function describeRates(locale: ReportLocale, work: Earnings[]): ReportCells {
 
 async function loadRunReport(
   context: ReportContext,
-  { payrollRunId = '', filters: { personId } = {} }: ReportRequest,
+  { kind, payrollRunId = '', filters: { personId } = {} }: ReportRequest,
 ): Promise<RunReport> {
   const { locale } = context;
-  const { run, lines: allLines } = await getRunDetails(context, payrollRunId);
+  const run = await requireRecord(context, 'payrollRuns', payrollRunId);
+  const allLines = await listRunLines(context, run);
   const lines = allLines.filter((line) => personId === undefined || line.personId === personId);
   const range = getRunPeriod(run);
-  const workByPerson = groupBy(await listEarnings(context, { range, personId }), (work) => work.personId);
+  // Only a slip shows the rates.
+  const personIds = lines.map((line) => line.personId);
+  const earningsList = kind === 'wageSlips' ? await listEarnings(context, { range, personIds }) : [];
+  const workByPerson = groupBy(earningsList, (work) => work.personId);
   const createRow = (line: RunLine): ReportRow => ({
     cells: {
       worker: line.personName,

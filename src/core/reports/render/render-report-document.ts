@@ -1,5 +1,6 @@
 import type { PrintDocument } from '@/core/common/devices/pdf-printer';
 import { formatMoney } from '@/core/common/money';
+import type { ProgressListener } from '@/core/common/progress';
 
 import { countReportRows, type Report, type ReportChart } from '../report';
 import type { ReportLocale } from '../report-locale';
@@ -70,7 +71,11 @@ function renderChart({ series, groups }: ReportChart, locale: ReportLocale): str
 }
 
 /** Returns `report` as a self-contained A4 document. */
-export async function renderReportDocument(report: Report, locale: ReportLocale): Promise<PrintDocument> {
+export async function renderReportDocument(
+  report: Report,
+  locale: ReportLocale,
+  onProgress?: ProgressListener,
+): Promise<PrintDocument> {
   if (!isPrintable(report)) {
     throw new RangeError(
       `report must have at most ${MAX_PRINT_ROW_COUNT} rows, received ${countReportRows(report)}`,
@@ -94,7 +99,7 @@ export async function renderReportDocument(report: Report, locale: ReportLocale)
     hasSlips ? '' : renderFigures(report, locale),
     note ? renderText('p', 'note', note) : '',
     chart ? renderChart(chart, locale) : '',
-    await renderSections(report, locale),
+    await renderSections(report, locale, onProgress),
   ]);
   return {
     html: `<!DOCTYPE html><html lang="${locale.language}">${head}${body}</html>`,

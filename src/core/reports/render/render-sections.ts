@@ -1,6 +1,12 @@
-import { processInChunks } from '@/core/common/progress';
+import { processInChunks, type ProgressListener } from '@/core/common/progress';
 
-import type { Report, ReportColumn, ReportRow, ReportSection } from '../report';
+import {
+  countReportRows,
+  type Report,
+  type ReportColumn,
+  type ReportRow,
+  type ReportSection,
+} from '../report';
 import type { ReportLocale } from '../report-locale';
 import { formatValue, isNumericType } from './format-value';
 import { renderElement, renderText } from './html';
@@ -14,16 +20,28 @@ function getCellClass({ type, role }: ReportColumn): string {
   return isNumericType(type) ? 'numeric' : type;
 }
 
-async function renderRows(rows: ReportRow[], renderRow: (row: ReportRow) => string): Promise<string[]> {
-  const parts: string[] = [];
-  await processInChunks(rows, ROWS_PER_CHUNK, (chunk) => void parts.push(chunk.map(renderRow).join('')));
-  return parts;
+type RowsRenderer = (rows: ReportRow[], renderRow: (row: ReportRow) => string) => Promise<string[]>;
+
+/** The renderer yields between chunks, and counts its rows as the progress through `report`. */
+function createRowsRenderer(report: Report, onProgress?: ProgressListener): RowsRenderer {
+  const totalCount = countReportRows(report);
+  let completedCount = 0;
+  return async (rows, renderRow) => {
+    const parts: string[] = [];
+    await processInChunks(rows, ROWS_PER_CHUNK, (chunk) => {
+      parts.push(chunk.map(renderRow).join(''));
+      completedCount += chunk.length;
+      onProgress?.({ completedCount, totalCount });
+    });
+    return parts;
+  };
 }
 
 /** The title is in the table's head, so that it repeats on each page with the column labels. */
 async function renderTable(
   { title, layout, columns, rows, total }: ReportSection,
   locale: ReportLocale,
+  renderRows: RowsRenderer,
 ): Promise<string> {
   const classNames = columns.map(getCellClass);
   function renderRow({ cells }: ReportRow, className: string): string {
@@ -52,6 +70,7 @@ async function renderSlips(
   { title, columns, rows }: ReportSection,
   report: Report,
   locale: ReportLocale,
+  renderRows: RowsRenderer,
 ): Promise<string> {
   function renderLine({ key, label, type, role }: ReportColumn, { cells }: ReportRow): string {
     const text = formatValue(locale, type, cells[key]);
@@ -70,11 +89,16 @@ async function renderSlips(
   return renderElement('div', 'slips', slips);
 }
 
-export async function renderSections(report: Report, locale: ReportLocale): Promise<string> {
+export async function renderSections(
+  report: Report,
+  locale: ReportLocale,
+  onProgress?: ProgressListener,
+): Promise<string> {
+  const renderRows = createRowsRenderer(report, onProgress);
   const parts: string[] = [];
   await processInChunks(report.sections, 1, async ([section]) => {
-    if (section?.layout === 'slips') parts.push(await renderSlips(section, report, locale));
-    else if (section) parts.push(await renderTable(section, locale));
+    if (section?.layout === 'slips') parts.push(await renderSlips(section, report, locale, renderRows));
+    else if (section) parts.push(await renderTable(section, locale, renderRows));
   });
   return renderElement('main', '', parts);
 }

@@ -112,3 +112,14 @@ describe('PDF', () => {
     expect(isPrintable(repeatLastRow(report, MAX_PRINT_ROW_COUNT + 1))).toBe(false);
   });
 });
+
+test('reports the progress of a PDF document by its rows', async () => {
+  const report = repeatLastRow(await buildStatement(), 250);
+  const onProgress = jest.fn();
+
+  await renderReportDocument(report, ENGLISH_LOCALE, onProgress);
+
+  expect(onProgress.mock.calls.flat()).toEqual(
+    [100, 200, 250].map((completedCount) => ({ completedCount, totalCount: 250 })),
+  );
+});

@@ -1,0 +1,50 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+
+import type { ProgressListener } from '@/core/common/progress';
+import { buildReport } from '@/core/reports/build-report';
+import type { Report } from '@/core/reports/report';
+import type { ReportRequest } from '@/core/reports/report-request';
+import { useServices } from '@/services/services-context';
+
+import { useDelayedProgress } from './use-delayed-progress';
+import { useReportLocale } from './use-report-locale';
+
+type ReportState = {
+  /** Holds the previous report until that of a new request arrives. */
+  query: UseQueryResult<Report>;
+  /** The progress of a slow build from 0 to 1, and otherwise null. */
+  fraction: number | null;
+};
+
+/** The listener ends the build when `signal` is aborted. React Query ignores the error of an aborted query. */
+function createAbortableListener(onProgress: ProgressListener, signal: AbortSignal): ProgressListener {
+  return (progress) => {
+    if (signal.aborted) throw new Error('the report build was aborted');
+    onProgress(progress);
+  };
+}
+
+/** Like `useCoreQuery`, but a new request, an invalidation or closing the screen stops the running build. */
+export function useReport(request: ReportRequest, isEnabled: boolean): ReportState {
+  const services = useServices();
+  const locale = useReportLocale();
+  const isFocused = useIsFocused();
+  const { fraction, runWithProgress } = useDelayedProgress();
+  const query = useQuery({
+    queryKey: ['report', request, locale.language],
+    queryFn: ({ signal }) =>
+      runWithProgress((onProgress) =>
+        buildReport(
+          { ...services, locale, onProgress: createAbortableListener(onProgress, signal) },
+          request,
+        ),
+      ),
+    gcTime: 0,
+    enabled: isFocused && isEnabled,
+    placeholderData: keepPreviousData,
+    // Comparing a long report with its previous version would block the screen.
+    structuralSharing: false,
+  });
+  return { query, fraction: query.isFetching ? fraction : null };
+}
