@@ -11,10 +11,6 @@ function readTotalBalance(app: AppDriver) {
   return app.getControl(/^Total balance/).innerText();
 }
 
-async function goBack(app: AppDriver, screenCount: number) {
-  for (let index = 0; index < screenCount; index += 1) await app.press('Back');
-}
-
 test('imports a file, backs up, voids the imported row and restores it', async ({ app }) => {
   await app.open('/', { sample: 'farm' });
   await app.press('Manage');
@@ -30,14 +26,14 @@ test('imports a file, backs up, voids the imported row and restores it', async (
   const backupText = await readSharedFile(app, 'Back up now');
   await app.answerConfirmation(true);
   await expect(app.getText('Last backup was today')).toBeVisible();
-  await goBack(app, 2);
+  await app.goBack(2);
 
   await app.press('History', 'tab');
   await app.press(IMPORTED_ROW);
   await app.press('Void');
   await app.answerConfirmation(true);
   await expect(app.getText('Voided')).toBeVisible();
-  await goBack(app, 1);
+  await app.goBack();
   await app.press('Home', 'tab');
   await expect.poll(() => readTotalBalance(app)).not.toBe(balanceAtBackup);
 

@@ -12,10 +12,10 @@ const CASH_BOOK = readFileSync('test/fixtures/april-cash-book.csv', 'utf8');
 
 /** Selects `name` in the open picker, and adds it in place if it does not exist. */
 async function pickOrAdd(app: AppDriver, name: string) {
-  await app.page.getByRole('searchbox').last().fill(name);
+  await app.search(name);
   const option = app.page.getByRole('dialog').last().getByRole('radio', { name });
   await option.or(app.getText('Nothing matches')).first().waitFor();
-  if ((await option.count()) > 0) return option.first().click();
+  if ((await option.count()) > 0) return app.click(option.first());
   await app.press(`Add “${name}”`);
   if (await app.page.getByRole('textbox', { name: 'Code' }).isVisible()) await app.fill('Code', name);
   await app.press('Add and choose');
@@ -87,7 +87,7 @@ test('records an expense in three taps plus digits', async ({ app, page }) => {
 
   await app.press('Add');
   await typeAmount(app, '987');
-  await page.getByRole('radio').first().click();
+  await app.click(page.getByRole('radio').first());
   await app.press('Save expense');
 
   await app.press('History', 'tab');

@@ -69,7 +69,7 @@ test('worker page', async ({ app }) => {
   await app.open('/labour', { sample: 'farm' });
   await app.press('Kavita Salve');
   await app.capture('worker-no-wage');
-  await app.press(t('common.back'));
+  await app.goBack();
   await selectZone(app, /North field/);
   await app.press('Ramesh Pawar');
   await app.capture('worker-balance');

@@ -88,11 +88,35 @@ test('first run from a file', async ({ app }) => {
   ]);
   await app.getControl(app.t('restore.configuration.submit')).waitFor();
   await app.capture('configuration-comparison');
-  await app.press(app.t('common.back'));
+  await app.goBack();
   await app.press(app.t('restore.backup.title'));
   await pickFile(app, app.t('restore.backup.choose'), 'backup.json', [await createBackupText(farm)]);
   await app.getControl(app.t('restore.backup.submit')).waitFor();
   await app.capture('restore-first-run-comparison');
+});
+
+test('a restore over a corrupt database', async ({ app, page }) => {
+  const backupText = await createBackupText(await createFullFarm());
+  await app.open('/backup/restore', { sample: 'farm' });
+  await pickFile(app, app.t('restore.backup.choose'), 'backup.json', [backupText]);
+  await app.getControl(app.t('restore.backup.submit')).waitFor();
+  // The next write fails, and then the integrity check, as they do in a corrupt file.
+  await page.evaluate(() => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (request) {
+      const source = request.data?.source;
+      if (source?.startsWith('pragma quick_check')) Worker.prototype.postMessage = postMessage;
+      if (/^(begin|pragma quick_check)/.test(source)) request.data.source = 'invalid statement';
+      postMessage.call(this, request);
+    };
+  });
+
+  await confirmRestore(app);
+  await app.getControl(app.t('restore.startRecovery')).waitFor();
+  await app.capture('recovery-corrupt');
+  await app.press(app.t('restore.startRecovery'));
+  await app.getText(app.t('restore.recoveryNotice')).waitFor();
+  await app.capture('recovery-choose');
 });
 
 test('a database that cannot be opened', async ({ app, page }) => {

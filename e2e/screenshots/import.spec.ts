@@ -57,7 +57,7 @@ test('import', async ({ app }) => {
   await openTarget(app, 'transactions', 'milk.csv', [HEADER, ...MILK_ROWS]);
   await app.press(app.t('import.preview.importAnyway'), 'switch');
   await app.capture('import-preview-duplicate');
-  await app.press(app.t('common.back'));
+  await app.goBack();
 
   await openTarget(app, 'people', 'workers.csv', [
     'Name,Village,Wage,Zone,Aadhaar',

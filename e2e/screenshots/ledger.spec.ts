@@ -10,7 +10,7 @@ test('dashboard', async ({ app }) => {
   await app.press(/^SBI current/);
   await app.getText(app.t('history.openingBalance')).waitFor();
   await app.capture('history-balance');
-  await app.press(app.t('common.back'));
+  await app.goBack();
 
   await app.press(new RegExp(`${app.t('dashboard.review')}$`));
   await app.getText(app.t('duplicates.recordedFirst')).waitFor();
@@ -30,10 +30,10 @@ test('history and detail', async ({ app, page }) => {
   await app.press(app.t('transactions.types.expense'), 'checkbox');
   await app.capture('history-filters');
   await app.press(app.t('history.showResults'));
-  await page.getByRole('searchbox').fill('gearbox');
+  await app.search('gearbox');
   await app.getText(app.t('common.noMatch.title')).waitFor();
   await app.capture('history-no-match');
-  await page.getByRole('searchbox').fill('Patil');
+  await app.search('Patil');
   await page.getByRole('button', { name: /^Fuel/ }).filter({ visible: true }).first().click();
   await app.getText(app.t('transactions.detail.auditTitle')).waitFor();
   await app.capture('transaction-detail');

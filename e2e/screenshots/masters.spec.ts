@@ -14,10 +14,10 @@ async function captureTable(app: AppDriver, table: (typeof TABLES)[number], pref
   await app.capture(`${prefix}-${table}-editor`);
 
   await app.press(t('common.close'));
-  await app.press(t('common.back'));
+  await app.goBack();
 }
 
-test('masters', async ({ app, page }) => {
+test('masters', async ({ app }) => {
   const { t } = app;
   await app.open('/manage', { sample: 'farm' });
   await app.capture('manage');
@@ -25,7 +25,7 @@ test('masters', async ({ app, page }) => {
   await app.press(t('masters.tables.accounts.plural'));
   for (const table of TABLES) await captureTable(app, table, 'masters');
 
-  await page.getByRole('searchbox').filter({ visible: true }).fill('Harvester');
+  await app.search('Harvester');
   await app.capture('masters-no-match');
 
   await app.press(t('masters.tables.assets.add'));

@@ -47,7 +47,7 @@ for (const sample of ['farm', 'stress'] as const) {
       await app.scrollDown(600);
       await app.capture(`${name}-rows`);
       await printReport(app, name);
-      await app.press(app.t('common.back'));
+      await app.goBack();
     }
   });
 }

@@ -10,3 +10,10 @@ test('database that cannot be opened', async ({ app, context }) => {
   await app.getText(app.t('shell.cannotOpen.title')).waitFor();
   await app.capture('startup-cannot-open');
 });
+
+test('render error', async ({ app }) => {
+  // History throws while it renders, because `filter` is not JSON.
+  await app.open('/transactions?filter=invalid', { sample: 'farm' });
+  await app.getText(app.t('shell.unexpected.title')).waitFor();
+  await app.capture('startup-unexpected-error');
+});

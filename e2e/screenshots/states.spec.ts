@@ -27,7 +27,7 @@ for (const [fault, state] of [
   test(`${state} states`, async ({ app }) => {
     await app.open('/manage', { sample: 'farm' });
     await interruptDatabase(app, fault);
-    await app.press(app.t('common.back'));
+    await app.goBack();
     await app.capture(`dashboard-${state}`);
     for (const tab of TABS) {
       await app.press(app.t(`shell.tabs.${tab}`), 'tab');
@@ -35,7 +35,7 @@ for (const [fault, state] of [
     }
     await app.press(new RegExp(`^${app.t('reports.titles.incomeExpense')}`));
     await app.capture(`report-${state}`);
-    await app.press(app.t('common.back'));
+    await app.goBack();
     await app.press(app.t('shell.tabs.add'));
     await app.capture(`editor-${state}`);
   });

@@ -5,6 +5,8 @@ import type { TFunction } from 'i18next';
 
 import { createI18n } from '@/i18n/create-i18n';
 
+import { installSqlMonitor, waitForIdle } from './page-activity';
+
 const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const DEFAULT_START_TIME = '2026-04-28T10:00';
 const TIME_ZONE_OFFSET = '+05:30';
@@ -53,12 +55,35 @@ export class AppDriver {
     return this.page.getByText(text).filter({ visible: true }).first();
   }
 
+  /**
+   * An action stays bound to the element that its locator first matched. Before the previous action has
+   * navigated, that can be a control of the same name on the screen that is about to be covered.
+   */
+  async click(control: Locator) {
+    await waitForIdle(this.page);
+    await control.click();
+  }
+
   async press(name: string | RegExp, role?: Parameters<Page['getByRole']>[0]) {
-    await this.getControl(name, role).click();
+    await this.click(this.getControl(name, role));
+  }
+
+  async goBack(screenCount = 1) {
+    for (let index = 0; index < screenCount; index += 1) await this.press(this.t('common.back'));
   }
 
   async fill(label: string | RegExp, text: string) {
+    await waitForIdle(this.page);
     await this.page.getByRole('textbox', { name: label }).filter({ visible: true }).last().fill(text);
+  }
+
+  /**
+   * Waits first, because react-native-web reports a row's layout from a timer, and FlashList throws if a
+   * search has removed the row by then.
+   */
+  async search(text: string) {
+    await waitForIdle(this.page);
+    await this.getControl(/./, 'searchbox').fill(text);
   }
 
   /** Answers the date picker that is open with a `YYYY-MM-DD` date. */
@@ -106,6 +131,7 @@ export const test = baseTest.extend<AppOptions & { app: AppDriver }>({
       },
     );
 
+    await installSqlMonitor(page);
     if (hasInsets) {
       const session = await page.context().newCDPSession(page);
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
