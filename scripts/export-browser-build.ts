@@ -1,4 +1,4 @@
-/** Exports the dev entry as a static site for the Playwright suites, unless its inputs are unchanged. */
+/** Exports the dev entry as a minified production site for the Playwright suites, unless its inputs are unchanged. */
 import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, globSync, readFileSync, writeFileSync } from 'node:fs';
@@ -20,7 +20,7 @@ function hashInputs(): string {
 const inputHash = hashInputs();
 const isCurrent = existsSync(INPUT_HASH_PATH) && readFileSync(INPUT_HASH_PATH, 'utf8') === inputHash;
 if (!isCurrent) {
-  execFileSync('npx', ['expo', 'export', '--platform', 'web', '--no-minify'], {
+  execFileSync('npx', ['expo', 'export', '--platform', 'web'], {
     cwd: 'dev',
     stdio: 'inherit',
   });
