@@ -1,3 +1,5 @@
+import './browser/covered-screens.css';
+
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
