@@ -8,21 +8,24 @@ import { useControlStyles } from './field-frame';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { Input } from './input';
+import { Spinner } from './spinner';
 import { SPACING } from './theme/metrics';
 
-type SearchFieldProps = {
+export type SearchFieldProps = {
   /** Also shown as the placeholder. */
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  /** Replaces the icon with a spinner. */
+  isSearching?: boolean;
 };
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactNode {
+export function SearchField({ label, value, onChangeText, isSearching }: SearchFieldProps): ReactNode {
   const styles = useControlStyles();
   const { t } = useTranslation();
   return (
     <View style={[styles.control, { gap: 10, paddingLeft: SPACING.card }]}>
-      <Icon icon={Search} color="textSecondary" />
+      {isSearching ? <Spinner /> : <Icon icon={Search} color="textSecondary" />}
       <Input
         role="searchbox"
         aria-label={label}

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { createContext, type ReactNode, use, useEffect, useId, useMemo, useState } from 'react';
+import { createContext, type ReactNode, use, useEffect, useId, useState, useSyncExternalStore } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { type Action, Button } from './button';
@@ -13,49 +13,64 @@ const LONG_DURATION_MILLISECONDS = 7_000;
 
 export type Toast = { message: string; tone?: 'success' | 'error'; action?: Action };
 
-type ToastControls = {
+type ToastStore = {
   showToast: (toast: Toast) => void;
   hideToast: () => void;
+  getToast: () => Toast | undefined;
   /** Returns the function that unregisters `outletId`. */
   registerOutlet: (outletId: string) => () => void;
+  getTopOutletId: () => string | undefined;
+  subscribe: (listener: () => void) => () => void;
 };
 
-const ToastControlsContext = createContext<ToastControls | null>(null);
-const ToastStateContext = createContext<{ toast?: Toast; outletId?: string }>({});
+/** Not context state: a victory-native chart draws itself again when any context above it changes. */
+function createToastStore(): ToastStore {
+  let state: { toast?: Toast; outletIds: string[] } = { outletIds: [] };
+  const listeners = new Set<() => void>();
+
+  function updateState(changes: Partial<typeof state>): void {
+    state = { ...state, ...changes };
+    listeners.forEach((listener) => listener());
+  }
+
+  return {
+    showToast: (toast) => updateState({ toast }),
+    hideToast: () => updateState({ toast: undefined }),
+    getToast: () => state.toast,
+    registerOutlet: (outletId) => {
+      updateState({ outletIds: [...state.outletIds, outletId] });
+      return () => updateState({ outletIds: state.outletIds.filter((id) => id !== outletId) });
+    },
+    getTopOutletId: () => state.outletIds.at(-1),
+    subscribe: (listener) => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+const ToastStoreContext = createContext<ToastStore | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
-  const [toast, setToast] = useState<Toast>();
-  const [outletIds, setOutletIds] = useState<string[]>([]);
-  const [controls] = useState<ToastControls>({
-    showToast: setToast,
-    hideToast: () => setToast(undefined),
-    registerOutlet: (outletId) => {
-      setOutletIds((ids) => [...ids, outletId]);
-      return () => setOutletIds((ids) => ids.filter((id) => id !== outletId));
-    },
-  });
+  const [store] = useState(createToastStore);
+  const toast = useSyncExternalStore(store.subscribe, store.getToast);
 
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const durationMilliseconds =
       toast.action || toast.tone === 'error' ? LONG_DURATION_MILLISECONDS : SHORT_DURATION_MILLISECONDS;
-    const timeoutId = setTimeout(() => setToast(undefined), durationMilliseconds);
+    const timeoutId = setTimeout(store.hideToast, durationMilliseconds);
     return () => clearTimeout(timeoutId);
-  }, [toast]);
+  }, [store, toast]);
 
-  const state = useMemo(() => ({ toast, outletId: outletIds.at(-1) }), [toast, outletIds]);
-  return (
-    <ToastControlsContext value={controls}>
-      <ToastStateContext value={state}>{children}</ToastStateContext>
-    </ToastControlsContext>
-  );
+  return <ToastStoreContext value={store}>{children}</ToastStoreContext>;
 }
 
-export function useToast(): ToastControls {
-  const controls = use(ToastControlsContext);
-  if (!controls) throw new Error('useToast requires an ancestor ToastProvider');
-  return controls;
+export function useToast(): ToastStore {
+  const store = use(ToastStoreContext);
+  if (!store) throw new Error('useToast requires an ancestor ToastProvider');
+  return store;
 }
 
 /**
@@ -65,10 +80,10 @@ export function useToast(): ToastControls {
 export function ToastOutlet(): ReactNode {
   const styles = useStyles();
   const id = useId();
-  const { registerOutlet, hideToast } = useToast();
-  const { toast, outletId } = use(ToastStateContext);
+  const { getToast, getTopOutletId, hideToast, registerOutlet, subscribe } = useToast();
+  const toast = useSyncExternalStore(subscribe, () => (getTopOutletId() === id ? getToast() : undefined));
   useEffect(() => registerOutlet(id), [registerOutlet, id]);
-  if (!toast || outletId !== id) return null;
+  if (!toast) return null;
 
   const { message, tone, action } = toast;
   const isError = tone === 'error';

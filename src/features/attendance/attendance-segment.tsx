@@ -28,16 +28,18 @@ export function AttendanceSegment(): ReactNode {
     zones: await listMasters(context, 'zones'),
   }));
   const day = query.error ? undefined : query.data;
+  const zones = day?.zones;
+  const isReadOnly = Boolean(day?.finalisedRun);
   const scope = useMemo(() => {
-    const zoneNames = new Map<string | null, string>(day?.zones.map(({ id, name }) => [id, name]));
+    const zoneNames = new Map<string | null, string>(zones?.map(({ id, name }) => [id, name]));
     return {
       date,
       // The selected zone may have been deleted on another screen.
       zoneId: zoneNames.has(selectedZoneId) ? selectedZoneId : null,
-      isReadOnly: Boolean(day?.finalisedRun),
+      isReadOnly,
       getZoneName: (zoneId: string | null) => zoneNames.get(zoneId),
     };
-  }, [date, selectedZoneId, day]);
+  }, [date, selectedZoneId, zones, isReadOnly]);
   const footer = day && day.workers.length > 0 && <AttendanceFooter workers={day.workers} scope={scope} />;
 
   return (

@@ -59,7 +59,8 @@ export function useCommand<Value, Input = void>(
     services.haptics.notifySuccess();
     const toast = typeof successMessage === 'function' ? successMessage(value, input) : successMessage;
     if (toast) showToast(typeof toast === 'string' ? { message: toast } : toast);
-    const refetch = queryClient.invalidateQueries();
+    // By the next frame, a screen that `onSuccess` leaves has lost the focus, so its queries do not run again.
+    const refetch = new Promise(requestAnimationFrame).then(() => queryClient.invalidateQueries());
     onSuccess?.(value, input);
     await refetch;
   }

@@ -1,8 +1,9 @@
 import { keepPreviousData, type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 
 import type { Services } from '@/services/services';
 import { useServices } from '@/services/services-context';
+
+import { useFocusGetter } from './screen-focus';
 
 type CoreQueryOptions = {
   isEnabled?: boolean;
@@ -17,13 +18,13 @@ export function useCoreQuery<Data>(
   { isEnabled = true, keepsPreviousData = false }: CoreQueryOptions = {},
 ): UseQueryResult<Data> {
   const services = useServices();
-  const isFocused = useIsFocused();
+  const getIsFocused = useFocusGetter();
   return useQuery({
     queryKey,
     queryFn: () => query(services),
     // A result is dropped with its last observer, so that a form never opens with a cached record.
     gcTime: 0,
-    enabled: isFocused && isEnabled,
+    enabled: isEnabled && getIsFocused,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
 }

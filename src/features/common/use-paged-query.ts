@@ -5,11 +5,12 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 
 import type { CoreContext } from '@/core/common/context';
 import type { HistoryCursor } from '@/core/ledger/history';
 import { useServices } from '@/services/services-context';
+
+import { useFocusGetter } from './screen-focus';
 
 type PagedQueryOptions<Page, Item> = {
   queryKey: QueryKey;
@@ -37,7 +38,7 @@ export function usePagedQuery<Page extends { nextCursor: HistoryCursor | null },
     getNextPageParam: (page) => page.nextCursor,
     select: selectItems,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
-    enabled: useIsFocused(),
+    enabled: useFocusGetter(),
     gcTime: 0,
   });
 

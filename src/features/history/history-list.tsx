@@ -1,5 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { getHistoryPage, type HistoryRow } from '@/core/ledger/history';
 import type { TransactionFilter } from '@/core/ledger/transaction-filter';
@@ -25,7 +26,7 @@ export function HistoryList({
   const { formatDayHeading, formatMoney } = useFormatter();
   const today = useToday();
   const { query, loadNextPage } = usePagedQuery({
-    queryKey: ['historyPages', filter],
+    queryKey: ['history', filter, 'pages'],
     getPage: (context, cursor) => getHistoryPage(context, filter, cursor),
     selectItems: createHistoryItems,
     keepsPreviousData: true,
@@ -35,9 +36,9 @@ export function HistoryList({
 
   useEffect(() => listRef.current?.scrollToTop(), [filter]);
 
-  function toggleStatus(row: HistoryRow): void {
+  const toggleStatus = useLatestCallback((row: HistoryRow) => {
     void (row.status === 'void' ? restore(row) : confirmAndVoid(row));
-  }
+  });
 
   function renderItem({ item }: { item: HistoryItem }): ReactElement {
     if (item.type === 'row')

@@ -1,3 +1,4 @@
+import { useIsFetching } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -11,11 +12,21 @@ import { Chip } from '@/ui/chip';
 import { ChipBar } from '@/ui/chip-bar';
 import { NoMatchState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
-import { SearchField } from '@/ui/search-field';
+import { SearchField, type SearchFieldProps } from '@/ui/search-field';
 
 import { FilterChips } from './filter-chips';
 import { FilterSheet } from './filter-sheet';
 import { HistoryList } from './history-list';
+
+type HistorySearchFieldProps = Pick<SearchFieldProps, 'value' | 'onChangeText'> & { appliedSearch: string };
+
+/** Shows progress from the first key until the rows and the total of the search have loaded. */
+function HistorySearchField({ appliedSearch, ...props }: HistorySearchFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const fetchCount = useIsFetching({ queryKey: ['history', { search: appliedSearch }] });
+  const isSearching = props.value.trim() !== appliedSearch || fetchCount > 0;
+  return <SearchField {...props} label={t('history.search')} isSearching={isSearching} />;
+}
 
 type HistoryProps = { variant: 'tab' | 'stack'; title?: string; initialFilter?: TransactionFilter };
 
@@ -40,7 +51,7 @@ function History({ variant, title, initialFilter = {} }: HistoryProps): ReactNod
 
   const toolbar = (
     <>
-      <SearchField label={t('history.search')} value={searchText} onChangeText={setSearchText} />
+      <HistorySearchField appliedSearch={search} value={searchText} onChangeText={setSearchText} />
       <ChipBar>
         <Chip label={t('history.filters')} icon={SlidersHorizontal} onPress={openSheet} />
         <FilterChips filter={filter} onChange={setFilter} onPress={openSheet} />

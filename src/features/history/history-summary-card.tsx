@@ -17,9 +17,13 @@ import { Text } from '@/ui/text';
 
 export function HistorySummaryCard({ filter }: { filter: TransactionFilter }): ReactNode {
   const { t } = useTranslation();
-  const query = useCoreQuery(['historySummary', filter], (context) => getHistorySummary(context, filter), {
-    keepsPreviousData: true,
-  });
+  const query = useCoreQuery(
+    ['history', filter, 'summary'],
+    (context) => getHistorySummary(context, filter),
+    {
+      keepsPreviousData: true,
+    },
+  );
   return (
     <QueryView query={query} skeleton={<ListSkeleton rowCount={1} />} isPadded>
       {({ transactionCount, inflow, outflow, openingBalance, total }) => (

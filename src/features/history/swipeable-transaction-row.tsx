@@ -1,6 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { type ReactNode, useRef } from 'react';
+import { memo, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -20,10 +20,15 @@ type SwipeableTransactionRowProps = {
   onSwipe: (row: HistoryRow) => void;
 };
 
-export function SwipeableTransactionRow({ row, position, onSwipe }: SwipeableTransactionRowProps): ReactNode {
+export const SwipeableTransactionRow = memo(function SwipeableTransactionRow(
+  props: SwipeableTransactionRowProps,
+): ReactNode {
+  const { row, position, onSwipe } = props;
   const styles = useStyles();
   const { t } = useTranslation();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // The icon and label are native views, which most rows never show.
+  const [hasBeenDragged, setHasBeenDragged] = useState(false);
   const isVoid = row.status === 'void';
   const actionLabel = t(isVoid ? 'transactions.restore.action' : 'transactions.void.action');
   const color = isVoid ? 'primary' : 'danger';
@@ -31,10 +36,14 @@ export function SwipeableTransactionRow({ row, position, onSwipe }: SwipeableTra
   function renderAction(): ReactNode {
     return (
       <View aria-hidden style={[styles.action, isVoid && styles.restoreAction]}>
-        <Icon icon={isVoid ? RotateCcw : Ban} color={color} />
-        <Text variant="badge" color={color} align="center">
-          {actionLabel}
-        </Text>
+        {hasBeenDragged && (
+          <>
+            <Icon icon={isVoid ? RotateCcw : Ban} color={color} />
+            <Text variant="badge" color={color} align="center">
+              {actionLabel}
+            </Text>
+          </>
+        )}
       </View>
     );
   }
@@ -52,6 +61,7 @@ export function SwipeableTransactionRow({ row, position, onSwipe }: SwipeableTra
         overshootRight={false}
         rightThreshold={72}
         renderRightActions={renderAction}
+        onSwipeableOpenStartDrag={() => setHasBeenDragged(true)}
         onSwipeableOpen={completeSwipe}
       >
         <TransactionRow
@@ -64,7 +74,7 @@ export function SwipeableTransactionRow({ row, position, onSwipe }: SwipeableTra
       </Swipeable>
     </ListCard>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   action: {

@@ -15,8 +15,10 @@ export function useMaster<Table extends MasterTable>(
   table: Table,
   id: string | null | undefined,
 ): MasterTables[Table] | undefined {
-  const { data } = useCoreQuery(['master', table, id], async (context) =>
-    id ? findMaster(context, table, id) : null,
+  const { data } = useCoreQuery(
+    ['master', table, id],
+    async (context) => (id ? findMaster(context, table, id) : null),
+    { isEnabled: Boolean(id) },
   );
   return data ?? undefined;
 }

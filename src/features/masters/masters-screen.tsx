@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CoreContext } from '@/core/common/context';
@@ -75,21 +75,24 @@ export function MastersScreen(): ReactNode {
     setSearchText('');
   }
 
-  function getRowProps(record: AnyMaster & { balance?: Money; cost?: Money }): Partial<ListRowProps> {
-    const amount = record.balance ?? record.cost;
-    const isArchivedChild = isSubcategory(record) && record.isArchived;
-    return {
-      trailing:
-        amount === undefined ? (
-          isArchivedChild && <Badge label={t('common.archived')} />
-        ) : (
-          <Amount amount={amount} />
-        ),
-      hasChevron: amount === undefined,
-      onPress: () =>
-        router.navigate(getMasterDetailHref(isSubcategory(record) ? 'subcategories' : table, record.id)),
-    };
-  }
+  const getRowProps = useCallback(
+    (record: AnyMaster & { balance?: Money; cost?: Money }): Partial<ListRowProps> => {
+      const amount = record.balance ?? record.cost;
+      const isArchivedChild = isSubcategory(record) && record.isArchived;
+      return {
+        trailing:
+          amount === undefined ? (
+            isArchivedChild && <Badge label={t('common.archived')} />
+          ) : (
+            <Amount amount={amount} />
+          ),
+        hasChevron: amount === undefined,
+        onPress: () =>
+          router.navigate(getMasterDetailHref(isSubcategory(record) ? 'subcategories' : table, record.id)),
+      };
+    },
+    [t, table],
+  );
 
   const toolbar = (
     <>

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 
+import type { ReconciliationRow } from '@/core/reconciliation/reconciliation-rows';
 import type { DraftSummary } from '@/core/reconciliation/reconciliation-summary';
 import { getRowPosition } from '@/ui/card';
 import { QueryView } from '@/ui/query-view';
@@ -18,6 +20,9 @@ type TickListProps = { draft: DraftSummary; header: ReactNode; footer: ReactNode
 export function TickList({ draft, header, footer }: TickListProps): ReactNode {
   const { t } = useTranslation();
   const { query, loadNextPage, setRowsCleared } = useReconciliationRows(draft.accountId);
+  const toggleRow = useLatestCallback((row: ReconciliationRow) =>
+    setRowsCleared(!row.isCleared, row.sequence),
+  );
   const hasUncleared = draft.unclearedCount > 0;
   const tickAllAction = {
     label: t(hasUncleared ? 'reconciliation.draft.tickAll' : 'reconciliation.draft.untickAll'),
@@ -31,11 +36,7 @@ export function TickList({ draft, header, footer }: TickListProps): ReactNode {
           data={rows}
           keyExtractor={({ id }) => id}
           renderItem={({ item, index }) => (
-            <TickRow
-              row={item}
-              position={getRowPosition(index, rows.length)}
-              onToggle={() => setRowsCleared(!item.isCleared, item.sequence)}
-            />
+            <TickRow row={item} position={getRowPosition(index, rows.length)} onToggle={toggleRow} />
           )}
           ListHeaderComponent={
             <Column style={{ marginBottom: SPACING.md }}>

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -21,9 +21,13 @@ import { Touchable } from '@/ui/touchable';
 
 import { getCounterpartyName } from './reconciliation-text';
 
-type TickRowProps = { row: ReconciliationRow; position: RowPosition; onToggle: () => void };
+type TickRowProps = {
+  row: ReconciliationRow;
+  position: RowPosition;
+  onToggle: (row: ReconciliationRow) => void;
+};
 
-export function TickRow({ row, position, onToggle }: TickRowProps): ReactNode {
+export const TickRow = memo(function TickRow({ row, position, onToggle }: TickRowProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDate, formatShortDate } = useFormatter();
@@ -40,7 +44,12 @@ export function TickRow({ row, position, onToggle }: TickRowProps): ReactNode {
         <Divider />
       </View>
       <View style={styles.row}>
-        <Touchable role="checkbox" aria-checked={row.isCleared} onPress={onToggle} style={styles.toggle}>
+        <Touchable
+          role="checkbox"
+          aria-checked={row.isCleared}
+          onPress={() => onToggle(row)}
+          style={styles.toggle}
+        >
           <View style={[styles.box, row.isCleared && styles.checkedBox]}>
             {row.isCleared && <Icon icon={Check} size={18} color="onPrimary" />}
           </View>
@@ -65,7 +74,7 @@ export function TickRow({ row, position, onToggle }: TickRowProps): ReactNode {
       </View>
     </ListCard>
   );
-}
+});
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   divider: { paddingHorizontal: spacing.card },

@@ -1,6 +1,7 @@
 import { type NativeStackNavigationOptions, Stack, useSitemap } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
+import { ScreenFocusProvider } from '@/features/common/screen-focus';
 import { useOptionalOrganisation } from '@/features/settings/use-organisation';
 import { Concealable } from '@/ui/concealable';
 import { useTheme } from '@/ui/theme/theme';
@@ -15,7 +16,11 @@ const EDITOR_OPTIONS: NativeStackNavigationOptions = {
 
 /** On iOS a modal screen is outside the root view, so hiding that view does not hide it. */
 function renderScreenLayout({ children }: { children: ReactNode }): ReactElement {
-  return <Concealable>{children}</Concealable>;
+  return (
+    <Concealable>
+      <ScreenFocusProvider>{children}</ScreenFocusProvider>
+    </Concealable>
+  );
 }
 
 function renderScreen(name: string): ReactNode {

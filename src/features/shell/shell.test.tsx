@@ -4,9 +4,12 @@ import { DatabaseTooNewError, StorageError } from '@/db/errors';
 import { POLL_INTERVAL_MILLISECONDS } from '@/services/today';
 import { pushScreen } from '@/ui/navigation';
 import { backgroundApp } from '@test/support/app-state';
+import { pressControl } from '@test/support/editor-steps';
+import { insertCategory, insertExpense } from '@test/support/factories';
 import { createFakeServices } from '@test/support/fake-services';
+import { openInterceptedConnection } from '@test/support/intercepted-connection';
 import { takeNetworkCalls } from '@test/support/network-guard';
-import { navigateBack, renderApp } from '@test/support/render-app';
+import { navigateBack, navigateTo, renderApp } from '@test/support/render-app';
 import { createTestContext } from '@test/support/test-context';
 
 afterEach(() => jest.restoreAllMocks());
@@ -70,6 +73,70 @@ test('shows the new month on a Dashboard that stays open past midnight', async (
   await act(async () => pollDate());
 
   expect(await screen.findByText('May income')).toBeOnTheScreen();
+});
+
+describe('a save', () => {
+  // Of the screens in these tests, only the editor reads the subcategories and only the Dashboard counts duplicates.
+  const EDITOR_STATEMENT = /^select \* from "subcategories"/;
+  const DASHBOARD_STATEMENT = /^select count\(\*\) .* = 'suspected'/;
+
+  /** Saves an expense of ₹1,200 in an editor above History above the Dashboard. Returns the statements after its commit. */
+  async function saveAboveHistory() {
+    const connection = openInterceptedConnection();
+    const context = await createTestContext({ openingBalance: 5_000_00 }, connection);
+    const category = await insertCategory(context, { name: 'Fuel' });
+    let statements = [];
+    connection.interceptor = (sql, execute) => {
+      statements = sql === 'commit' ? [] : [...statements, sql];
+      return execute();
+    };
+    const { user } = await renderApp(context);
+    await screen.findByText('Add first transaction');
+    await navigateTo('/transactions');
+    await navigateTo(`/transactions/edit?amount=120000&categoryId=${category.id}`);
+    await screen.findByRole('radio', { name: 'Fuel' });
+    expect(statements).toEqual(
+      expect.arrayContaining([EDITOR_STATEMENT, DASHBOARD_STATEMENT].map(expect.stringMatching)),
+    );
+
+    await pressControl(user, 'Save expense');
+    await screen.findByText('1 transaction');
+    return statements;
+  }
+
+  test('does not refetch a covered screen', async () => {
+    expect(await saveAboveHistory()).not.toContainEqual(expect.stringMatching(DASHBOARD_STATEMENT));
+  });
+
+  test('does not refetch the form that it closes', async () => {
+    expect(await saveAboveHistory()).not.toContainEqual(expect.stringMatching(EDITOR_STATEMENT));
+  });
+
+  test('reaches a covered screen when that regains the focus', async () => {
+    await saveAboveHistory();
+
+    await navigateBack();
+
+    expect(await screen.findByRole('button', { name: /^Total balance.*3,800/ })).toBeOnTheScreen();
+  });
+});
+
+test('hides the toast of the previous command while the next one runs', async () => {
+  const connection = openInterceptedConnection();
+  const context = await createTestContext({}, connection);
+  const { id } = await insertExpense(context);
+  const { user } = await renderApp(context, { url: `/transactions/${id}` });
+  await pressControl(user, 'Void');
+  await screen.findByText('Transaction voided');
+  const restoreButton = await screen.findByRole('button', { name: 'Restore' });
+  const { promise: databaseReady, resolve: resumeDatabase } = Promise.withResolvers();
+  connection.interceptor = (_sql, execute) => databaseReady.then(execute);
+
+  await user.press(restoreButton);
+
+  expect(screen.queryByText('Transaction voided')).not.toBeOnTheScreen();
+  resumeDatabase();
+  await screen.findByText('Transaction restored');
 });
 
 test('explains a database that cannot be opened, and opens it on retry', async () => {

@@ -8,6 +8,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ScreenFocusProvider } from '@/features/common/screen-focus';
 import { getTransactionEditorHref } from '@/features/transactions/transaction-hrefs';
 import { TabBar, type TabBarItem } from '@/ui/tab-bar';
 import { useTheme } from '@/ui/theme/theme';
@@ -44,6 +45,7 @@ export function TabsLayout(): ReactNode {
   return (
     <Tabs
       tabBar={(props) => <AppTabBar {...props} />}
+      screenLayout={({ children }) => <ScreenFocusProvider>{children}</ScreenFocusProvider>}
       screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.background } }}
     >
       {Object.keys(TAB_ICONS).map((name) => (

@@ -15,14 +15,17 @@ import {
   insertTransaction,
   insertZone,
 } from '@test/support/factories';
+import { openInterceptedConnection } from '@test/support/intercepted-connection';
 import { navigateBack, renderApp } from '@test/support/render-app';
 import { createTestContext } from '@test/support/test-context';
 
+let connection;
 let context;
 let fuel;
 
 beforeEach(async () => {
-  context = await createTestContext({ openingBalance: 5_000_00 });
+  connection = openInterceptedConnection();
+  context = await createTestContext({ openingBalance: 5_000_00 }, connection);
   fuel = await insertCategory(context, { name: 'Fuel' });
 });
 
@@ -173,6 +176,22 @@ describe('History', () => {
     await pressControl(user, 'Clear filters');
 
     expect(await screen.findByRole('button', { name: /^Fuel/ })).toBeOnTheScreen();
+  });
+
+  test('shows progress until a search has finished', async () => {
+    await insertExpense(context, { categoryId: fuel.id });
+    const { user } = await renderApp(context, { url: '/history' });
+    await user.paste(await screen.findByRole('searchbox'), 'gearbox');
+    await screen.findByText('Nothing matches');
+    const { promise: databaseReady, resolve: resumeDatabase } = Promise.withResolvers();
+    connection.interceptor = jest.fn((_sql, execute) => databaseReady.then(execute));
+
+    await user.paste(screen.getByRole('searchbox'), 'gear');
+    await waitFor(() => expect(connection.interceptor).toHaveBeenCalled());
+
+    expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
+    resumeDatabase();
+    await waitFor(() => expect(screen.queryByLabelText('Loading')).not.toBeOnTheScreen());
   });
 
   test('totals the same as the Dashboard tile that opened it', async () => {

@@ -7,12 +7,11 @@ import { useTranslation } from 'react-i18next';
 
 import { listWageRates } from '@/core/labour/wage-rates';
 import { getWorkerBalance } from '@/core/labour/worker-balance';
-import { requireMaster } from '@/core/masters/master-records';
+import { findMaster, requireMaster } from '@/core/masters/master-records';
 import { getPersonLabel } from '@/core/masters/people';
 import { getWorkerAdvancesHref } from '@/features/advances/advance-hrefs';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { getExtraPayEditorHref } from '@/features/labour/labour-href';
-import { useMasterLabel } from '@/features/masters/master-queries';
 import { getMasterEditorHref } from '@/features/masters/master-routes';
 import { WageHistory } from '@/features/wages/wage-history';
 import { Button } from '@/ui/button';
@@ -27,18 +26,21 @@ import { WorkerMonth } from './worker-month';
 export function WorkerScreen(): ReactNode {
   const { t } = useTranslation();
   const { id: personId } = useLocalSearchParams<{ id: string }>();
-  const query = useCoreQuery(['worker', personId], async (context) => ({
-    person: await requireMaster(context, 'people', personId),
-    rates: await listWageRates(context, personId),
-    balance: await getWorkerBalance(context, personId),
-  }));
+  const query = useCoreQuery(['worker', personId], async (context) => {
+    const person = await requireMaster(context, 'people', personId);
+    return {
+      person,
+      zone: person.zoneId ? await findMaster(context, 'zones', person.zoneId) : null,
+      rates: await listWageRates(context, personId),
+      balance: await getWorkerBalance(context, personId),
+    };
+  });
   const person = query.data?.person;
-  const zoneName = useMasterLabel('zones', person?.zoneId);
   const openEditor = (): void => router.navigate(getMasterEditorHref('people', { id: personId }));
   return (
     <Screen
       title={person ? getPersonLabel(person) : t('labour.worker')}
-      subtitle={person?.isArchived ? t('common.archived') : zoneName}
+      subtitle={person?.isArchived ? t('common.archived') : query.data?.zone?.name}
       headerRight={person && <Chip icon={Pencil} label={t('common.edit')} onPress={openEditor} />}
     >
       <QueryView query={query}>

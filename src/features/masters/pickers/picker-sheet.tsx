@@ -1,8 +1,9 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { FormFooter } from '@/features/common/form/form-containers';
 import { useCoreQuery } from '@/features/common/use-core-query';
@@ -48,13 +49,20 @@ export function PickerSheet(props: PickerSheetProps): ReactNode {
   const query = useCoreQuery(['picker', table, hasSubcategories], (context) =>
     loadPickerData(context, table, hasSubcategories),
   );
-  const form = useQuickAddForm(props, selectRecord);
-  const newName = searchText.trim();
-
-  function selectRecord(record: AnyMaster | null): void {
+  const selectRecord = useLatestCallback((record: AnyMaster | null) => {
     onClose();
     onSelect(record);
-  }
+  });
+  const getRowProps = useCallback(
+    (record: AnyMaster) => ({
+      isSelected: record.id === selectedId,
+      trailing: record.isArchived && <Badge label={t('common.archived')} />,
+      onPress: () => selectRecord(record),
+    }),
+    [t, selectedId, selectRecord],
+  );
+  const form = useQuickAddForm(props, selectRecord);
+  const newName = searchText.trim();
 
   function startAdding(): void {
     form.reset({ ...form.getValues(), name: newName });
@@ -111,11 +119,7 @@ export function PickerSheet(props: PickerSheetProps): ReactNode {
           <MasterList
             table={table}
             sections={createPickerSections(t, data, props, searchText)}
-            getRowProps={(record) => ({
-              isSelected: record.id === selectedId,
-              trailing: record.isArchived && <Badge label={t('common.archived')} />,
-              onPress: () => selectRecord(record),
-            })}
+            getRowProps={getRowProps}
             ListHeaderComponent={noneRow || null}
             ListEmptyComponent={
               newName ? (
