@@ -77,3 +77,29 @@ test('report periods, filters and empty states', async ({ app }) => {
   await app.getText(app.t('reports.empty.title')).waitFor();
   await app.capture('report-empty');
 });
+
+/** Delays each message to the database's worker, so that a report of the sample farm takes seconds. */
+async function delayDatabase(app: AppDriver) {
+  await app.page.evaluate(() => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (message) {
+      setTimeout(() => postMessage.call(this, message), 150);
+    };
+  });
+}
+
+test('the progress of a slow report', async ({ app, page }) => {
+  await app.open('/', { sample: 'farm' });
+  await app.press(app.t('shell.tabs.reports'), 'tab');
+  await delayDatabase(app);
+  const progressBar = page.getByRole('progressbar', { name: app.t('reports.building') });
+
+  await openReport(app, 'monthlySummary');
+  await progressBar.waitFor();
+  await app.capture('report-progress');
+
+  await expect(app.getControl(app.t('reports.export.action'))).toBeEnabled();
+  await app.press(app.t('labour.previousMonth'));
+  await progressBar.waitFor();
+  await app.capture('report-progress-next-period');
+});
