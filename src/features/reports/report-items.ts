@@ -12,7 +12,7 @@ export type RowItem = {
 
 export type ReportItem = RowItem | { type: 'header'; section: ReportSection };
 
-function createSectionItems(section: ReportSection): ReportItem[] {
+function createSectionItems(section: ReportSection, maxRowCount: number): ReportItem[] {
   const { layout, columns, rows, total } = section;
   const valueKey = columns.find(({ role }) => role === 'value')?.key ?? 'amount';
   const getMagnitude = ({ cells }: ReportRow): number => Math.abs(Number(cells[valueKey] ?? 0));
@@ -33,12 +33,19 @@ function createSectionItems(section: ReportSection): ReportItem[] {
   }
   return [
     { type: 'header', section },
-    ...rows.map((row, index) => createItem(row.parentTitle === undefined ? layout : 'nested', row, index)),
-    ...(hasTotalRow ? [createItem('total', total, rows.length)] : []),
+    ...rows
+      .slice(0, maxRowCount)
+      .map((row, index) => createItem(row.parentTitle === undefined ? layout : 'nested', row, index)),
+    ...(hasTotalRow && rows.length <= maxRowCount ? [createItem('total', total, rows.length)] : []),
   ];
 }
 
-/** Flattens the sections of `report` into the items of one virtualised list. */
-export function createReportItems(report: Report): ReportItem[] {
-  return report.sections.flatMap(createSectionItems);
+/** Flattens the first `maxRowCount` rows of `report`, with their sections, into the items of one virtualised list. */
+export function createReportItems({ sections }: Report, maxRowCount: number): ReportItem[] {
+  let remainingRowCount = maxRowCount;
+  return sections.flatMap((section) => {
+    const items = remainingRowCount > 0 ? createSectionItems(section, remainingRowCount) : [];
+    remainingRowCount -= section.rows.length;
+    return items;
+  });
 }

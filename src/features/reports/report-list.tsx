@@ -1,8 +1,8 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Report, ReportSection } from '@/core/reports/report';
+import { countReportRows, type Report, type ReportSection } from '@/core/reports/report';
 import { getGrouping, REPORT_OPTIONS } from '@/core/reports/report-request';
 import { Amount } from '@/ui/amount';
 import { Banner } from '@/ui/banner';
@@ -24,6 +24,9 @@ import { ReportRowView } from './report-rows';
 import { ReportSummary } from './report-summary';
 import type { RequestProps } from './report-toolbar';
 import { useReportLocale } from './use-report-locale';
+
+/** The list lays out every item that it is given, so a long report is handed to it as the user scrolls. */
+const ROWS_PER_PAGE = 2000;
 
 function SectionTitle({ section: { title, layout, columns, total } }: { section: ReportSection }): ReactNode {
   const styles = useStyles();
@@ -73,7 +76,9 @@ type ReportListProps = RequestProps & {
 
 export function ReportList({ report, isStale, ...requestProps }: ReportListProps): ReactNode {
   const styles = useStyles();
-  const items = useMemo(() => createReportItems(report), [report]);
+  const [maxRowCount, setMaxRowCount] = useState(ROWS_PER_PAGE);
+  const items = useMemo(() => createReportItems(report, maxRowCount), [report, maxRowCount]);
+  const hasMoreRows = countReportRows(report) > maxRowCount;
   const hasRows = items.length > 0;
   return (
     <View aria-busy={isStale} style={[styles.list, isStale && styles.stale]}>
@@ -81,6 +86,7 @@ export function ReportList({ report, isStale, ...requestProps }: ReportListProps
         data={items}
         getItemType={({ type }) => type}
         renderItem={renderItem}
+        onEndReached={() => hasMoreRows && setMaxRowCount(maxRowCount + ROWS_PER_PAGE)}
         ListHeaderComponent={
           <Column style={styles.header}>
             <ReportFilterBar {...requestProps} />
@@ -91,7 +97,7 @@ export function ReportList({ report, isStale, ...requestProps }: ReportListProps
         }
         ListEmptyComponent={<NoRowsState {...requestProps} />}
         ListFooterComponent={
-          hasRows && report.note ? (
+          hasRows && !hasMoreRows && report.note ? (
             <Text variant="secondary" style={styles.note}>
               {report.note}
             </Text>

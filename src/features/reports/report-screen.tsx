@@ -54,13 +54,13 @@ function ReportView({ request: initialRequest, runs }: ReportDefaults): ReactNod
       title={t(`reports.titles.${request.kind}`)}
       isScrollable={!isComplete || isTooLong}
       headerRight={
-        query.isFetching ? (
+        query.isFetching && fraction === null ? (
           <Spinner />
         ) : (
           <Chip
             icon={Share}
             label={t('reports.export.action')}
-            isDisabled={!exportableReport}
+            isDisabled={!exportableReport || query.isFetching}
             onPress={() => setIsExporting(true)}
           />
         )

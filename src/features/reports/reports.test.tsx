@@ -2,17 +2,19 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { FileError } from '@/core/common/devices/files';
 import { MAX_PRINT_ROW_COUNT } from '@/core/reports/render/render-report-document';
+import type { Report } from '@/core/reports/report';
 import { MAX_REPORT_ROW_COUNT } from '@/core/reports/row-limit';
 import { createAprilFarm } from '@test/support/april-farm';
 import { createAprilFarmWithLabour } from '@test/support/april-labour';
 import { pressControl } from '@test/support/editor-steps';
 import { createWritableFile } from '@test/support/fake-files';
 import { insertAttendance, insertWorker } from '@test/support/labour-factories';
-import { navigateBack, renderApp } from '@test/support/render-app';
+import { navigateBack, navigateTo, renderApp } from '@test/support/render-app';
 import { insertManyExpenses } from '@test/support/report-helpers';
 import { createTestContext, type TestContext } from '@test/support/test-context';
 
 import type { ReportLink } from './report-href';
+import { createReportItems } from './report-items';
 
 function renderReport(context: TestContext, link: ReportLink) {
   return renderApp(context, { url: `/report?link=${encodeURIComponent(JSON.stringify(link))}` });
@@ -203,6 +205,18 @@ describe('progress', () => {
     expect(gate.waitForRelease).toHaveBeenCalledTimes(1);
   });
 
+  test('starts the build again after another screen covered it', async () => {
+    const { gate } = await renderGatedMusterRoll();
+    await gate.release(400);
+    await navigateTo('/manage');
+    await gate.release(400);
+
+    await navigateBack();
+
+    await gate.release(400);
+    expect(getPercent('Preparing the report')).toBe(25);
+  });
+
   test('appears while a slow CSV file is written', async () => {
     const context = await createTestContext();
     await insertManyExpenses(context, 999);
@@ -229,4 +243,17 @@ test('a report that is too long is refused, and another period opens', async () 
   await pressControl(user, 'Previous period');
 
   expect(await findButton(/^Balance brought forward/)).toBeOnTheScreen();
+});
+
+test.each([
+  [1, 'header list'],
+  [2, 'header list list total'],
+  [3, 'header list list total header list'],
+])('a page of %i rows from two sections has the items %s', (maxRowCount, expectedTypes) => {
+  const row = { cells: {} };
+  const section = { title: '', layout: 'list', columns: [], rows: [row, row], total: row };
+
+  const items = createReportItems({ sections: [section, section] } as unknown as Report, maxRowCount);
+
+  expect(items.map(({ type }) => type).join(' ')).toBe(expectedTypes);
 });

@@ -1,5 +1,6 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
 
 import type { ProgressListener } from '@/core/common/progress';
 import { buildReport } from '@/core/reports/build-report';
@@ -25,7 +26,7 @@ function createAbortableListener(onProgress: ProgressListener, signal: AbortSign
   };
 }
 
-/** Like `useCoreQuery`, but a new request, an invalidation or closing the screen stops the running build. */
+/** Like `useCoreQuery`, but a new request or leaving the screen stops the running build. */
 export function useReport(request: ReportRequest, isEnabled: boolean): ReportState {
   const services = useServices();
   const locale = useReportLocale();
@@ -46,5 +47,12 @@ export function useReport(request: ReportRequest, isEnabled: boolean): ReportSta
     // Comparing a long report with its previous version would block the screen.
     structuralSharing: false,
   });
+
+  const queryClient = useQueryClient();
+  // A build that ran on under another screen could read the ledger from both before and after an edit there.
+  useEffect(() => {
+    if (!isFocused) void queryClient.cancelQueries({ queryKey: ['report', request], type: 'inactive' });
+  }, [isFocused, queryClient, request]);
+
   return { query, fraction: query.isFetching ? fraction : null };
 }
