@@ -12,7 +12,7 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
   try {
     await sql`pragma journal_mode = wal`.execute(database);
     await sql`pragma synchronous = full`.execute(database);
-    // A restore grows the write-ahead log to the size of the data. This shrinks it afterwards.
+    // A large import grows the write-ahead log. This shrinks it afterwards.
     await sql`pragma journal_size_limit = 8388608`.execute(database);
     // The default of expo-sqlite's build, but not of Node's.
     await sql`pragma temp_store = memory`.execute(database);

@@ -8,8 +8,8 @@ import { DATABASE_FILE_NAME } from './device-database';
 
 const REPLACEMENT_FILE_NAME = 'replacement.db';
 
-/** The suffixes of a database file, its write-ahead log and the index of that log. */
-const FILE_SUFFIXES = ['', '-wal', '-shm'];
+/** The suffixes of a database file, its write-ahead log, the index of that log and its rollback journal. */
+const FILE_SUFFIXES = ['', '-wal', '-shm', '-journal'];
 
 function getDatabaseFile(fileName: string): File {
   return new File(`file://${defaultDatabaseDirectory}`, fileName);

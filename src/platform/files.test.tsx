@@ -198,6 +198,7 @@ describe('database recovery', () => {
     setFiles({
       [`${DIRECTORY}/farm-finance.db`]: 'old',
       [`${DIRECTORY}/farm-finance.db-wal`]: 'old log',
+      [`${DIRECTORY}/farm-finance.db-journal`]: 'old journal',
       [`${DIRECTORY}/replacement.db`]: 'new',
     });
 
@@ -207,6 +208,7 @@ describe('database recovery', () => {
       [`${DIRECTORY}/farm-finance.db`]: 'new',
       [`${DIRECTORY}/unreadable-7.db`]: 'old',
       [`${DIRECTORY}/unreadable-7.db-wal`]: 'old log',
+      [`${DIRECTORY}/unreadable-7.db-journal`]: 'old journal',
     });
   });
 });

@@ -5,7 +5,8 @@ import { rejectInput, type Result } from '@/core/common/result';
 import { getOrganisation } from '@/core/settings/organisation';
 
 import { CONFIGURATION_FORMAT } from './document/format';
-import { loadDocument, runLoad } from './document/load-document';
+import { loadDocument } from './document/load-document';
+import { runLoad } from './document/run-load';
 import { CONFIGURATION_TABLES } from './document/table-schemas';
 import type { InspectedDocument } from './inspect-backup';
 

@@ -1,4 +1,4 @@
-import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
+import { copyFileSync, existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -167,7 +167,9 @@ describe('interruption', () => {
     const statesAfterKill = new Set();
     const stateBefore = JSON.stringify(await readAllTables(context));
     beforeWrite.mockImplementation(async () => {
-      for (const suffix of ['', '-wal']) copyFileSync(path + suffix, copyPath + suffix);
+      for (const suffix of ['', '-wal', '-journal']) {
+        if (existsSync(path + suffix)) copyFileSync(path + suffix, copyPath + suffix);
+      }
       const relaunchedContext = await createEmptyContext(openNodeSqliteConnection(copyPath));
       statesAfterKill.add(JSON.stringify(await readAllTables(relaunchedContext)));
       await relaunchedContext.database.destroy();
@@ -179,4 +181,15 @@ describe('interruption', () => {
 
     expect([...statesAfterKill]).toEqual([stateBefore]);
   });
+});
+
+test('returns to the write-ahead log after a restore', async () => {
+  const directory = mkdtempSync(join(tmpdir(), 'restore-'));
+  const { context } = await createRestoredPhone(join(directory, 'live.db'));
+
+  const { rows } = await sql`pragma journal_mode`.execute(context.database);
+  await context.database.destroy();
+  rmSync(directory, { recursive: true });
+
+  expect(rows).toMatchObject([{ journal_mode: 'wal' }]);
 });

@@ -5,7 +5,8 @@ import { getOrganisation } from '@/core/settings/organisation';
 
 import { detectCorruption } from './detect-corruption';
 import { BACKUP_FORMAT } from './document/format';
-import { loadDocument, runLoad } from './document/load-document';
+import { loadDocument } from './document/load-document';
+import { runLoad } from './document/run-load';
 import type { InspectedDocument } from './inspect-backup';
 import { appendReplacedData, deleteReplacedData, getLastChunkSequence } from './replaced-data';
 

@@ -1,11 +1,10 @@
 import { sql } from 'kysely';
 
-import type { CoreContext, WriteContext } from '@/core/common/context';
+import type { WriteContext } from '@/core/common/context';
 import { CURRENCIES } from '@/core/common/currency';
 import { createNameKey } from '@/core/common/name-key';
 import type { ProgressListener } from '@/core/common/progress';
-import { createFailure, rejectInput, type Result } from '@/core/common/result';
-import { runWrite } from '@/core/common/run-write';
+import { rejectInput } from '@/core/common/result';
 import { listMasters } from '@/core/masters/master-records';
 import { requireOrganisation } from '@/core/settings/organisation';
 import type { Database } from '@/db/tables';
@@ -49,7 +48,7 @@ async function rejectSkippedRow(database: Database, batch: RowBatch): Promise<ne
 async function insertBatch(database: Database, batch: RowBatch): Promise<void> {
   const { name, columns, keySourceNames } = batch.table;
   const names = [...columns.map((column) => column.name), ...keySourceNames.map((source) => `${source}Key`)];
-  const values = sql.raw(names.map((_, index) => `value ->> ${index}`).join(', '));
+  const values = sql.raw(names.map((_, index) => `value ->> '$[${index}]'`).join(', '));
   // Values are extracted from JSONB twice as fast as from text.
   const fileRows = sql`select jsonb(value) as value from json_each(${serialiseRows(batch)})`;
   // `or ignore` skips a row that breaks a constraint. An error could not be told from a storage failure.
@@ -99,31 +98,4 @@ export async function loadDocument(
   );
   await checkReferences(database);
   await checkRequiredRecords(context);
-}
-
-async function enableForeignKeys(database: Database): Promise<void> {
-  await sql`pragma foreign_keys = on`.execute(database);
-}
-
-/**
- * `runWrite` with foreign keys off, so that tables can be emptied at once and filled in any order. The pragma
- * has no effect inside a transaction. Holding the connection keeps other statements out while it is off.
- */
-export function runLoad<Value>(
-  context: CoreContext,
-  operation: (writeContext: WriteContext) => Promise<Value>,
-): Promise<Result<Value>> {
-  return context.database.connection().execute(async (database) => {
-    try {
-      await sql`pragma foreign_keys = off`.execute(database);
-    } catch {
-      return createFailure({ code: 'saveFailed' });
-    }
-    try {
-      return await runWrite({ ...context, database }, operation);
-    } finally {
-      // The write may have committed, so a failure here cannot be reported as `saveFailed`. It is retried.
-      await enableForeignKeys(database).catch(() => enableForeignKeys(database));
-    }
-  });
 }
