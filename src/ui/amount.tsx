@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, useWindowDimensions } from 'react-native';
 
 import { getMoneyParts, type Money } from '@/core/common/money';
@@ -32,7 +32,13 @@ export type AmountProps = {
 };
 
 /** One line that is never truncated: the font shrinks when the amount is wider than a card. */
-export function Amount({ amount, size = 'row', isSigned, color, isStruckThrough }: AmountProps): ReactNode {
+export const Amount = memo(function Amount({
+  amount,
+  size = 'row',
+  isSigned,
+  color,
+  isStruckThrough,
+}: AmountProps): ReactNode {
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const { sign, symbol, whole, fraction } = getMoneyParts(amount, useCurrency(), { hasPlusSign: isSigned });
@@ -67,4 +73,4 @@ export function Amount({ amount, size = 'row', isSigned, color, isStruckThrough 
       </NativeText>
     </NativeText>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CATEGORY_COLOURS } from '@/core/common/category-style';
@@ -13,7 +13,11 @@ const CENTERED_STYLE = { alignItems: 'center', justifyContent: 'center' } as con
 
 type IconBadgeProps = { icon: IconComponent; tint?: TintName; size?: number };
 
-export function IconBadge({ icon: Glyph, tint = 'slate', size = DEFAULT_SIZE }: IconBadgeProps): ReactNode {
+export const IconBadge = memo(function IconBadge({
+  icon: Glyph,
+  tint = 'slate',
+  size = DEFAULT_SIZE,
+}: IconBadgeProps): ReactNode {
   const { foreground, background } = useTheme().tints[tint];
   return (
     <View
@@ -26,7 +30,7 @@ export function IconBadge({ icon: Glyph, tint = 'slate', size = DEFAULT_SIZE }: 
       <Glyph size={size * 0.55} color={foreground} />
     </View>
   );
-}
+});
 
 /** A tint that is constant for `text`, for records that have no colour of their own. */
 export function getTintForText(text: string): TintName {

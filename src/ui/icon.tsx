@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { ColorRole } from './theme/colors';
 import { useTheme } from './theme/theme';
@@ -9,7 +9,7 @@ export type IconComponent = LucideIcon;
 type IconProps = { icon: IconComponent; size?: number; color?: ColorRole };
 
 /** A decorative icon. The adjacent text or the enclosing control provides the accessible name. */
-export function Icon({ icon: Glyph, size = 20, color = 'text' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ icon: Glyph, size = 20, color = 'text' }: IconProps): ReactNode {
   const { colors } = useTheme();
   return <Glyph size={size} color={colors[color]} style={{ flexShrink: 0 }} aria-hidden />;
-}
+});

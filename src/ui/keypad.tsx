@@ -1,5 +1,5 @@
 import Delete from 'lucide-react-native/icons/delete';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -31,7 +31,7 @@ type KeypadProps = {
   isDisabled?: boolean;
 };
 
-export function Keypad({
+export const Keypad = memo(function Keypad({
   onKeyPress,
   onClear,
   hasDecimalPoint = false,
@@ -80,7 +80,7 @@ export function Keypad({
       ))}
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors, radius }) => ({
   row: { flexDirection: 'row' },

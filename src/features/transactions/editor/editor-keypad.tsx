@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 
 import type { CommandForm } from '@/features/common/form/use-command-form';
 import { Button } from '@/ui/button';
-import { Keypad } from '@/ui/keypad';
+import { Keypad, type KeypadKey } from '@/ui/keypad';
 import { useCurrency } from '@/ui/locale';
 import { Row } from '@/ui/stack';
 import { COMPACT_MAX_FONT_SCALE } from '@/ui/theme/metrics';
@@ -26,13 +27,14 @@ export function EditorKeypad({ form, isNew }: EditorKeypadProps): ReactNode {
     if (form.getFieldState('amount').invalid) form.clearErrors('amount');
   }
 
+  const pressKey = useLatestCallback((key: KeypadKey) =>
+    setAmount(applyKeypadKey(form.getValues('amount'), key, currency)),
+  );
+  const clearAmount = useLatestCallback(() => setAmount(''));
+
   return (
     <>
-      <Keypad
-        hasDecimalPoint={currency.decimals > 0}
-        onKeyPress={(key) => setAmount(applyKeypadKey(form.getValues('amount'), key, currency))}
-        onClear={() => setAmount('')}
-      />
+      <Keypad hasDecimalPoint={currency.decimals > 0} onKeyPress={pressKey} onClear={clearAmount} />
       <Row style={{ alignItems: 'stretch' }}>
         {isNew && (
           <Button

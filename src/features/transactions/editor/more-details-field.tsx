@@ -79,10 +79,9 @@ function DetailFields({ form }: EditorProps): ReactNode {
   );
 }
 
-/** A summary of the optional fields that opens them in a sheet. */
-export function MoreDetailsField({ form }: EditorProps): ReactNode {
+/** Watches the fields apart from the sheet, so that typing in one does not render the others. */
+function SummaryButton({ form, onPress }: EditorProps & { onPress: () => void }): ReactNode {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
   const [zoneId, costCentreId, assetId, quantity, unit, reference, note] = useWatch({
     control: form.control,
     name: DETAIL_FIELDS,
@@ -95,6 +94,21 @@ export function MoreDetailsField({ form }: EditorProps): ReactNode {
     reference,
     note,
   ].filter((detail) => detail?.trim());
+  return (
+    <FieldButton
+      label={t('transactions.editor.moreDetails')}
+      placeholder={t('transactions.editor.moreDetailsPlaceholder')}
+      value={otherDetails.length > 0 ? `${firstDetail} +${otherDetails.length}` : firstDetail}
+      icon={null}
+      onPress={onPress}
+    />
+  );
+}
+
+/** A summary of the optional fields that opens them in a sheet. */
+export function MoreDetailsField({ form }: EditorProps): ReactNode {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
 
   // An error in one of the hidden fields opens the sheet.
   const { registerField } = form;
@@ -107,13 +121,7 @@ export function MoreDetailsField({ form }: EditorProps): ReactNode {
   const closeSheet = (): void => setIsOpen(false);
   return (
     <>
-      <FieldButton
-        label={t('transactions.editor.moreDetails')}
-        placeholder={t('transactions.editor.moreDetailsPlaceholder')}
-        value={otherDetails.length > 0 ? `${firstDetail} +${otherDetails.length}` : firstDetail}
-        icon={null}
-        onPress={() => setIsOpen(true)}
-      />
+      <SummaryButton form={form} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet
           title={t('transactions.editor.moreDetails')}
