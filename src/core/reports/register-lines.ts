@@ -22,8 +22,9 @@ export interface RegisterLine extends DateRange, ReportCells {
   unpaid: Money;
 }
 
+/** For `payrollRuns` cross joined to `payrollLines`, which fixes the join order: one index range for each run. */
 function buildLineCondition({ start, end }: DateRange, personId?: string): RawBuilder<boolean> {
-  return sql`periodEnd between ${start} and ${end} ${personId === undefined ? sql`` : sql`and personId = ${personId}`}`;
+  return sql`payrollRunId = payrollRuns.id and periodEnd between ${start} and ${end} ${personId === undefined ? sql`` : sql`and personId = ${personId}`}`;
 }
 
 interface RegisterRun {
@@ -41,7 +42,6 @@ export function listRegisterRuns(
     .selectFrom('payrollRuns')
     .crossJoin('payrollLines')
     .select(['periodEnd', sql<number>`count(*)`.as('lineCount')])
-    .whereRef('payrollRunId', '=', 'payrollRuns.id')
     .where(buildLineCondition(range, personId))
     .groupBy('payrollRuns.id')
     .orderBy('periodEnd')
@@ -56,7 +56,7 @@ export function listRegisterLines(
 ): Promise<RegisterLine[]> {
   return context.database
     .selectFrom('payrollRuns')
-    .innerJoin('payrollLines', 'payrollLines.payrollRunId', 'payrollRuns.id')
+    .crossJoin('payrollLines')
     .innerJoin('people', 'people.id', 'payrollLines.personId')
     .select([
       'payrollRunId',

@@ -44,25 +44,29 @@ async function listStatementRows(
 ): Promise<{ rows: ReportRow[]; closingBalance: Money }> {
   const transferDescriptions = await loadTransferDescriptions(context);
   const filter = { accountIds: [accountId], isBalance: true };
-  const columns = {
-    isInflow: sql<SqlBool>`type = 'income' or toAccountId is ${accountId}`,
-    otherAccountId: sql<string | null>`iif(toAccountId = ${accountId}, accountId, toAccountId)`,
-    isMatch: buildFilterCondition(rowFilter).$castTo<SqlBool>(),
-  };
+  const columns = [
+    sql<SqlBool>`type = 'income' or toAccountId is ${accountId}`,
+    sql<string | null>`iif(toAccountId = ${accountId}, accountId, toAccountId)`,
+    buildFilterCondition(rowFilter).$castTo<SqlBool>(),
+  ] as const;
   const rows: ReportRow[] = [];
   let balance = broughtForward;
-  await visitEntries(context, { range, filter, rowFilter, columns }, (entry) => {
-    const { date, amount, party, reference, note, isInflow } = entry;
-    balance = requireSafeTotal(balance + (isInflow ? amount : -amount));
-    if (!entry.isMatch) return;
-    const description =
-      entry.category ?? transferDescriptions.get(entry.otherAccountId)?.[isInflow ? 'in' : 'out'];
-    const moneyIn = isInflow ? amount : null;
-    const moneyOut = isInflow ? null : amount;
-    rows.push(
-      createEntryRow(entry, { date, description, party, reference, note, moneyIn, moneyOut, balance }),
-    );
-  });
+  await visitEntries(
+    context,
+    { range, filter, rowFilter, columns },
+    (entry, [isInflow, otherAccountId, isMatch]) => {
+      const { date, amount, party, reference, note } = entry;
+      balance = requireSafeTotal(balance + (isInflow ? amount : -amount));
+      if (!isMatch) return;
+      const description =
+        entry.category ?? transferDescriptions.get(otherAccountId)?.[isInflow ? 'in' : 'out'];
+      const moneyIn = isInflow ? amount : null;
+      const moneyOut = isInflow ? null : amount;
+      rows.push(
+        createEntryRow(entry, { date, description, party, reference, note, moneyIn, moneyOut, balance }),
+      );
+    },
+  );
   return { rows, closingBalance: balance };
 }
 

@@ -16,7 +16,7 @@ import {
 import type { ReportRequest } from '../report-request';
 import { createEntryRow, QUANTITY_COLUMNS, visitEntries } from '../transaction-entries';
 
-const ENTRY_COLUMNS = { ...QUANTITY_COLUMNS, zoneId: sql<string | null>`zoneId` };
+const ENTRY_COLUMNS = [...QUANTITY_COLUMNS, sql<string | null>`zoneId`] as const;
 
 export async function buildInputRegister(
   context: ReportContext,
@@ -33,11 +33,24 @@ export async function buildInputRegister(
     { id: null, name: locale.translate('labels.noZone') },
   ];
   const rowsByZone = new Map(zones.map(({ id }): [string | null, ReportRow[]] => [id, []]));
-  await visitEntries(context, { range, filter, columns: ENTRY_COLUMNS }, (purchase) => {
-    const { date, category, party, quantity, unit, reference, note, amount } = purchase;
-    const cells = { date, category, supplier: party, quantity, unit, billReference: reference, note, amount };
-    rowsByZone.get(purchase.zoneId)?.push(createEntryRow(purchase, cells));
-  });
+  await visitEntries(
+    context,
+    { range, filter, columns: ENTRY_COLUMNS },
+    (purchase, [quantity, unit, zoneId]) => {
+      const { date, category, party, reference, note, amount } = purchase;
+      const cells = {
+        date,
+        category,
+        supplier: party,
+        quantity,
+        unit,
+        billReference: reference,
+        note,
+        amount,
+      };
+      rowsByZone.get(zoneId)?.push(createEntryRow(purchase, cells));
+    },
+  );
 
   const columns = createColumns(locale, {
     date: 'caption',

@@ -29,12 +29,12 @@ async function createTransactionSection(
   const { locale } = context;
   const filter = createTransactionFilter(range, { personId });
   const accountNames = new Map((await listMasters(context, 'accounts')).map(({ id, name }) => [id, name]));
-  const columns = { type: sql<TransactionType>`type`, accountId: sql<string>`accountId` };
+  const columns = [sql<TransactionType>`type`, sql<string>`accountId`] as const;
   const rows: ReportRow[] = [];
-  await visitEntries(context, { range, filter, columns }, (entry) => {
-    const { date, category, reference, note, amount, type } = entry;
+  await visitEntries(context, { range, filter, columns }, (entry, [type, accountId]) => {
+    const { date, category, reference, note, amount } = entry;
     if (type === 'transfer') return;
-    const account = accountNames.get(entry.accountId);
+    const account = accountNames.get(accountId);
     const received = type === 'income' ? amount : null;
     const paid = type === 'income' ? null : amount;
     rows.push(createEntryRow(entry, { date, category, account, reference, note, received, paid }));

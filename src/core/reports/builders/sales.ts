@@ -103,7 +103,8 @@ export async function buildSales(
   };
   const products = new Map<string, ProductTotals>();
   const saleRows: ReportRow[] = [];
-  await visitEntries(context, { range, filter, columns: QUANTITY_COLUMNS }, (sale) => {
+  await visitEntries(context, { range, filter, columns: QUANTITY_COLUMNS }, (entry, [quantity, unit]) => {
+    const sale = Object.assign(entry, { quantity, unit });
     addSale(products, sale);
     saleRows.push(createSaleRow(sale, locale));
   });
