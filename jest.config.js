@@ -1,24 +1,45 @@
 const { availableParallelism } = require('node:os');
 
 const MAX_WORKER_COUNT = 4;
-const ESM_PACKAGES = ['kysely', 'uuid', 'fast-check', 'pure-rand'];
-const NATIVE_PACKAGES = [
-  'react-native',
-  '@react-native',
-  'expo',
-  '@expo',
-  '@shopify',
-  'lucide-react-native',
-  'standard-navigation',
-];
-const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' };
+const ESM_PACKAGES = ['kysely', 'uuid', 'fast-check', 'pure-rand', 'lucide-react-native'];
+const NATIVE_PACKAGES = ['react-native', '@react-native', 'expo', '@expo', '@shopify', 'standard-navigation'];
 
-/** These packages need only their module syntax converted, which is much faster than Expo's preset. */
-const esmPackageTransform = {
-  [`/node_modules/(${ESM_PACKAGES.join('|')})/.*\\.m?js$`]: [
-    'babel-jest',
-    { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] },
+/** Files of `NATIVE_PACKAGES` that Node can run as published. */
+const COMMONJS_PATHS = [
+  // It reads EXPO_OS, which native-module-mocks.ts sets.
+  '/node_modules/expo-router/build/',
+  '/node_modules/expo/virtual/streams.js',
+  '/node_modules/react-native/Libraries/Renderer/implementations/',
+  '/node_modules/react-native-(svg|screens|safe-area-context)/lib/commonjs/',
+  '/node_modules/react-native-reanimated/plugin/',
+  '/node_modules/@react-native/babel-preset/',
+];
+
+const sharedOptions = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+  // Each read of a global in Jest's sandbox is a native call. These are read in hot loops.
+  sandboxInjectedGlobals: [
+    'Array',
+    'Error',
+    'JSON',
+    'Map',
+    'Math',
+    'Number',
+    'Object',
+    'Promise',
+    'Set',
+    'String',
   ],
+};
+
+/** Converts only the module syntax, which is much faster than Expo's preset. */
+const commonJsOptions = {
+  configFile: false,
+  babelrc: false,
+  plugins: ['@babel/plugin-transform-modules-commonjs'],
+};
+const esmPackageTransform = {
+  [`/node_modules/(${ESM_PACKAGES.join('|')})/.*\\.m?js$`]: ['babel-jest', commonJsOptions],
 };
 
 function createIgnorePattern(transformedPackages) {
@@ -26,49 +47,50 @@ function createIgnorePattern(transformedPackages) {
 }
 
 const coreProject = {
+  ...sharedOptions,
   displayName: 'core',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/{src,test,dev}/**/*.test.ts'],
-  moduleNameMapper,
-  transform: { ...esmPackageTransform, '\\.[jt]sx?$': 'babel-jest' },
+  transform: {
+    ...esmPackageTransform,
+    '\\.ts$': ['babel-jest', { ...commonJsOptions, presets: ['@babel/preset-typescript'] }],
+  },
   transformIgnorePatterns: [createIgnorePattern(ESM_PACKAGES)],
 };
 
 function createScreenProject(platform) {
   const [babelJest, babelOptions] = require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'];
-  // Every test file loads its modules again. Lazy imports limit that to the modules that it uses.
-  const transformer = [
-    babelJest,
-    {
-      ...babelOptions,
-      caller: { ...babelOptions.caller, engine: 'hermes' },
-      presets: [['babel-preset-expo', { lazyImports: true }]],
-    },
-  ];
+  const caller = { ...babelOptions.caller, engine: 'hermes' };
   return {
+    ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
-    moduleNameMapper,
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['<rootDir>/test/support/native-module-mocks.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/support/screen-setup.ts'],
-    // Lucide ships .mjs files, which the pattern of the preset omits.
-    transform: { ...esmPackageTransform, '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
-    transformIgnorePatterns: [
-      createIgnorePattern([...ESM_PACKAGES, ...NATIVE_PACKAGES]),
-      // Published as CommonJS. It reads EXPO_OS, which native-module-mocks.ts sets.
-      '/node_modules/expo-router/build/',
-      '/node_modules/react-native-reanimated/plugin/',
-      '/node_modules/@react-native/babel-preset/',
-    ],
+    // Every test file loads its modules again. Lazy imports limit that to the modules that it uses. In the React
+    // Native packages, whose index files import everything, relative imports are lazy too.
+    transform: {
+      ...esmPackageTransform,
+      '/node_modules/(react-native|@shopify).*\\.[jt]sx?$': [
+        babelJest,
+        { caller, configFile: require.resolve('./test/jest/lazy-babel-config.js') },
+      ],
+      '\\.[jt]sx?$': [
+        babelJest,
+        { ...babelOptions, caller, presets: [['babel-preset-expo', { lazyImports: true }]] },
+      ],
+    },
+    transformIgnorePatterns: [createIgnorePattern([...ESM_PACKAGES, ...NATIVE_PACKAGES]), ...COMMONJS_PATHS],
   };
 }
 
 module.exports = {
   projects: [coreProject, createScreenProject('ios'), createScreenProject('android')],
-  // The default is one worker on two cores, although a screen test spends much of its time in timers.
-  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  // One more than the cores, because a screen test spends about a quarter of its time in timers.
+  maxWorkers: Math.min(availableParallelism() + 1, MAX_WORKER_COUNT),
+  testSequencer: '<rootDir>/test/jest/sequencer.js',
   // With an empty cache, the first test of a file includes the transformation of the modules that it loads.
   testTimeout: 180_000,
 };

@@ -144,11 +144,12 @@ describe('while locked', () => {
   test('stays locked after Back', async () => {
     const services = await launchUnlocked('/settings');
     await backgroundApp(services.clock, 6);
-    const lockTitle = await screen.findByText(LOCKED_TITLE);
+    await screen.findByText(LOCKED_TITLE);
 
     // Android sends Back to the topmost modal; iOS has only the screens' own Back buttons and gestures.
     const backButton = screen.getByLabelText('Back', { includeHiddenElements: true });
-    await (Platform.OS === 'android' ? fireEvent(lockTitle, 'requestClose') : fireEvent.press(backButton));
+    const topModal = screen.container.queryAll(({ type }) => type === 'Modal').at(-1);
+    await (Platform.OS === 'android' ? fireEvent(topModal, 'requestClose') : fireEvent.press(backButton));
 
     await expectOnlyLockScreen();
     await unlockApp(services);

@@ -5,6 +5,9 @@ import '@shopify/flash-list/jestSetup';
 // Babel inlines the right-hand side; packages that are not transformed read the variable.
 Object.assign(process.env, { EXPO_OS: process.env.EXPO_OS });
 
+// The preset's version is a `jest.fn`, which records each of the many calls that React makes.
+performance.now = Date.now;
+
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock(
   'react-native-safe-area-context',

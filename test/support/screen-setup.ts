@@ -1,3 +1,4 @@
+import './unmount-after-each';
 import './network-guard';
 
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
