@@ -10,10 +10,19 @@ configure({ asyncUtilTimeout: 15_000 });
 // The default, a zero timeout, delivers a query's result after the `act` scope that caused it has ended.
 notifyManager.setScheduler(queueMicrotask);
 
-// Garbage collection timers of the query cache would otherwise keep the process alive for minutes.
+// The garbage collection timers of the query cache last minutes, and would keep a finished file's modules in memory.
+const queryTimers = new Set<NodeJS.Timeout>();
+
+function trackTimer(timer: NodeJS.Timeout) {
+  queryTimers.add(timer);
+  return timer.unref();
+}
+
 timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setTimeout: (callback, delay) => trackTimer(setTimeout(callback, delay)),
   clearTimeout: (timeoutId) => clearTimeout(timeoutId),
-  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  setInterval: (callback, delay) => trackTimer(setInterval(callback, delay)),
   clearInterval: (intervalId) => clearInterval(intervalId),
 });
+
+afterAll(() => queryTimers.forEach((timer) => clearTimeout(timer)));
