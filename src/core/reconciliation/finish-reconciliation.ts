@@ -12,7 +12,6 @@ import { getSystemCategory } from '@/core/masters/system-categories';
 import type { Account } from '@/db/tables/masters';
 import type { Reconciliation } from '@/db/tables/reconciliation';
 
-import { isCountedAccount } from './account-entries';
 import { insertClearances } from './clearances';
 import {
   deleteDraft,
@@ -21,13 +20,7 @@ import {
   validateStatedBalance,
   writeDraft,
 } from './drafts';
-import {
-  deferLaterClearances,
-  deleteStaleClearances,
-  getClearedTotal,
-  releaseClearances,
-  tickCountedEntries,
-} from './reconciled-clearances';
+import { releaseClearances, settleClearances } from './reconciled-clearances';
 
 export interface FinishReconciliationInput {
   accountId: string;
@@ -71,16 +64,13 @@ export function finishReconciliation(
       createdAt: context.clock.now().toISOString(),
     };
 
-    await deleteStaleClearances(writeContext, account);
-    if (isCountedAccount(account)) await tickCountedEntries(writeContext, account, reconciliation);
-    const clearedTotal = await getClearedTotal(writeContext, reconciliation);
+    const clearedTotal = await settleClearances(writeContext, account, reconciliation);
     const difference = sumMoney([draft.balance, -account.openingBalance, -clearedTotal]);
     if (difference !== adjustment) {
       rejectInput({ code: 'differenceChanged', params: { amount: Math.abs(difference) } });
     }
 
     if (difference !== 0) await insertAdjustment(writeContext, account, reconciliation, difference);
-    await deferLaterClearances(writeContext, reconciliation);
     await writeContext.database.insertInto('reconciliations').values(reconciliation).execute();
     await deleteDraft(writeContext, accountId);
     await writeAuditEntries(writeContext, [

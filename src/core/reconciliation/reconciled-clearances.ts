@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import type { CalendarDate } from '@/core/common/calendar-date';
 import type { WriteContext } from '@/core/common/context';
 import type { Money } from '@/core/common/money';
 import type { Account } from '@/db/tables/masters';
@@ -12,7 +13,7 @@ import { insertClearances } from './clearances';
  * A reconciliation balances without the ticks that no longer apply. Deleting them makes a transaction that is
  * later restored appear as unreconciled, instead of changing the reconciled balance silently.
  */
-export async function deleteStaleClearances(context: WriteContext, account: Account): Promise<void> {
+async function deleteStaleClearances(context: WriteContext, account: Account): Promise<void> {
   // ORDER BY makes EXCEPT a merge, which is faster than a lookup for each row.
   await sql`
     delete from clearances where accountId = ${account.id} and transactionSequence in (
@@ -33,43 +34,41 @@ async function deleteClearances(context: WriteContext, { accountId, number }: Re
     .execute();
 }
 
-/**
- * A count covers exactly the entries up to its date, whatever was ticked while the account had another kind.
- * The account must have no stale tick.
- */
-export async function tickCountedEntries(
+/** True when `account` has more ticks than entries up to `date`. */
+async function hasSurplusClearances(
+  context: WriteContext,
+  account: Account,
+  date: CalendarDate,
+): Promise<boolean> {
+  const { rows } = await sql<{ hasSurplus: boolean }>`
+    select (select count(*) from clearances where accountId = ${account.id})
+      > (select count(*) from ${selectEntries(account)} where entries.date <= ${date}) as hasSurplus
+  `.execute(context.database);
+  return rows[0]?.hasSurplus === true;
+}
+
+/** A count covers exactly the entries up to its date, whatever was ticked while the account had another kind. */
+async function tickCountedEntries(
   context: WriteContext,
   account: Account,
   reconciliation: Reconciliation,
 ): Promise<void> {
+  const { number, date } = reconciliation;
   await deleteClearances(context, reconciliation);
+  if (number === 1) {
+    await insertClearances(context, account, date, sql`true`);
+    return;
+  }
   // After the first count most entries are reconciled, and skipping one is faster than a conflict.
-  const isUnticked = sql`not exists (select 1 from clearances
-    where transactionSequence = entries.sequence and accountId = ${account.id})`;
-  await insertClearances(
-    context,
-    account,
-    reconciliation.date,
-    reconciliation.number > 1 ? isUnticked : sql`true`,
-  );
-}
-
-/** The total of the ticks that `reconciliation` and those before it count. The account must have no stale tick. */
-export async function getClearedTotal(
-  context: WriteContext,
-  { accountId, number, date }: Reconciliation,
-): Promise<Money> {
-  const { total } = await context.database
-    .selectFrom('clearances')
-    .select(sql<Money>`total(netAmount)`.as('total'))
-    .where('accountId', '=', accountId)
-    .where(sql<boolean>`(reconciliationNumber < ${number} or clearedDate <= ${date})`)
-    .executeTakeFirstOrThrow();
-  return total;
+  const isUnticked = sql`not exists (select 1 from clearances where transactionSequence = entries.sequence
+    and accountId = ${account.id} and clearances.netAmount = entries.netAmount)`;
+  await insertClearances(context, account, date, isUnticked);
+  // Each entry up to `date` now has a tick, so only a surplus one can be stale.
+  if (await hasSurplusClearances(context, account, date)) await deleteStaleClearances(context, account);
 }
 
 /** Moves the ticks that cleared after the date of `reconciliation` to the next one. */
-export async function deferLaterClearances(
+async function deferLaterClearances(
   context: WriteContext,
   { accountId, number, date }: Reconciliation,
 ): Promise<void> {
@@ -80,6 +79,27 @@ export async function deferLaterClearances(
     .where('clearedDate', '>', date)
     .where('accountId', '=', accountId)
     .execute();
+}
+
+/** Leaves the account with only the ticks that apply, and returns the total of those that `reconciliation` counts. */
+export async function settleClearances(
+  context: WriteContext,
+  account: Account,
+  reconciliation: Reconciliation,
+): Promise<Money> {
+  if (isCountedAccount(account)) {
+    await tickCountedEntries(context, account, reconciliation);
+  } else {
+    await deleteStaleClearances(context, account);
+    await deferLaterClearances(context, reconciliation);
+  }
+  const { total } = await context.database
+    .selectFrom('clearances')
+    .select(sql<Money>`total(netAmount)`.as('total'))
+    .where('accountId', '=', account.id)
+    .where('reconciliationNumber', '<=', reconciliation.number)
+    .executeTakeFirstOrThrow();
+  return total;
 }
 
 /** Makes the ticks of `reconciliation`, and those set since, the ticks of one unfinished reconciliation. */
