@@ -7,6 +7,7 @@ import type { CoreContext } from '@/core/common/context';
 import { unwrapResult } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
 import { insertImportBatch } from '@/core/import/import-batches';
+import { storeAttendanceDraft } from '@/core/labour/attendance-draft';
 
 import { createAprilFarmWithLabour } from './april-labour';
 import { insertAccount, insertAsset, insertExpense } from './factories';
@@ -46,9 +47,9 @@ export async function readAllTables({ database }: CoreContext) {
   return tables;
 }
 
-/** `readAllTables` without the tables that a backup omits. */
+/** `readAllTables` without the table that a backup omits. */
 export async function readDataTables(context: CoreContext) {
-  const { replacedDataChunks, attendanceDraftMarks, ...tables } = await readAllTables(context);
+  const { replacedDataChunks, ...tables } = await readAllTables(context);
   return tables;
 }
 
@@ -57,6 +58,8 @@ export async function createFullFarm() {
   const farm = await createAprilFarmWithLabour();
   const asset = await insertAsset(farm, { name: 'पंप', tag: 'Pump 1' });
   await insertExtraPay(farm, { personId: farm.sita.id });
+  const marks = new Map([[farm.sita.id, { status: 'half', overtimeMinutes: 0, zoneId: null } as const]]);
+  unwrapResult(await storeAttendanceDraft(farm, { date: '2026-05-01', marks }));
 
   const { id: accountId } = await insertAccount(farm, { openingBalance: 500_00 });
   const note = 'a,"b"\n\\ खाद 🌱';

@@ -35,7 +35,6 @@ async function replaceData(
     await appendReplacedData(context, scaleProgress(0, KEEP_PERCENT, onProgress));
   }
   await loadDocument(context, backup, BACKUP_FORMAT, scaleProgress(KEEP_PERCENT, 100, onProgress));
-  await context.database.deleteFrom('attendanceDraftMarks').execute();
   // Last, because an undo reads these chunks.
   await deleteReplacedData(context, previousLastSequence);
 }

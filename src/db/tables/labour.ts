@@ -35,7 +35,7 @@ export interface Attendance extends CostAllocation {
   overtimeMinutes: number;
 }
 
-/** A mark on the attendance sheet that is not saved yet. All rows have the same date. A backup omits them. */
+/** A mark on the attendance sheet that is not saved yet. All rows have the same date. */
 export interface AttendanceDraftMark extends Pick<
   Attendance,
   'personId' | 'date' | 'overtimeMinutes' | 'zoneId'
