@@ -8,6 +8,12 @@ import {
 } from '@test/support/backup-fixtures';
 import { insertExpense, insertZone } from '@test/support/factories';
 import { createReadableFile } from '@test/support/fake-files';
+import {
+  createBankContext,
+  reconcileAll,
+  startDraft,
+  tickTransaction,
+} from '@test/support/reconciliation-factories';
 import { createTestContext } from '@test/support/test-context';
 
 import { inspectBackup } from './inspect-backup';
@@ -23,8 +29,8 @@ beforeAll(async () => {
   backupText = await createBackupText(farm);
 });
 
-function editBackup(edit) {
-  const backup = JSON.parse(backupText);
+function editBackup(edit, text = backupText) {
+  const backup = JSON.parse(text);
   edit(backup);
   return JSON.stringify(backup);
 }
@@ -192,4 +198,36 @@ describe('rows', () => {
       table: 'transactions',
       parent: 'zones',
     }));
+});
+
+describe('clearances', () => {
+  /** Has a tick in reconciliation 1 and a tick in the unfinished reconciliation 2. */
+  let reconciledText;
+
+  beforeAll(async () => {
+    const bank = await createBankContext();
+    const { accountId } = bank;
+    await insertExpense(bank, { accountId, amount: 1_000_00 });
+    await reconcileAll(bank, 9_000_00);
+    const laterExpense = await insertExpense(bank, { accountId, amount: 500_00 });
+    await startDraft(bank, 8_500_00);
+    await tickTransaction(bank, laterExpense);
+    reconciledText = await createBackupText(bank);
+  });
+
+  test('accepts the ticks of a finished and of an unfinished reconciliation', async () => {
+    expect((await restoreContent(await createTestContext(), reconciledText)).ok).toBe(true);
+  });
+
+  test.each([
+    [{ transactionSequence: 3 }, 'transactions'],
+    [{ reconciliationNumber: 0 }, 'reconciliations'],
+    [{ reconciliationNumber: 3 }, 'reconciliations'],
+  ])('refuses the dangling reference %j', (changes, parent) =>
+    expectRefusal(
+      editBackup((backup) => Object.assign(backup.clearances[0], changes), reconciledText),
+      'backupReferenceDangling',
+      { table: 'clearances', parent },
+    ),
+  );
 });

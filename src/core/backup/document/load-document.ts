@@ -11,6 +11,7 @@ import type { Database } from '@/db/tables';
 import { SYSTEM_CATEGORY_KEYS } from '@/db/tables/masters';
 
 import type { InspectedDocument } from '../inspect-backup';
+import { checkReferences } from './check-references';
 import type { RowBatch } from './check-rows';
 import { deferIndexes } from './defer-indexes';
 import { type DocumentFormat, ORGANISATION_TABLE } from './format';
@@ -59,12 +60,6 @@ async function insertBatch(database: Database, batch: RowBatch): Promise<void> {
     .expression(sql`with fileRows as materialized (${fileRows}) select ${values} from fileRows`)
     .executeTakeFirstOrThrow();
   if (Number(numInsertedOrUpdatedRows) !== batch.rows.length) await rejectSkippedRow(database, batch);
-}
-
-async function checkReferences(database: Database): Promise<void> {
-  const { rows } = await sql<{ table: string; parent: string }>`
-    select "table", parent from pragma_foreign_key_check limit 1`.execute(database);
-  if (rows[0]) rejectInput({ code: 'backupReferenceDangling', params: { ...rows[0] } });
 }
 
 /** Checks what first run guarantees and the screens rely on. */

@@ -60,8 +60,8 @@ export async function createReconciliationTables(schema: SchemaModule): Promise<
     .execute();
 
   await defineTable(schema, 'clearances', {
-    // Not a foreign key, whose check reads the whole transactions table when all are ticked. A clearance applies
-    // only through a join to its transaction, and a transaction is never deleted.
+    // Not a foreign key, whose check reads the whole transactions table when all are ticked. A transaction is
+    // never deleted, and a restore checks this column and `reconciliationNumber` in `checkReferences`.
     transactionSequence: INTEGER,
     accountId: createReferenceType('accounts', 'cascade'),
     netAmount: SIGNED_AMOUNT,

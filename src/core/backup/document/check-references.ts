@@ -1,0 +1,26 @@
+import { sql } from 'kysely';
+
+import { rejectInput } from '@/core/common/result';
+import type { Database } from '@/db/tables';
+
+/**
+ * Rejects the loaded tables if a row refers to a missing one. Two references of `clearances` are not foreign keys:
+ * its transaction, and its reconciliation, which is a finished one or the account's next.
+ */
+export async function checkReferences(database: Database): Promise<void> {
+  const { rows } = await sql<{ table: string; parent: string }>`
+    select "table", parent from pragma_foreign_key_check
+    union all
+    select 'clearances', 'transactions' from clearances
+    where transactionSequence not in (select sequence from transactions)
+    union all
+    select 'clearances', 'reconciliations'
+    from (select distinct accountId, reconciliationNumber from clearances) as counted
+    where reconciliationNumber not in (
+      select number from reconciliations where accountId = counted.accountId
+      union all
+      select coalesce(max(number), 0) + 1 from reconciliations where accountId = counted.accountId
+    )
+    limit 1`.execute(database);
+  if (rows[0]) rejectInput({ code: 'backupReferenceDangling', params: { ...rows[0] } });
+}
