@@ -2,6 +2,7 @@ import { getToday } from '@/core/common/calendar-date';
 import { requireMaster } from '@/core/masters/master-records';
 import { getPersonLabel } from '@/core/masters/people';
 import { requireOrganisation } from '@/core/settings/organisation';
+import { getChangeCount } from '@/db/change-count';
 
 import { buildAccountStatement } from './builders/account-statement';
 import { buildAssetRegister } from './builders/asset-register';
@@ -70,8 +71,7 @@ async function listAppliedFilters(
   return appliedFilters;
 }
 
-/** Sections without rows are left out, so a report with nothing to show has no sections. */
-export async function buildReport(context: ReportContext, request: ReportRequest): Promise<Report> {
+async function assembleReport(context: ReportContext, request: ReportRequest): Promise<Report> {
   const { kind } = request;
   const { name, address, phone, taxId } = await requireOrganisation(context);
   const filters = await listAppliedFilters(context, request);
@@ -86,4 +86,15 @@ export async function buildReport(context: ReportContext, request: ReportRequest
     createdDate: getToday(context.clock),
     sections: content.sections.filter(({ rows }) => rows.length > 0),
   };
+}
+
+/**
+ * Sections without rows are left out, so a report with nothing to show has no sections. A write can commit between
+ * two steps of a build, which then has read two states of the books and is repeated.
+ */
+export async function buildReport(context: ReportContext, request: ReportRequest): Promise<Report> {
+  const changeCount = await getChangeCount(context.database);
+  const report = await assembleReport(context, request);
+  const isConsistent = (await getChangeCount(context.database)) === changeCount;
+  return isConsistent ? report : buildReport(context, request);
 }

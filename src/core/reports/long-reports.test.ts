@@ -15,6 +15,7 @@ import { countReportRows } from './report';
 import type { ReportRequest } from './report-request';
 import { listLedgerPeriods } from './report-steps';
 import { MAX_REPORT_ROW_COUNT, ReportTooLongError } from './row-limit';
+import { TRANSACTIONS_PER_STEP } from './transaction-entries';
 
 async function listProgressFractions(context: FarmContext, request: ReportRequest) {
   const fractions: number[] = [];
@@ -82,6 +83,26 @@ describe('a ledger of several steps', () => {
     await expect(build).rejects.toThrow('aborted');
     expect(onProgress).toHaveBeenCalledTimes(1);
   });
+});
+
+test('includes every transaction that is saved between two steps', async () => {
+  const context = await createTestContext();
+  const expenseCount = TRANSACTIONS_PER_STEP + 1000;
+  await insertManyExpenses(context, expenseCount);
+  let saves: Promise<unknown> | undefined;
+  const onProgress = () => {
+    saves ??= Promise.all(
+      [APRIL.start, APRIL.end].map((date) => insertExpense(context, { date, amount: 1 })),
+    );
+  };
+
+  const report = await buildReport(
+    { ...context, locale: ENGLISH_LOCALE, onProgress },
+    { kind: 'accountStatement', range: APRIL, filters: { accountId: context.cash.id } },
+  );
+  await saves;
+
+  expect(getFigures(report)['Money out']).toBe(expenseCount + 2);
 });
 
 describe('workers of several steps', () => {
