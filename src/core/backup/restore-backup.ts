@@ -1,5 +1,5 @@
 import type { CoreContext, WriteContext } from '@/core/common/context';
-import type { ProgressListener } from '@/core/common/progress';
+import { type ProgressListener, scaleProgress } from '@/core/common/progress';
 import type { Result } from '@/core/common/result';
 import { getOrganisation } from '@/core/settings/organisation';
 
@@ -12,18 +12,6 @@ import { appendReplacedData, deleteReplacedData, getLastChunkSequence } from './
 
 /** The share of the progress that keeping the replaced data takes. */
 const KEEP_PERCENT = 20;
-
-function scaleProgress(
-  startPercent: number,
-  endPercent: number,
-  onProgress?: ProgressListener,
-): ProgressListener {
-  return ({ completedCount, totalCount }) =>
-    onProgress?.({
-      completedCount: startPercent + Math.floor(((endPercent - startPercent) * completedCount) / totalCount),
-      totalCount: 100,
-    });
-}
 
 async function replaceData(
   context: WriteContext,

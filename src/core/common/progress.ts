@@ -5,6 +5,19 @@ interface Progress {
 
 export type ProgressListener = (progress: Progress) => void;
 
+/** Returns the listener of a stage that spans `startPercent` to `endPercent` of the progress of `onProgress`. */
+export function scaleProgress(
+  startPercent: number,
+  endPercent: number,
+  onProgress?: ProgressListener,
+): ProgressListener {
+  return ({ completedCount, totalCount }) =>
+    onProgress?.({
+      completedCount: startPercent + ((endPercent - startPercent) * completedCount) / totalCount,
+      totalCount: 100,
+    });
+}
+
 /** A timer takes a millisecond or more to fire, so yielding more often than this slows long work down. */
 const YIELD_INTERVAL_MS = 25;
 

@@ -3,7 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 import { addDays, type CalendarDate, countDaysBetween } from '@/core/common/calendar-date';
 import type { CoreContext } from '@/core/common/context';
 import type { DateRange } from '@/core/common/date-range';
-import { processInChunks, type ProgressListener } from '@/core/common/progress';
+import { processInChunks, type ProgressListener, scaleProgress } from '@/core/common/progress';
 
 // A long report is read in steps. Between them it reports progress, and other queries can use the database.
 
@@ -22,14 +22,7 @@ export function createStageContext(
   startPercent: number,
   endPercent: number,
 ): ProgressContext {
-  return {
-    ...context,
-    onProgress: ({ completedCount, totalCount }) =>
-      context.onProgress?.({
-        completedCount: startPercent + ((endPercent - startPercent) * completedCount) / totalCount,
-        totalCount: 100,
-      }),
-  };
+  return { ...context, onProgress: scaleProgress(startPercent, endPercent, context.onProgress) };
 }
 
 /** Calls `processItem` on each of `items` as one step. */
