@@ -5,7 +5,7 @@ import type { CoreContext } from '@/core/common/context';
 import type { TransactionFilter } from '@/core/ledger/transaction-filter';
 import { REFERENCE_FIELDS, REFERENCE_TABLES } from '@/core/ledger/transaction-references';
 
-import { buildRangeClauses, type ExportRange, findNextKey, FIRST_KEY, type RowKey } from './export-page';
+import { buildRangeClauses, type ExportRange, findNextKey, FIRST_KEY, type RowKey } from './export-range';
 import { loadMasterLabels, type MasterLabels } from './master-labels';
 import { EXPORT_COLUMNS, HEADER_TEXT } from './transaction-columns';
 

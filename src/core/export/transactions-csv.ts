@@ -6,7 +6,7 @@ import type { ProgressListener } from '@/core/common/progress';
 import { buildFilterCondition, type TransactionFilter } from '@/core/ledger/transaction-filter';
 import { getBaseCurrency } from '@/core/settings/organisation';
 
-import { buildRangeClauses, type ExportRange, findNextKey, FIRST_KEY, type RowKey } from './export-page';
+import { buildRangeClauses, type ExportRange, findNextKey, FIRST_KEY, type RowKey } from './export-range';
 import { loadMasterLabels, runWithLabelTables } from './master-labels';
 import { HEADER_TEXT, LABEL_JOINS, selectLineText } from './transaction-columns';
 
