@@ -21,7 +21,9 @@ export function requireSafeTotal(total: number): Money {
 }
 
 export function sumMoney(amounts: readonly Money[]): Money {
-  return amounts.reduce((total, amount) => requireSafeTotal(total + requireSafeTotal(amount)), 0);
+  let total = 0;
+  for (const amount of amounts) total = requireSafeTotal(total + requireSafeTotal(amount));
+  return total;
 }
 
 export function sumAmounts(items: readonly { amount: Money }[]): Money {

@@ -72,23 +72,27 @@ export async function listCategoryPeriodTotals(
   periods: DateRange[],
 ): Promise<CategoryPeriodTotals[]> {
   const condition = matchCategory({ ...filter, startDate: undefined, endDate: undefined });
-  const periodRows = sql.join(periods.map(({ start, end }) => sql`(${start}, ${end})`));
-  // The columns of a VALUES table are named column1 and column2. `group_concat` keeps its row order.
-  const { rows } = await sql<CategoryColumns & { pairsText: string }>`
+  const periodsJson = JSON.stringify(periods.map(({ start, end }) => [start, end]));
+  // `group_concat` keeps the order of `periods`. It alternates the amount and the count of each period.
+  const { rows } = await sql<CategoryColumns & { totalsText: string }>`
     select ${CATEGORY_COLUMNS}, (
+      with periods (startDate, endDate) as materialized (
+        select value ->> 0, value ->> 1 from json_each(${periodsJson})
+      )
       select group_concat((
-        select printf('[%d,%d]', ${TOTAL_AMOUNT}, count(*)) from transactions
-        where ${condition} and date between column1 and column2
-      )) from (values ${periodRows})
-    ) as pairsText from categories`.execute(context.database);
+        select printf('%d,%d', ${TOTAL_AMOUNT}, count(*)) from transactions
+        where ${condition} and date between startDate and endDate
+      )) from periods
+    ) as totalsText from categories`.execute(context.database);
 
   const totalsList: CategoryPeriodTotals[] = [];
-  for (const { categoryId, name, icon, colour, appliesTo, isOperating, pairsText } of rows) {
+  for (const { categoryId, name, icon, colour, appliesTo, isOperating, totalsText } of rows) {
     const periodAmounts: Money[] = [];
     let transactionCount = 0;
-    for (const pair of JSON.parse(`[${pairsText}]`) as [amount: Money, count: number][]) {
-      periodAmounts.push(pair[0]);
-      transactionCount += pair[1];
+    const totals = JSON.parse(`[${totalsText}]`) as number[];
+    for (let index = 0; index < totals.length; index += 2) {
+      periodAmounts.push(totals[index] ?? 0);
+      transactionCount += totals[index + 1] ?? 0;
     }
     if (transactionCount === 0) continue;
     const amount = sumMoney(periodAmounts);
