@@ -2,10 +2,13 @@ import type { SqliteConnection, SqliteParameter, SqliteStatement } from './sqlit
 
 export const MAX_CACHED_STATEMENT_COUNT = 100;
 
-const SELECT_PATTERN = /^\s*select\b/;
+/** A longer statement is a bulk insert, whose program and bound values are too large to keep. */
+const MAX_CACHED_SOURCE_LENGTH = 4000;
+
+const CACHED_STATEMENT_PATTERN = /^\s*(select|with|insert)\b/;
 
 /**
- * Returns `sqlite.getAllAsync`, except that the most recently used SELECT statements stay prepared. That saves
+ * Returns `sqlite.getAllAsync`, except that the most recently used queries and inserts stay prepared. That saves
  * compiling each again and, on a phone, two native calls.
  */
 export function createCachingReader(sqlite: SqliteConnection): SqliteConnection['getAllAsync'] {
@@ -22,7 +25,8 @@ export function createCachingReader(sqlite: SqliteConnection): SqliteConnection[
   }
 
   return async <Row>(source: string, parameters: SqliteParameter[]) => {
-    if (!SELECT_PATTERN.test(source)) return sqlite.getAllAsync<Row>(source, parameters);
+    const isCached = source.length <= MAX_CACHED_SOURCE_LENGTH && CACHED_STATEMENT_PATTERN.test(source);
+    if (!isCached) return sqlite.getAllAsync<Row>(source, parameters);
     const statement = statements.get(source) ?? (await sqlite.prepareAsync(source));
     statements.delete(source);
     let rows: Row[];

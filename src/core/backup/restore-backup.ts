@@ -22,6 +22,8 @@ async function replaceData(
   if (await getOrganisation(context)) {
     await appendReplacedData(context, scaleProgress(0, KEEP_PERCENT, onProgress));
   }
+  // The triggers of `transactions` fill it again during the load.
+  await context.database.deleteFrom('categoryMonthTotals').execute();
   await loadDocument(context, backup, BACKUP_FORMAT, scaleProgress(KEEP_PERCENT, 100, onProgress));
   // Last, because an undo reads these chunks.
   await deleteReplacedData(context, previousLastSequence);

@@ -1,7 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
 
 import type { CoreContext } from '@/core/common/context';
-import type { DateRange } from '@/core/common/date-range';
+import { countWholeMonths, type DateRange } from '@/core/common/date-range';
 import { type Money, requireSafeTotal, sumAmounts, sumMoney } from '@/core/common/money';
 import { buildFilterCondition, type TransactionFilter } from '@/core/ledger/transaction-filter';
 import { IS_ACTIVE, TOTAL_AMOUNT } from '@/core/ledger/transaction-sql';
@@ -62,6 +62,18 @@ export async function listGroupTotals(
   return rows;
 }
 
+/** A subquery for the text `amount,count` of the current row of `categories` from `startDate` to `endDate`. */
+function selectPeriodTotals(filter: TransactionFilter, periods: DateRange[]): RawBuilder<string> {
+  const undatedFilter = { ...filter, startDate: undefined, endDate: undefined };
+  const isUnfiltered = Object.values(undatedFilter).every((value) => value === undefined);
+  if (isUnfiltered && periods.every((period) => countWholeMonths(period) !== null)) {
+    return sql`select printf('%d,%d', total(amount), total(transactionCount)) from categoryMonthTotals
+      where categoryId = categories.id and monthStart between startDate and endDate`;
+  }
+  return sql`select printf('%d,%d', ${TOTAL_AMOUNT}, count(*)) from transactions
+    where ${matchCategory(undatedFilter)} and date between startDate and endDate`;
+}
+
 /**
  * Returns the totals of each category that has transactions in `periods`, which replace the dates of `filter`.
  * One scan gives both the report's rows and its chart.
@@ -71,7 +83,6 @@ export async function listCategoryPeriodTotals(
   filter: TransactionFilter,
   periods: DateRange[],
 ): Promise<CategoryPeriodTotals[]> {
-  const condition = matchCategory({ ...filter, startDate: undefined, endDate: undefined });
   const periodsJson = JSON.stringify(periods.map(({ start, end }) => [start, end]));
   // `group_concat` keeps the order of `periods`. It alternates the amount and the count of each period.
   const { rows } = await sql<CategoryColumns & { totalsText: string }>`
@@ -79,10 +90,7 @@ export async function listCategoryPeriodTotals(
       with periods (startDate, endDate) as materialized (
         select value ->> 0, value ->> 1 from json_each(${periodsJson})
       )
-      select group_concat((
-        select printf('%d,%d', ${TOTAL_AMOUNT}, count(*)) from transactions
-        where ${condition} and date between startDate and endDate
-      )) from periods
+      select group_concat((${selectPeriodTotals(filter, periods)})) from periods
     ) as totalsText from categories`.execute(context.database);
 
   const totalsList: CategoryPeriodTotals[] = [];

@@ -14,7 +14,7 @@ export async function applyMigrations(database: Database): Promise<void> {
   if (version === MIGRATIONS.length) return;
 
   await database.transaction().execute(async (transaction) => {
-    for (const applyMigration of MIGRATIONS.slice(version)) await applyMigration(transaction.schema);
+    for (const applyMigration of MIGRATIONS.slice(version)) await applyMigration(transaction);
     await sql`pragma user_version = ${sql.lit(MIGRATIONS.length)}`.execute(transaction);
   });
 }

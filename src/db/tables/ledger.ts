@@ -55,4 +55,6 @@ export type Transaction = Selectable<TransactionTable>;
 
 export interface LedgerTables {
   transactions: TransactionTable;
+  /** The sums of the active transactions, which triggers maintain. A backup omits them and a restore rebuilds them. */
+  categoryMonthTotals: { categoryId: string; monthStart: string; amount: number; transactionCount: number };
 }

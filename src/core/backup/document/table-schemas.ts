@@ -63,7 +63,8 @@ export async function listTableSchemas(database: Database, format: DocumentForma
     from sqlite_schema as tables
       join pragma_table_list(tables.name) as options
       join pragma_table_info(tables.name) as columns
-    where tables.type = 'table' and tables.name not like 'sqlite%' and tables.name != 'replacedDataChunks'
+    where tables.type = 'table' and tables.name not like 'sqlite%'
+      and tables.name not in ('replacedDataChunks', 'categoryMonthTotals')
     order by tables.rowid, columns.cid`.execute(database);
   const schemas = [...groupBy(rows, (row) => row.tableName)].map(([name, columnInfos]) =>
     createTableSchema(name, columnInfos),
