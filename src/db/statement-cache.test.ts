@@ -1,6 +1,6 @@
 import { openNodeSqliteConnection } from '@test/support/node-sqlite-connection';
 
-import { createCachingReader, MAX_CACHED_STATEMENT_COUNT } from './statement-cache';
+import { createCachingReader, MAX_CACHED_SOURCE_LENGTH, MAX_CACHED_STATEMENT_COUNT } from './statement-cache';
 
 function createReader() {
   const sqlite = openNodeSqliteConnection();
@@ -37,6 +37,17 @@ test('does not cache a pragma, which can take effect when it is compiled', async
   await readRows('pragma foreign_keys = on', []);
 
   expect(preparedSources).toEqual([]);
+});
+
+test.each([
+  [MAX_CACHED_SOURCE_LENGTH, 1],
+  [MAX_CACHED_SOURCE_LENGTH + 1, 0],
+])('keeps a statement of %i characters prepared %i times', async (length, expectedCount) => {
+  const { readRows, preparedSources } = createReader();
+
+  await readRows('select 1'.padEnd(length), []);
+
+  expect(preparedSources).toHaveLength(expectedCount);
 });
 
 test('finalises only the least recently used statement when the limit is exceeded', async () => {

@@ -3,7 +3,7 @@ import type { SqliteConnection, SqliteParameter, SqliteStatement } from './sqlit
 export const MAX_CACHED_STATEMENT_COUNT = 100;
 
 /** A longer statement is a bulk insert, whose program and bound values are too large to keep. */
-const MAX_CACHED_SOURCE_LENGTH = 4000;
+export const MAX_CACHED_SOURCE_LENGTH = 4000;
 
 const CACHED_STATEMENT_PATTERN = /^\s*(select|with|insert)\b/;
 

@@ -83,6 +83,20 @@ test('follows the transactions of a restored backup, not the replaced ones', asy
   ]);
 });
 
+test('adds up the active transactions of one month in a restored backup', async () => {
+  const context = await createTestContext();
+  const { categoryId } = await insertExpense(context, { date: '2026-01-10', amount: 1 });
+  await insertExpense(context, { categoryId, date: '2026-01-15', amount: 10 });
+  const { id } = await insertExpense(context, { categoryId, date: '2026-01-20', amount: 100 });
+  unwrapResult(await voidTransaction(context, id));
+
+  unwrapResult(await restoreContent(context, await createBackupText(context)));
+
+  expect(await listCategoryPeriodTotals(context, {}, MONTHS)).toMatchObject([
+    { amount: 11, transactionCount: 2 },
+  ]);
+});
+
 test('lets a category be deleted after its only transaction moves to another', async () => {
   const context = await createTestContext();
   const [{ id: oldId }, { id: newId }] = [await insertCategory(context), await insertCategory(context)];

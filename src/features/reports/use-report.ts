@@ -49,7 +49,7 @@ export function useReport(request: ReportRequest, isEnabled: boolean): ReportSta
   });
 
   const queryClient = useQueryClient();
-  // A build that ran on under another screen could read the ledger from both before and after an edit there.
+  // A build that ran on under another screen would slow it down, and start again after each save there.
   useEffect(() => {
     if (!isFocused) void queryClient.cancelQueries({ queryKey: ['report', request], type: 'inactive' });
   }, [isFocused, queryClient, request]);
