@@ -7,9 +7,10 @@ import { selectValues } from '@/db/select-values';
 
 import { buildFilterCondition, buildFlowConditions, type TransactionFilter } from './transaction-filter';
 import { TOTAL_AMOUNT } from './transaction-sql';
-import { type TransactionView, VIEW_COLUMNS, VIEW_TABLES } from './transaction-views';
+import { createView, type TransactionView, VIEW_TABLES, VIEW_VALUES } from './transaction-views';
 
 export const HISTORY_PAGE_SIZE = 50;
+const ROW_LIMIT = sql.lit(HISTORY_PAGE_SIZE + 1);
 
 /** The key of the last row of the previous page. */
 export interface HistoryCursor {
@@ -43,19 +44,37 @@ function selectNetAmount(filter: TransactionFilter): RawBuilder<Money> {
   return sql`case when ${isInflow} then transactions.amount when ${isOutflow} then -transactions.amount else 0 end`;
 }
 
+/** Reads one row more than a page, and the total of the whole day of the last row. */
+async function readRows(
+  context: CoreContext,
+  filter: TransactionFilter,
+  cursor: HistoryCursor | null,
+): Promise<{ rows: HistoryRow[]; lastDayTotal: number }> {
+  const isSelected = buildFilterCondition(filter);
+  const netAmount = selectNetAmount(filter);
+  const afterCursor = cursor ? sql`and (date, sequence) < (${cursor.date}, ${cursor.sequence})` : sql``;
+  const result = await sql<{ rowsText: string | null; lastDayTotal: number }>`
+    select rowsText,
+      (select total(${netAmount}) from transactions where ${isSelected} and date = lastDate) as lastDayTotal
+    from (select group_concat(rowText) as rowsText, min(date) as lastDate from (
+      select date, json_array(${VIEW_VALUES}, ${netAmount}) as rowText from ${VIEW_TABLES}
+      where ${isSelected} ${afterCursor} order by date desc, sequence desc limit ${ROW_LIMIT}
+    ))
+  `.execute(context.database);
+  const { rowsText = null, lastDayTotal = 0 } = result.rows[0] ?? {};
+  const rows = (JSON.parse(`[${rowsText ?? ''}]`) as unknown[][]).map((values) =>
+    Object.assign(createView(values), { netAmount: values.at(-1) as Money }),
+  );
+  return { rows, lastDayTotal };
+}
+
 /** Returns one page of `filter`, newest first. */
 export async function getHistoryPage(
   context: CoreContext,
   filter: TransactionFilter,
   cursor: HistoryCursor | null = null,
 ): Promise<HistoryPage> {
-  const isSelected = buildFilterCondition(filter);
-  const signedAmount = selectNetAmount(filter);
-  const afterCursor = cursor ? sql`and (date, sequence) < (${cursor.date}, ${cursor.sequence})` : sql``;
-  const { rows } = await sql<HistoryRow>`
-    select ${VIEW_COLUMNS}, ${signedAmount} as netAmount from ${VIEW_TABLES}
-    where ${isSelected} ${afterCursor} order by date desc, sequence desc limit ${sql.lit(HISTORY_PAGE_SIZE + 1)}
-  `.execute(context.database);
+  const { rows, lastDayTotal } = await readRows(context, filter, cursor);
   const [nextRow] = rows.splice(HISTORY_PAGE_SIZE);
   const lastRow = rows.at(-1);
 
@@ -65,13 +84,8 @@ export async function getHistoryPage(
   }
   if (!nextRow || !lastRow) return { rows, dayTotals, nextCursor: null };
 
-  if (nextRow.date in dayTotals) {
-    // The last day continues on the next page.
-    const { rows: wholeDays } = await sql<{ total: Money }>`
-      select total(${signedAmount}) as total from transactions where ${isSelected} and date = ${nextRow.date}
-    `.execute(context.database);
-    dayTotals[nextRow.date] = sumMoney(wholeDays.map(({ total }) => total));
-  }
+  // The last day may continue on the next page.
+  if (nextRow.date in dayTotals) dayTotals[nextRow.date] = requireSafeTotal(lastDayTotal);
   return { rows, dayTotals, nextCursor: { date: lastRow.date, sequence: lastRow.sequence } };
 }
 

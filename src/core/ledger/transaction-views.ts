@@ -31,13 +31,47 @@ export interface TransactionView extends Pick<Transaction, (typeof STORED_COLUMN
 
 // Constant SQL text, because the query builder takes longer to assemble these clauses than SQLite takes to run them.
 
+/** The SQL of each field of a `TransactionView`, in the order that `createView` reads. */
+const VIEW_EXPRESSIONS = [
+  ...STORED_COLUMNS.map((column) => [column, `transactions.${column}`]),
+  ['accountName', 'accounts.name'],
+  ['toAccountName', 'toAccounts.name'],
+  ['categoryName', 'categories.name'],
+  ['categoryIcon', 'categories.icon'],
+  ['categoryColour', 'categories.colour'],
+  ['personName', PERSON_LABEL_SQL],
+  ['isBeforeOpening', "transactions.date < max(accounts.openingDate, coalesce(toAccounts.openingDate, ''))"],
+];
+
 /** The select list of a `TransactionView`, for a query on `VIEW_TABLES`. */
-export const VIEW_COLUMNS = sql.raw(`
-  ${STORED_COLUMNS.map((column) => `transactions.${column}`).join(', ')},
-  accounts.name as accountName, toAccounts.name as toAccountName,
-  categories.name as categoryName, categories.icon as categoryIcon, categories.colour as categoryColour,
-  ${PERSON_LABEL_SQL} as personName,
-  transactions.date < max(accounts.openingDate, coalesce(toAccounts.openingDate, '')) as isBeforeOpening`);
+export const VIEW_COLUMNS = sql.raw(
+  VIEW_EXPRESSIONS.map(([field, expression]) => `${expression} as ${field}`).join(', '),
+);
+
+/** `VIEW_COLUMNS` as arguments of `json_array`. One JSON text crosses to JavaScript faster than rows do. */
+export const VIEW_VALUES = sql.raw(VIEW_EXPRESSIONS.map(([, expression]) => expression).join(', '));
+
+/** Converts an array that starts with `VIEW_VALUES`. */
+export function createView(values: unknown[]): TransactionView {
+  return {
+    sequence: values[0],
+    id: values[1],
+    type: values[2],
+    date: values[3],
+    amount: values[4],
+    note: values[5],
+    status: values[6],
+    duplicateFlag: values[7],
+    source: values[8],
+    accountName: values[9],
+    toAccountName: values[10],
+    categoryName: values[11],
+    categoryIcon: values[12],
+    categoryColour: values[13],
+    personName: values[14],
+    isBeforeOpening: values[15] === 1,
+  } as TransactionView;
+}
 
 export const VIEW_TABLES = sql.raw(`transactions
   left join accounts on accounts.id = transactions.accountId
