@@ -2,8 +2,8 @@ import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
 import { Storage } from 'expo-sqlite/kv-store';
 import { Appearance } from 'react-native';
-import { v7 as generateUuid } from 'uuid';
 
+import { createIdGenerator } from '@/core/common/id-generator';
 import type { DeviceServices } from '@/services/services';
 
 import { deviceAuthenticator } from './authenticator';
@@ -31,7 +31,7 @@ export function createDeviceServices(): DeviceServices {
     deviceLanguageCode: getLocales()[0].languageCode,
     documentPicker: deviceDocumentPicker,
     fileCache: deviceFileCache,
-    generateId: () => generateUuid(),
+    generateId: createIdGenerator(),
     haptics: deviceHaptics,
     pdfPrinter: devicePdfPrinter,
     preferenceStorage: Storage,

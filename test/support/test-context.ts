@@ -1,6 +1,5 @@
-import { v7 as createUuid } from 'uuid';
-
 import type { CoreContext } from '@/core/common/context';
+import { createIdGenerator } from '@/core/common/id-generator';
 import { unwrapResult } from '@/core/common/result';
 import { completeFirstRun } from '@/core/ledger/complete-first-run';
 import type { AccountInput } from '@/core/masters/accounts';
@@ -17,7 +16,11 @@ export interface TestContext extends CoreContext {
 
 /** A migrated database before first run. The clock reads 30 April 2026, 10:00 local time. */
 export async function createEmptyContext(connection = openNodeSqliteConnection()): Promise<TestContext> {
-  return { database: await openDatabase(connection), clock: createFakeClock(), generateId: createUuid };
+  return {
+    database: await openDatabase(connection),
+    clock: createFakeClock(),
+    generateId: createIdGenerator(),
+  };
 }
 
 export const SYSTEM_CATEGORY_NAMES = firstRun.systemCategories;

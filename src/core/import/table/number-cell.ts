@@ -12,8 +12,11 @@ const RUPEE_SYMBOLS = ['rupees', 'rs.', 'rs', '₨', 'रुपये', 'रु.
 /** Sign, whole digits (ungrouped, or grouped by thousands or lakhs) and fraction digits. */
 const NUMBER_PATTERN = /^(-?)(\d*|[1-9]\d{0,2}(?:,\d{3})+|[1-9]\d?(?:,\d{2})+,\d{3})(?:\.(\d+))?$/;
 
+const DIGITS_AND_MARKS_PATTERN = /^[\d.,]*$/;
+
 /** Removes the symbol or code of `currency` and a final `/-`. Another currency's symbol stays, and fails. */
 export function removeCurrency(text: string, { code, symbol }: Currency): string {
+  if (DIGITS_AND_MARKS_PATTERN.test(text)) return text;
   const lowerCaseText = text.toLowerCase().replace(/\/[-=]$/, '');
   const symbols = [code, ...(RUPEE_CODES.includes(code) ? RUPEE_SYMBOLS : []), symbol];
   const presentSymbol = symbols

@@ -1,0 +1,16 @@
+import { v7 as createUuid } from 'uuid';
+
+const BYTES_PER_ID = 16;
+const POOL_BYTE_COUNT = 256 * BYTES_PER_ID;
+
+/** Returns a generator of version 7 UUIDs. It draws random bytes in bulk, because each draw is a native call. */
+export function createIdGenerator(): () => string {
+  const pool = new Uint8Array(POOL_BYTE_COUNT);
+  let offset = 0;
+  return () => {
+    if (offset === 0) crypto.getRandomValues(pool);
+    const random = pool.subarray(offset, offset + BYTES_PER_ID);
+    offset = (offset + BYTES_PER_ID) % POOL_BYTE_COUNT;
+    return createUuid({ random });
+  };
+}
