@@ -1,5 +1,7 @@
-import { appendFile, open, stat, writeFile } from 'node:fs/promises';
+import { appendFile, closeSync, openSync } from 'node:fs';
+import { open, stat, writeFile } from 'node:fs/promises';
 import { basename } from 'node:path';
+import { promisify } from 'node:util';
 
 import type { ReadableFile, WritableFile } from '@/core/common/devices/files';
 
@@ -20,7 +22,17 @@ export async function openNodeFile(path: string): Promise<ReadableFile> {
   };
 }
 
+/** Like the device's file, it opens and closes synchronously around one asynchronous write. */
+async function appendText(path: string, text: string): Promise<void> {
+  const descriptor = openSync(path, 'a');
+  try {
+    await promisify(appendFile)(descriptor, text);
+  } finally {
+    closeSync(descriptor);
+  }
+}
+
 export async function createNodeFile(path: string): Promise<WritableFile> {
   await writeFile(path, '');
-  return { uri: path, appendText: (text) => appendFile(path, text) };
+  return { uri: path, appendText: (text) => appendText(path, text) };
 }

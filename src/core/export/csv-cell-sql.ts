@@ -18,5 +18,6 @@ export function buildFixedDecimalCell(column: string, decimals: number): string 
 
 /** The text of `formatDecimal` for a `column` that is not negative. `decimals` must be positive. */
 export function buildDecimalCell(column: string, decimals: number): string {
-  return `rtrim(rtrim(${buildFixedDecimalCell(column, decimals)}, '0'), '.')`;
+  const trimmedText = `rtrim(rtrim(${buildFixedDecimalCell(column, decimals)}, '0'), '.')`;
+  return `case when ${column} is not null then ${trimmedText} end`;
 }

@@ -2,11 +2,11 @@ import { type RawBuilder, sql } from 'kysely';
 
 import { formatCsvFile, LINE_ENDING } from '@/core/common/csv-text';
 import { QUANTITY_DECIMALS } from '@/core/ledger/quantity';
-import { REFERENCE_FIELDS, REFERENCE_TABLES } from '@/core/ledger/transaction-references';
+import type { ReferenceField } from '@/core/ledger/transaction-references';
 import type { Transaction } from '@/db/tables/ledger';
 
 import { buildDecimalCell, buildFixedDecimalCell, buildTextCell } from './csv-cell-sql';
-import { getLabelTable } from './master-labels';
+import type { LabelLookup } from './label-lookup';
 
 /** `verbatim` is for the columns whose CHECK constraint admits nothing that needs escaping. */
 type CellKind = 'verbatim' | 'text' | 'label' | 'amount' | 'quantity';
@@ -40,26 +40,18 @@ export const EXPORT_COLUMNS: ExportColumn[] = [
 
 export const HEADER_TEXT = formatCsvFile([EXPORT_COLUMNS.map(({ header }) => header)]);
 
-/** Joins the tables of `runWithLabelTables` to `transactions`. */
-export const LABEL_JOINS = sql.raw(
-  REFERENCE_FIELDS.map(
-    (field) =>
-      `left join ${getLabelTable(REFERENCE_TABLES[field])} as ${field}Label on ${field}Label.masterId = ${field}`,
-  ).join(' '),
-);
-
 /**
- * The terminated line of a transaction, for a query with `LABEL_JOINS`. SQLite builds it in less time than
+ * The terminated line of a transaction, for a query with `lookup.joins`. SQLite builds it in less time than
  * JavaScript takes to receive the columns, and on a phone it does so off the JavaScript thread.
  */
-export function selectLineText(currencyDecimals: number): RawBuilder<string> {
-  const cellBuilders: Record<CellKind, (source: string) => string> = {
-    verbatim: (source) => source,
-    text: buildTextCell,
-    label: (source) => `${source}Label.label`,
-    amount: (source) => buildFixedDecimalCell(source, currencyDecimals),
-    quantity: (source) => buildDecimalCell(source, QUANTITY_DECIMALS),
+export function selectLineText(lookup: LabelLookup, currencyDecimals: number): RawBuilder<string> {
+  const cellBuilders: Record<CellKind, (source: string) => RawBuilder<unknown>> = {
+    verbatim: (source) => sql.raw(source),
+    text: (source) => sql.raw(buildTextCell(source)),
+    label: (source) => lookup.selectLabel(source as ReferenceField),
+    amount: (source) => sql.raw(buildFixedDecimalCell(source, currencyDecimals)),
+    quantity: (source) => sql.raw(buildDecimalCell(source, QUANTITY_DECIMALS)),
   };
   const cells = EXPORT_COLUMNS.map(({ source, kind }) => cellBuilders[kind](source));
-  return sql`concat(${sql.raw(cells.join(", ',', "))}, ${LINE_ENDING})`;
+  return sql`concat(${sql.join(cells, sql`, ',', `)}, ${LINE_ENDING})`;
 }

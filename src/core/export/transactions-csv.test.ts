@@ -25,6 +25,7 @@ import { createWritableFile } from '@test/support/fake-files';
 import { createTestContext } from '@test/support/test-context';
 
 import { listExportParts } from './export-parts';
+import { MAX_COMPARED_LABEL_COUNT } from './label-lookup';
 import { writeTransactionsCsv } from './transactions-csv';
 
 const HEADER =
@@ -94,6 +95,19 @@ test('escapes formulas in notes and names', async () => {
 
   expect(await exportRows(context)).toMatchObject([{ account: "'@Cash", note: "'=SUM(A1)" }]);
 });
+
+test.each([MAX_COMPARED_LABEL_COUNT, MAX_COMPARED_LABEL_COUNT + 1])(
+  'names each of %i zones',
+  async (zoneCount) => {
+    const context = await createTestContext();
+    const names = Array.from({ length: zoneCount }, (_, index) => `Field ${index}, "Ram's"`);
+    for (const name of names)
+      await insertExpense(context, { zoneId: (await insertZone(context, { name })).id });
+    await insertExpense(context);
+
+    expect((await exportRows(context)).map(({ zone }) => zone)).toEqual([...names, '']);
+  },
+);
 
 test('writes only the rows of the filter', async () => {
   const context = await createTestContext();
@@ -243,8 +257,9 @@ test('writes the whole of a note that was entered with a NUL character', async (
   expect(await exportRows(context)).toMatchObject([{ note: 'seed bags' }]);
 });
 
-test('exports again after a failed export', async () => {
-  const { context, ids } = await createLargeLedger(3);
+test('exports again after a failed export that had created temporary tables', async () => {
+  const { context, ids } = await createLargeLedger();
+  for (let index = 0; index <= MAX_COMPARED_LABEL_COUNT; index += 1) await insertZone(context);
   const appendText = jest
     .fn()
     .mockResolvedValueOnce(undefined)

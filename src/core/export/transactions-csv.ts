@@ -7,8 +7,9 @@ import { buildFilterCondition, type TransactionFilter } from '@/core/ledger/tran
 import { getBaseCurrency } from '@/core/settings/organisation';
 
 import { buildRangeClauses, type ExportRange, findNextKey, FIRST_KEY, type RowKey } from './export-range';
-import { loadMasterLabels, runWithLabelTables } from './master-labels';
-import { HEADER_TEXT, LABEL_JOINS, selectLineText } from './transaction-columns';
+import { runWithLabelLookup } from './label-lookup';
+import { loadMasterLabels } from './master-labels';
+import { HEADER_TEXT, selectLineText } from './transaction-columns';
 
 const CHUNK_ROW_COUNT = 2000;
 
@@ -21,15 +22,15 @@ async function getWholeRange(context: CoreContext, filter: TransactionFilter): P
   return { startKey: FIRST_KEY, rowCount };
 }
 
+/** `selectLines` is a query for the column `line`, without the clauses of `buildRangeClauses`. */
 async function readLines(
   context: CoreContext,
-  lineText: RawBuilder<string>,
+  selectLines: RawBuilder<unknown>,
   filter: TransactionFilter,
   range: ExportRange,
 ): Promise<string> {
   const { rows } = await sql<{ text: string | null }>`
-    select group_concat(line, '') as text
-    from (select ${lineText} as line from transactions ${LABEL_JOINS} ${buildRangeClauses(filter, range)})
+    select group_concat(line, '') as text from (${selectLines} ${buildRangeClauses(filter, range)})
   `.execute(context.database);
   return rows[0]?.text ?? '';
 }
@@ -43,23 +44,30 @@ export function writeTransactionsCsv(
 ): Promise<void> {
   return context.database.transaction().execute(async (database) => {
     const snapshot = { ...context, database };
-    const lineText = selectLineText((await getBaseCurrency(snapshot)).decimals);
+    const { decimals } = await getBaseCurrency(snapshot);
     const { startKey: firstKey, rowCount: totalCount } = range ?? (await getWholeRange(snapshot, filter));
 
-    await file.appendText(HEADER_TEXT);
-    await runWithLabelTables(database, await loadMasterLabels(snapshot), async () => {
+    await runWithLabelLookup(database, await loadMasterLabels(snapshot), async (lookup) => {
+      const selectLines = sql`select ${selectLineText(lookup, decimals)} as line from transactions ${lookup.joins}`;
       let startKey: RowKey | null = firstKey;
       let completedCount = 0;
+      let unwrittenText = HEADER_TEXT;
       while (startKey && completedCount < totalCount) {
         const chunk: ExportRange = {
           startKey,
           rowCount: Math.min(CHUNK_ROW_COUNT, totalCount - completedCount),
         };
-        await file.appendText(await readLines(snapshot, lineText, filter, chunk));
+        // The previous chunk is written while this one is read. Both end before a failure rolls back.
+        const writing = file.appendText(unwrittenText);
+        const reading = readLines(snapshot, selectLines, filter, chunk);
+        await Promise.allSettled([writing, reading]);
+        await writing;
+        unwrittenText = await reading;
         startKey = await findNextKey(snapshot, filter, chunk);
         completedCount += chunk.rowCount;
         onProgress?.({ completedCount, totalCount });
       }
+      await file.appendText(unwrittenText);
     });
   });
 }

@@ -62,9 +62,11 @@ async function readRows(
     ))
   `.execute(context.database);
   const { rowsText = null, lastDayTotal = 0 } = result.rows[0] ?? {};
-  const rows = (JSON.parse(`[${rowsText ?? ''}]`) as unknown[][]).map((values) =>
-    Object.assign(createView(values), { netAmount: values.at(-1) as Money }),
-  );
+  const rows = (JSON.parse(`[${rowsText ?? ''}]`) as unknown[][]).map((values) => {
+    const row = createView(values) as HistoryRow;
+    row.netAmount = values[values.length - 1] as Money;
+    return row;
+  });
   return { rows, lastDayTotal };
 }
 
