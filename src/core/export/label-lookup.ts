@@ -7,6 +7,7 @@ import {
 } from '@/core/ledger/transaction-references';
 import type { Database } from '@/db/tables';
 
+import { buildVerbatimCell } from './csv-cell-sql';
 import type { MasterLabels } from './master-labels';
 
 /** Comparing an id with this many others takes about as long as one lookup in a table. */
@@ -14,9 +15,10 @@ export const MAX_COMPARED_LABEL_COUNT = 12;
 
 /** Turns the master ids of `transactions` into finished cells. */
 export interface LabelLookup {
-  /** The joins that `selectLabel` needs. */
+  /** The joins that `selectCell` needs. */
   joins: RawBuilder<unknown>;
-  selectLabel(field: ReferenceField): RawBuilder<string | null>;
+  /** Returns the label and its comma as arguments of `concat`. */
+  selectCell(field: ReferenceField): RawBuilder<unknown>;
 }
 
 function getLabelTable(masterTable: string): string {
@@ -31,12 +33,13 @@ function createLabelLookup(labels: MasterLabels, storedTables: string[]): LabelL
   );
   return {
     joins: sql.raw(joins.join(' ')),
-    selectLabel(field) {
-      if (joinedFields.includes(field)) return sql.raw(`${field}Label.label`);
+    selectCell(field) {
+      if (joinedFields.includes(field)) return sql.raw(buildVerbatimCell(`${field}Label.label`));
       const branches = labels[REFERENCE_TABLES[field]].map(
-        ([id, cellText]) => sql`when ${id} then ${cellText}`,
+        ([id, cellText]) => sql`when ${id} then ${`${cellText},`}`,
       );
-      return branches.length > 0 ? sql`case ${sql.ref(field)} ${sql.join(branches, sql` `)} end` : sql`null`;
+      if (branches.length === 0) return sql`','`;
+      return sql`case ${sql.ref(field)} ${sql.join(branches, sql` `)} else ',' end`;
     },
   };
 }

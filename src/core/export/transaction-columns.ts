@@ -5,11 +5,11 @@ import { QUANTITY_DECIMALS } from '@/core/ledger/quantity';
 import type { ReferenceField } from '@/core/ledger/transaction-references';
 import type { Transaction } from '@/db/tables/ledger';
 
-import { buildDecimalCell, buildFixedDecimalCell, buildTextCell } from './csv-cell-sql';
+import { buildDecimalCell, buildFixedDecimalCell, buildTextCell, buildVerbatimCell } from './csv-cell-sql';
 import type { LabelLookup } from './label-lookup';
 
-/** `verbatim` is for the columns whose CHECK constraint admits nothing that needs escaping. */
-type CellKind = 'verbatim' | 'text' | 'label' | 'amount' | 'quantity';
+/** `verbatim` is for a column whose CHECK constraint admits nothing that needs escaping. `last` also ends the line. */
+type CellKind = 'verbatim' | 'last' | 'text' | 'label' | 'amount' | 'quantity';
 
 interface ExportColumn {
   header: string;
@@ -35,7 +35,7 @@ export const EXPORT_COLUMNS: ExportColumn[] = [
   { header: 'quantity', source: 'quantityThousandths', kind: 'quantity' },
   { header: 'unit', source: 'unit', kind: 'text' },
   { header: 'id', source: 'id', kind: 'verbatim' },
-  { header: 'status', source: 'status', kind: 'verbatim' },
+  { header: 'status', source: 'status', kind: 'last' },
 ];
 
 export const HEADER_TEXT = formatCsvFile([EXPORT_COLUMNS.map(({ header }) => header)]);
@@ -46,12 +46,13 @@ export const HEADER_TEXT = formatCsvFile([EXPORT_COLUMNS.map(({ header }) => hea
  */
 export function selectLineText(lookup: LabelLookup, currencyDecimals: number): RawBuilder<string> {
   const cellBuilders: Record<CellKind, (source: string) => RawBuilder<unknown>> = {
-    verbatim: (source) => sql.raw(source),
+    verbatim: (source) => sql.raw(buildVerbatimCell(source)),
+    last: (source) => sql`${sql.ref(source)}, ${LINE_ENDING}`,
     text: (source) => sql.raw(buildTextCell(source)),
-    label: (source) => lookup.selectLabel(source as ReferenceField),
+    label: (source) => lookup.selectCell(source as ReferenceField),
     amount: (source) => sql.raw(buildFixedDecimalCell(source, currencyDecimals)),
     quantity: (source) => sql.raw(buildDecimalCell(source, QUANTITY_DECIMALS)),
   };
   const cells = EXPORT_COLUMNS.map(({ source, kind }) => cellBuilders[kind](source));
-  return sql`concat(${sql.join(cells, sql`, ',', `)}, ${LINE_ENDING})`;
+  return sql`concat(${sql.join(cells)})`;
 }
