@@ -16,8 +16,9 @@ export function DayStepper({ date, onChange }: DayStepperProps): ReactNode {
   const { t } = useTranslation();
   const { DatePicker } = useServices();
   const { formatDayHeading, formatDayLabel } = useFormatter();
-  const formatDay = useIsNarrow() ? formatDayHeading : formatDayLabel;
   const today = useToday();
+  // "Yesterday" and "Tomorrow" leave no room for a date.
+  const formatDay = useIsNarrow() || date !== today ? formatDayHeading : formatDayLabel;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const latestDate = useLatestEntryDate();
   return (
