@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 
 import { addDays, type CalendarDate, getToday } from '@/core/common/calendar-date';
 
+import { refreshQueries } from './refresh-queries';
 import { useServices } from './services-context';
 
 /** Polling also notices a change of the clock or the time zone, which a timer set for midnight would miss. */
@@ -22,7 +23,7 @@ export function TodayProvider({ children }: { children: ReactNode }): ReactNode 
       const currentDate = getToday(clock);
       if (currentDate === today) return;
       setToday(currentDate);
-      void queryClient.invalidateQueries();
+      void refreshQueries(queryClient);
     }
     const intervalId = setInterval(refreshToday, POLL_INTERVAL_MILLISECONDS);
     const subscription = AppState.addEventListener('change', refreshToday);

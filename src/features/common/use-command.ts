@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type AppError, createFailure, InvalidInputError, type Result } from '@/core/common/result';
 import { translateErrors } from '@/i18n/translate-error';
+import { refreshQueries } from '@/services/refresh-queries';
 import type { Services } from '@/services/services';
 import { useServices } from '@/services/services-context';
 import { type Toast, useToast } from '@/ui/toast';
@@ -60,7 +61,7 @@ export function useCommand<Value, Input = void>(
     const toast = typeof successMessage === 'function' ? successMessage(value, input) : successMessage;
     if (toast) showToast(typeof toast === 'string' ? { message: toast } : toast);
     // By the next frame, a screen that `onSuccess` leaves has lost the focus, so its queries do not run again.
-    const refetch = new Promise(requestAnimationFrame).then(() => queryClient.invalidateQueries());
+    const refetch = new Promise(requestAnimationFrame).then(() => refreshQueries(queryClient));
     onSuccess?.(value, input);
     await refetch;
   }

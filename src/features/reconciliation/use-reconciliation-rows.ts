@@ -9,6 +9,7 @@ import {
 } from '@/core/reconciliation/reconciliation-rows';
 import { type PagedQuery, usePagedQuery } from '@/features/common/use-paged-query';
 import { translateErrors } from '@/i18n/translate-error';
+import { refreshQueries } from '@/services/refresh-queries';
 import { useServices } from '@/services/services-context';
 import { useToast } from '@/ui/toast';
 
@@ -56,7 +57,7 @@ export function useReconciliationRows(accountId: string): ReconciliationRows {
       queryKey,
       (data) => data && applyTicks(data, isCleared, transactionSequence),
     );
-    await queryClient.invalidateQueries({ predicate: (other) => other.queryKey[0] !== queryKey[0] });
+    await refreshQueries(queryClient, { predicate: (other) => other.queryKey[0] !== queryKey[0] });
   }
 
   return { query, loadNextPage, setRowsCleared };
