@@ -2,10 +2,19 @@ import { createIdGenerator } from './id-generator';
 
 afterEach(() => jest.restoreAllMocks());
 
-test('generates distinct ids within one millisecond, across refills of its pool', () => {
+function generateIdsInOneMillisecond() {
   jest.spyOn(Date, 'now').mockReturnValue(1_800_000_000_000);
+  return Array.from({ length: 1000 }, createIdGenerator());
+}
 
-  const ids = Array.from({ length: 1000 }, createIdGenerator());
+test('generates ascending ids within one millisecond', () => {
+  const ids = generateIdsInOneMillisecond();
 
-  expect(new Set(ids).size).toBe(1000);
+  expect(ids).toEqual([...new Set(ids)].sort());
+});
+
+test('gives each id its own random bytes, across refills of the pool', () => {
+  const randomParts = generateIdsInOneMillisecond().map((id) => id.slice(-10));
+
+  expect(new Set(randomParts).size).toBe(1000);
 });
