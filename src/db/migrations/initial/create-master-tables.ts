@@ -27,6 +27,9 @@ const MASTER_COLUMNS = {
   updatedAt: TEXT,
 };
 
+/** For the tables that every list of transactions joins: a join then takes one lookup instead of two. */
+const WITHOUT_ROW_ID = sql`, without rowid`;
+
 export async function createMasterTables(schema: SchemaModule): Promise<void> {
   await defineTable(schema, 'accounts', {
     ...MASTER_COLUMNS,
@@ -46,6 +49,7 @@ export async function createMasterTables(schema: SchemaModule): Promise<void> {
     systemKey: allowNull(extendType(createEnumType(SYSTEM_CATEGORY_KEYS), (column) => column.unique())),
   })
     .addUniqueConstraint('uniqueCategoryName', ['appliesTo', 'nameKey'])
+    .modifyEnd(WITHOUT_ROW_ID)
     .execute();
 
   await defineTable(schema, 'subcategories', {
@@ -91,6 +95,8 @@ export async function createMasterTables(schema: SchemaModule): Promise<void> {
     taxId: allowNull(TEXT),
     zoneId: allowNull(createReferenceType('zones')),
     joinDate: allowNull(DATE),
-  }).execute();
+  })
+    .modifyEnd(WITHOUT_ROW_ID)
+    .execute();
   await createIndex(schema, 'peopleByName', 'people', ['nameKey']);
 }

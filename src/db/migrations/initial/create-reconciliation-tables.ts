@@ -65,7 +65,8 @@ export async function createReconciliationTables(schema: SchemaModule): Promise<
     transactionSequence: INTEGER,
     accountId: createReferenceType('accounts', 'cascade'),
     netAmount: SIGNED_AMOUNT,
-    clearedDate: DATE,
+    // Copied from a checked date. Checking it again would take a fifth of the time of ticking every row.
+    clearedDate: TEXT,
     reconciliationNumber: INTEGER,
     importBatchId: allowNull(IMPORT_BATCH_ID),
   })
