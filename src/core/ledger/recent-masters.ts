@@ -1,5 +1,3 @@
-import { sql } from 'kysely';
-
 import type { CoreContext } from '@/core/common/context';
 import type { Category } from '@/db/tables/masters';
 
@@ -27,7 +25,7 @@ export async function listSuggestedCategories(context: CoreContext): Promise<Cat
     .selectAll()
     .where('isArchived', '=', false)
     .where('systemKey', 'is', null)
-    .orderBy(sql`rowid`)
+    .orderBy('id')
     .execute();
   const getRank = ({ id }: Category): number =>
     recentIds.includes(id) ? recentIds.indexOf(id) : recentIds.length;
