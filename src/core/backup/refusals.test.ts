@@ -230,4 +230,12 @@ describe('clearances', () => {
       { table: 'clearances', parent },
     ),
   );
+
+  test.each(['2026-04-31', '30/04/2026', ''])('refuses the cleared date %j', (clearedDate) =>
+    expectRefusal(
+      editBackup((backup) => Object.assign(backup.clearances[1], { clearedDate }), reconciledText),
+      'backupFieldWrongType',
+      { table: 'clearances', rowNumber: 2, column: 'clearedDate' },
+    ),
+  );
 });

@@ -1,3 +1,5 @@
+import { isCalendarDate } from '@/core/common/calendar-date';
+import { memoise } from '@/core/common/memoise';
 import { rejectInput } from '@/core/common/result';
 
 import { isJsonObject, isTimestamp, type JsonObject } from './format';
@@ -20,6 +22,8 @@ function isText(value: unknown): boolean {
 // A STRICT table would convert `5` to `'5'`, and has no timestamp type.
 function getTypeCheck({ name, type }: Column): (value: unknown) => boolean {
   if (type === 'INTEGER') return Number.isSafeInteger;
+  // The one date column that has no CHECK constraint.
+  if (name === 'clearedDate') return memoise((value) => typeof value === 'string' && isCalendarDate(value));
   return TIMESTAMP_COLUMN_PATTERN.test(name) ? isTimestamp : isText;
 }
 
