@@ -173,6 +173,17 @@ describe('attendance sheet', () => {
     expect(await findRadio('Ramesh: Absent')).toBeChecked();
   });
 
+  test('warns when an unsaved mark cannot be stored, and keeps it on the sheet', async () => {
+    const { context } = await createFarm();
+    const { user } = await renderApp(context, { url: '/labour' });
+    await sql`pragma query_only = on`.execute(context.database);
+
+    await user.press(await findRadio('Ramesh: Absent'));
+
+    expect(await screen.findByText(/^The phone could not store your marks/)).toBeOnTheScreen();
+    expect(await findRadio('Ramesh: Absent')).toBeChecked();
+  });
+
   test('adds the first worker of a farm that has no zone', async () => {
     const { user } = await renderApp(await createTestContext(), { url: '/labour' });
 

@@ -43,12 +43,17 @@ function useUnsavedReminder(draftStore: DraftStore): void {
 
 /** Stores each change at once, because the system can kill the app without notice. */
 function useDraftPersistence(draftStore: DraftStore): void {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
   const services = useServices();
-  useEffect(
+  useEffect(() => {
     // After a failed write the marks are still in memory, and the next change stores all of them.
-    () => draftStore.subscribe(() => void storeAttendanceDraft(services, draftStore.getDraft())),
-    [draftStore, services],
-  );
+    async function storeDraft(): Promise<void> {
+      const result = await storeAttendanceDraft(services, draftStore.getDraft());
+      if (!result.ok) showToast({ tone: 'error', message: t('labour.draftNotStored') });
+    }
+    return draftStore.subscribe(() => void storeDraft());
+  }, [draftStore, services, showToast, t]);
 }
 
 /** Owns the unsaved attendance, so that it outlives a change of segment. */

@@ -9,6 +9,8 @@ export const labour = {
   worker: 'Worker',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
+  draftNotStored:
+    'The phone could not store your marks. Free some space, and save the day before you close the app.',
   unsavedAttendance: 'Attendance for {{date, shortDate}} is not saved.',
   review: 'Review',
   openRun: 'Open payroll',

@@ -12,6 +12,7 @@ export const labour: Translation<typeof english> = {
   worker: 'मज़दूर',
   previousMonth: 'पिछला महीना',
   nextMonth: 'अगला महीना',
+  draftNotStored: 'फ़ोन आपकी लगाई हाज़िरी रख नहीं पाया। फ़ोन में जगह खाली करें और ऐप बंद करने से पहले हाज़िरी सेव करें।',
   unsavedAttendance: '{{date, shortDate}} की हाज़िरी सेव नहीं हुई है।',
   review: 'देखें',
   openRun: 'पगार देखें',
