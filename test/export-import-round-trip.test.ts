@@ -2,7 +2,9 @@ import * as fc from 'fast-check';
 
 import { addDays } from '@/core/common/calendar-date';
 import { MAX_AMOUNT } from '@/core/common/money';
+import { unwrapResult } from '@/core/common/result';
 import { writeTransactionsCsv } from '@/core/export/transactions-csv';
+import { countSuspectedDuplicates, findDuplicatePair } from '@/core/ledger/duplicate-review';
 import { updateTransaction, voidTransaction } from '@/core/ledger/transaction-commands';
 import { createAprilFarm } from '@test/support/april-farm';
 import {
@@ -77,19 +79,45 @@ test('finds nothing to add in an export, even after its records were edited', as
   expect((await previewCsv(farm, csv)).counts).toEqual({ valid: 0, invalid: 1, duplicate: 10 });
 });
 
-test('does not flag an included row that shares only its id with an edited record', async () => {
-  const farm = await createAprilFarm();
-  const [record] = await listStoredTransactions(farm);
-  const csv = await exportCsv(farm, {});
-  await updateTransaction(farm, { id: record.id, amount: record.amount + 1 });
-  const { rows } = await previewCsv(farm, csv);
-  const { rowNumber } = rows.find(({ values }) => values.id === record.id);
+describe('an included row that shares only its id with an edited record', () => {
+  async function importCopy() {
+    const context = await createTestContext();
+    const original = await insertExpense(context, { amount: 500_00 });
+    const csv = await exportCsv(context);
+    await updateTransaction(context, { id: original.id, amount: 600_00, date: '2026-04-20' });
+    await importCsv(context, csv, { includedRowNumbers: [2] });
+    const [, copy] = await listStoredTransactions(context);
+    return { context, original, copy };
+  }
 
-  await importCsv(farm, csv, { includedRowNumbers: [rowNumber] });
+  test('is saved as suspected', async () => {
+    const { copy } = await importCopy();
 
-  expect((await listStoredTransactions(farm)).at(-1)).toMatchObject({
-    source: 'import',
-    amount: record.amount,
-    duplicateFlag: 'none',
+    expect(copy).toMatchObject({ source: 'import', amount: 500_00, duplicateFlag: 'suspected' });
+  });
+
+  test('is paired with that record for review', async () => {
+    const { context, original, copy } = await importCopy();
+
+    expect(await findDuplicatePair(context, copy.id)).toMatchObject({
+      match: { id: original.id },
+      reason: 'sameExportedId',
+    });
+  });
+
+  test.each(['original', 'copy'])('keeps its flag when the note of the %s is edited', async (name) => {
+    const { context, ...records } = await importCopy();
+
+    unwrapResult(await updateTransaction(context, { id: records[name].id, note: 'Checked' }));
+
+    expect(await countSuspectedDuplicates(context)).toBe(1);
+  });
+
+  test('loses its flag when that record is voided', async () => {
+    const { context, original } = await importCopy();
+
+    await voidTransaction(context, original.id);
+
+    expect(await countSuspectedDuplicates(context)).toBe(0);
   });
 });

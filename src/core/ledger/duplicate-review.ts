@@ -5,7 +5,7 @@ import type { Result } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
 
 import { isFlaggablePair } from './duplicate-rule';
-import { findDuplicates } from './find-duplicates';
+import { findFlagMatches } from './flag-matches';
 import { findTransactionDetail, type TransactionDetail } from './transaction-detail';
 import { IS_SUSPECTED } from './transaction-sql';
 import { requireTransaction, updateTransactions } from './write-transactions';
@@ -15,6 +15,13 @@ export interface DuplicatePair {
   suspect: TransactionDetail;
   /** Its match with the closest date. */
   match: TransactionDetail;
+  reason: 'sameParty' | 'sameReference' | 'exactCopy' | 'sameExportedId';
+}
+
+function getMatchReason(suspect: TransactionDetail, match: TransactionDetail): DuplicatePair['reason'] {
+  if (!isFlaggablePair(suspect, match)) return 'sameExportedId';
+  if (suspect.personId !== null && suspect.personId === match.personId) return 'sameParty';
+  return suspect.referenceKey === null ? 'exactCopy' : 'sameReference';
 }
 
 export async function countSuspectedDuplicates(context: CoreContext): Promise<number> {
@@ -44,10 +51,10 @@ export async function findDuplicatePair(
 ): Promise<DuplicatePair | null> {
   const suspect = await findTransactionDetail(context, suspectId);
   if (suspect?.duplicateFlag !== 'suspected') return null;
-  const matches = (await findDuplicates(context, [suspect], isFlaggablePair)).flat();
+  const matches = (await findFlagMatches(context, [suspect])).flat();
   const closestMatch = matches.find(({ date }) => date === suspect.date) ?? matches[0];
   const match = closestMatch && (await findTransactionDetail(context, closestMatch.id));
-  return match ? { suspect, match } : null;
+  return match ? { suspect, match, reason: getMatchReason(suspect, match) } : null;
 }
 
 /** Selects the pair of `suspectId` while that record is flagged, and otherwise the pair at `index`. */

@@ -10,6 +10,7 @@ import type { Transaction, TransactionFields, TransactionSource } from '@/db/tab
 
 import { hasComparedChange, isFlaggablePair } from './duplicate-rule';
 import { findDuplicates } from './find-duplicates';
+import { findFlagMatches, listSuspectedCopies } from './flag-matches';
 
 // These functions are the only writers of `transactions`. They take validated fields, maintain the duplicate
 // flags and the audit trail, and accept every source; the commands that call them enforce ownership.
@@ -59,16 +60,21 @@ export async function requireTransaction(context: CoreContext, id: string): Prom
   return (await query.executeTakeFirst()) ?? rejectInput({ code: 'notFound' });
 }
 
-/** Inserts `records` with the duplicate flags that they carry. */
+/** Inserts `records` with the duplicate flags that they carry. `originalIds` maps the id of a copy to its original's. */
 export async function insertFlaggedTransactions(
   context: WriteContext,
   records: NewTransaction[],
   action: AuditAction = 'create',
+  originalIds?: Map<string, string>,
 ): Promise<void> {
   await insertRows(context.database, 'transactions', records);
   await writeAuditEntries(
     context,
-    records.map((after) => ({ entityType: 'transactions', entityId: after.id, action, after })),
+    records.map((record) => {
+      const originalId = originalIds?.get(record.id);
+      const after = originalId ? { ...record, originalId } : record;
+      return { entityType: 'transactions', entityId: record.id, action, after };
+    }),
   );
 }
 
@@ -112,7 +118,7 @@ export async function updateTransactions(
 /** Unflags each of `records` that is suspected and has no active match. */
 async function unflagUnmatched(context: WriteContext, records: Transaction[]): Promise<void> {
   const suspects = records.filter(({ duplicateFlag }) => duplicateFlag === 'suspected');
-  const matches = await findDuplicates(context, suspects, isFlaggablePair);
+  const matches = await findFlagMatches(context, suspects);
   const unmatched = suspects.filter((_, index) => matches[index]?.length === 0);
   await updateTransactions(context, unmatched, { duplicateFlag: 'none' });
 }
@@ -168,6 +174,8 @@ export async function markTransactionsVoid(
   );
   // All are voided first, so that `records` are never compared with each other, which would be quadratic.
   await processInChunks(activeRecords, UPDATE_CHUNK_SIZE, (chunk) => unflagFormerMatches(context, chunk));
+  const voidedIds = activeRecords.map(({ id }) => id);
+  await unflagUnmatched(context, await listSuspectedCopies(context, voidedIds));
 }
 
 /** Restores `record` if it is void, and runs the duplicate check again. */

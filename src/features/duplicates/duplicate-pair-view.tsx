@@ -52,19 +52,14 @@ function RecordCard({ title, record, otherRecord }: RecordCardProps): ReactNode 
   );
 }
 
-function getMatchReason({ suspect, match }: DuplicatePair): 'sameParty' | 'sameReference' | 'exactCopy' {
-  if (suspect.personId !== null && suspect.personId === match.personId) return 'sameParty';
-  return suspect.referenceKey === null ? 'exactCopy' : 'sameReference';
-}
-
-export function DuplicatePairView({ pair: { suspect, match } }: { pair: DuplicatePair }): ReactNode {
+export function DuplicatePairView({ pair: { suspect, match, reason } }: { pair: DuplicatePair }): ReactNode {
   const { t } = useTranslation();
   const [earlierRecord, laterRecord] =
     suspect.sequence < match.sequence ? [suspect, match] : [match, suspect];
   const distance = t(suspect.date === match.date ? 'duplicates.sameDay' : 'duplicates.oneDayApart');
   return (
     <>
-      <Text color="textSecondary">{t(`duplicates.${getMatchReason({ suspect, match })}`, { distance })}</Text>
+      <Text color="textSecondary">{t(`duplicates.${reason}`, { distance })}</Text>
       <RecordCard title={t('duplicates.recordedFirst')} record={earlierRecord} otherRecord={laterRecord} />
       <RecordCard title={t('duplicates.recordedLater')} record={laterRecord} otherRecord={earlierRecord} />
     </>

@@ -6,6 +6,7 @@ export const duplicates = {
   sameParty: 'Same account, amount and party, {{distance}}.',
   sameReference: 'Same account, amount and reference, {{distance}}.',
   exactCopy: 'Same account, amount, category and note, {{distance}}.',
+  sameExportedId: 'The later one was imported from an export of the first. One of them has been changed.',
   sameDay: 'on the same day',
   oneDayApart: 'one day apart',
   recordedFirst: 'Recorded first',

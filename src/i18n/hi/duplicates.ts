@@ -9,6 +9,7 @@ export const duplicates: Translation<typeof english> = {
   sameParty: 'वही खाता, रकम और पार्टी, {{distance}}।',
   sameReference: 'वही खाता, रकम और बिल नंबर, {{distance}}।',
   exactCopy: 'वही खाता, रकम, श्रेणी और नोट, {{distance}}।',
+  sameExportedId: 'बाद वाला लेन-देन पहले वाले के एक्सपोर्ट से इंपोर्ट हुआ है। दोनों में से एक में बदलाव हुआ है।',
   sameDay: 'एक ही दिन',
   oneDayApart: 'एक दिन के अंतर से',
   recordedFirst: 'पहले दर्ज हुआ',

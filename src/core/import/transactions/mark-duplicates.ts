@@ -16,6 +16,8 @@ export interface TransactionRowData {
   transaction: NewTransaction;
   /** The `id` cell of an exported file. The imported transaction gets a new id. */
   exportedId: string | null;
+  /** Set when the row repeats a record by `exportedId` alone, because one of them was edited after the export. */
+  originalId?: string;
 }
 
 export type TransactionRow = PlannedRow<TransactionRowData>;
@@ -59,8 +61,8 @@ async function markRepeats(
     if (!record) continue;
     preview.status = 'duplicate';
     preview.notices.unshift({ code: 'repeatsRecord', params: { date: record.date } });
-    // A record that was edited after its export may no longer resemble its row.
-    if (isFlaggablePair(data.transaction, record)) data.transaction.duplicateFlag = 'suspected';
+    data.transaction.duplicateFlag = 'suspected';
+    if (!isFlaggablePair(data.transaction, record)) data.originalId = record.id;
   }
 }
 

@@ -2,11 +2,7 @@ import { getLatestEntryDate } from '@/core/common/calendar-date';
 import type { CoreContext, WriteContext } from '@/core/common/context';
 import { processInChunks } from '@/core/common/progress';
 import { createTransactionValidator } from '@/core/ledger/transaction-schema';
-import {
-  buildTransaction,
-  insertFlaggedTransactions,
-  type NewTransaction,
-} from '@/core/ledger/write-transactions';
+import { buildTransaction, insertFlaggedTransactions } from '@/core/ledger/write-transactions';
 
 import {
   type ImportPlan,
@@ -46,20 +42,24 @@ export async function planTransactions(context: CoreContext, request: PlanReques
     writeContext: WriteContext,
     { batchId, rowNumbers, onProgress }: WriteRequest,
   ): Promise<void> {
-    const transactions = plannedRows
+    const rows = plannedRows
       .filter(({ preview }) => rowNumbers.has(preview.rowNumber))
-      .map(({ data }) => data.transaction);
-    const storedPartyIds = await missingParties.insertParties(writeContext, transactions);
-    function insertChunk(chunk: NewTransaction[]): Promise<void> {
-      const records = chunk.map((transaction) => ({
-        ...transaction,
-        id: writeContext.generateId(),
-        personId: storedPartyIds.get(transaction.personId) ?? transaction.personId,
-        sourceRef: batchId,
-      }));
-      return insertFlaggedTransactions(writeContext, records, 'import');
+      .map(({ data }) => data);
+    const storedPartyIds = await missingParties.insertParties(
+      writeContext,
+      rows.map(({ transaction }) => transaction),
+    );
+    function insertChunk(chunk: TransactionRowData[]): Promise<void> {
+      const originalIds = new Map<string, string>();
+      const records = chunk.map(({ transaction, originalId }) => {
+        const id = writeContext.generateId();
+        if (originalId) originalIds.set(id, originalId);
+        const personId = storedPartyIds.get(transaction.personId) ?? transaction.personId;
+        return { ...transaction, id, personId, sourceRef: batchId };
+      });
+      return insertFlaggedTransactions(writeContext, records, 'import', originalIds);
     }
-    await processInChunks(transactions, WRITE_CHUNK_SIZE, insertChunk, onProgress);
+    await processInChunks(rows, WRITE_CHUNK_SIZE, insertChunk, onProgress);
   }
 
   return { rows: previews, writeRows };
