@@ -1,10 +1,11 @@
-import { type RawBuilder, sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { CalendarDate } from '@/core/common/calendar-date';
 import type { CoreContext } from '@/core/common/context';
 import type { DateRange } from '@/core/common/date-range';
 import type { Money } from '@/core/common/money';
 import { selectPersonLabel } from '@/core/masters/person-label-sql';
+import type { Tables } from '@/db/tables';
 
 import type { ReportCells } from './report';
 
@@ -22,9 +23,18 @@ export interface RegisterLine extends DateRange, ReportCells {
   unpaid: Money;
 }
 
-/** For `payrollRuns` cross joined to `payrollLines`, which fixes the join order: one index range for each run. */
-function buildLineCondition({ start, end }: DateRange, personId?: string): RawBuilder<boolean> {
-  return sql`payrollRunId = payrollRuns.id and periodEnd between ${start} and ${end} ${personId === undefined ? sql`` : sql`and personId = ${personId}`}`;
+/** The lines of the runs that end in `range`. The cross join fixes the join order: one index range for each run. */
+function selectLines(
+  context: CoreContext,
+  { start, end }: DateRange,
+  personId?: string,
+): SelectQueryBuilder<Tables, 'payrollRuns' | 'payrollLines', object> {
+  const query = context.database
+    .selectFrom('payrollRuns')
+    .crossJoin('payrollLines')
+    .whereRef('payrollRunId', '=', 'payrollRuns.id')
+    .where((builder) => builder.between('periodEnd', start, end));
+  return personId === undefined ? query : query.where('personId', '=', personId);
 }
 
 interface RegisterRun {
@@ -38,11 +48,8 @@ export function listRegisterRuns(
   range: DateRange,
   personId?: string,
 ): Promise<RegisterRun[]> {
-  return context.database
-    .selectFrom('payrollRuns')
-    .crossJoin('payrollLines')
+  return selectLines(context, range, personId)
     .select(['periodEnd', sql<number>`count(*)`.as('lineCount')])
-    .where(buildLineCondition(range, personId))
     .groupBy('payrollRuns.id')
     .orderBy('periodEnd')
     .execute();
@@ -54,9 +61,7 @@ export function listRegisterLines(
   range: DateRange,
   personId?: string,
 ): Promise<RegisterLine[]> {
-  return context.database
-    .selectFrom('payrollRuns')
-    .crossJoin('payrollLines')
+  return selectLines(context, range, personId)
     .innerJoin('people', 'people.id', 'payrollLines.personId')
     .select([
       'payrollRunId',
@@ -70,7 +75,6 @@ export function listRegisterLines(
       sql<number>`presentDayCount + halfDayCount / 2.0`.as('daysWorked'),
       sql<Money>`iif(transactionId is null, net, 0)`.as('unpaid'),
     ])
-    .where(buildLineCondition(range, personId))
     .orderBy('periodEnd')
     .orderBy('people.nameKey')
     .execute();
