@@ -91,6 +91,9 @@ test('advances', async ({ app }) => {
   await app.answerConfirmation(true);
   await app.press(new RegExp(`^${t('advances.recoveryKinds.repayment')}.+`));
   await app.capture('advances-repayment');
+  await app.press(t('common.edit'));
+  await app.capture('advances-repayment-editor');
+  await app.press(t('common.close'));
   await app.goBack(2);
 
   await app.press(/Ramesh Pawar/);

@@ -14,6 +14,7 @@ import { FormMoneyField } from '@/features/common/form/form-text-fields';
 import { QueryScreen } from '@/features/common/query-screen';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { useCheckedForm } from '@/features/transactions/editor/use-checked-form';
+import { ReferenceField } from '@/features/transactions/shared-fields';
 import { Banner } from '@/ui/banner';
 import { useCurrency } from '@/ui/locale';
 import { goBack } from '@/ui/navigation';
@@ -24,7 +25,6 @@ import { Text } from '@/ui/text';
 import {
   AllocationAndNoteFields,
   DateAndAccountFields,
-  ReferenceField,
   useOutstandingAmount,
   WorkerField,
 } from './entry-fields';

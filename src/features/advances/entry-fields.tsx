@@ -10,6 +10,7 @@ import { FormTextField } from '@/features/common/form/form-text-fields';
 import type { FormHandle } from '@/features/common/form/use-command-form';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { FormMasterField } from '@/features/masters/pickers/master-picker';
+import { AllocationFields } from '@/features/transactions/shared-fields';
 import { useServices } from '@/services/services-context';
 import { EqualColumns } from '@/ui/stack';
 
@@ -82,16 +83,10 @@ export function AllocationAndNoteFields({ form }: EntryFormProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <EqualColumns>
-        <FormMasterField
-          form={form}
-          name="zoneId"
-          table="zones"
-          isOptional
-          onChange={(_id, zone) => form.setValue('costCentreId', zone?.currentCostCentreId ?? null)}
-        />
-        <FormMasterField form={form} name="costCentreId" table="costCentres" isOptional />
-      </EqualColumns>
+      <AllocationFields
+        form={form}
+        onZoneChange={(zone) => form.setValue('costCentreId', zone?.currentCostCentreId ?? null)}
+      />
       <FormTextField
         form={form}
         name="note"
@@ -99,19 +94,5 @@ export function AllocationAndNoteFields({ form }: EntryFormProps): ReactNode {
         placeholder={t('common.optional')}
       />
     </>
-  );
-}
-
-export function ReferenceField({ form }: EntryFormProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <FormTextField
-      form={form}
-      name="reference"
-      label={t('transactions.fields.reference')}
-      placeholder={t('common.optional')}
-      autoCapitalize="characters"
-      autoCorrect={false}
-    />
   );
 }

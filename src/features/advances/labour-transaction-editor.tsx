@@ -8,12 +8,13 @@ import { QueryScreen } from '@/features/common/query-screen';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { useMasterLabel } from '@/features/masters/master-queries';
 import { useCheckedForm } from '@/features/transactions/editor/use-checked-form';
+import { ReferenceField } from '@/features/transactions/shared-fields';
 import { Banner } from '@/ui/banner';
 import { FieldButton } from '@/ui/field-button';
 import { useCurrency } from '@/ui/locale';
 import { goBack } from '@/ui/navigation';
 
-import { AllocationAndNoteFields, DateAndAccountFields, ReferenceField, WorkerField } from './entry-fields';
+import { AllocationAndNoteFields, DateAndAccountFields, WorkerField } from './entry-fields';
 import { EntryFormScreen } from './entry-form-screen';
 import { type EntryValues, loadSavedEntryValues } from './entry-values';
 

@@ -9,6 +9,7 @@ import { FormMoneyField } from '@/features/common/form/form-text-fields';
 import { QueryScreen } from '@/features/common/query-screen';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { useCheckedForm } from '@/features/transactions/editor/use-checked-form';
+import { ReferenceField } from '@/features/transactions/shared-fields';
 import { Banner } from '@/ui/banner';
 import { Chip } from '@/ui/chip';
 import { useCurrency } from '@/ui/locale';
@@ -18,7 +19,6 @@ import { Row } from '@/ui/stack';
 import {
   AllocationAndNoteFields,
   DateAndAccountFields,
-  ReferenceField,
   useOutstandingAmount,
   WorkerField,
 } from './entry-fields';

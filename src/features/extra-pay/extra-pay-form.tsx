@@ -17,6 +17,7 @@ import { useCommand } from '@/features/common/use-command';
 import { useConfirm } from '@/features/common/use-confirm';
 import { useMasters } from '@/features/masters/master-queries';
 import { FormMasterField } from '@/features/masters/pickers/master-picker';
+import { AllocationFields } from '@/features/transactions/shared-fields';
 import { useToday } from '@/services/today';
 import { Amount } from '@/ui/amount';
 import { Button } from '@/ui/button';
@@ -123,10 +124,7 @@ export function ExtraPayForm({ defaults, record }: ExtraPayFormProps): ReactNode
         placeholder={t(`extraPay.reasonExamples.${kind}`)}
       />
       <FormDateField form={form} name="date" label={t('labour.date')} hint={t('extraPay.dateHint')} />
-      <EqualColumns>
-        <FormMasterField form={form} name="zoneId" table="zones" isOptional onChange={selectZone} />
-        <FormMasterField form={form} name="costCentreId" table="costCentres" isOptional />
-      </EqualColumns>
+      <AllocationFields form={form} onZoneChange={(zone) => selectZone(zone?.id ?? null)} />
       {record && <VoidButton record={record} />}
     </FormScreen>
   );

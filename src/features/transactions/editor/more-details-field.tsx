@@ -6,6 +6,7 @@ import type { Zone } from '@/db/tables/masters';
 import { FormDecimalField, FormTextField } from '@/features/common/form/form-text-fields';
 import { useMasterLabel, useMasters } from '@/features/masters/master-queries';
 import { FormMasterField } from '@/features/masters/pickers/master-picker';
+import { AllocationFields, ReferenceField } from '@/features/transactions/shared-fields';
 import { Button } from '@/ui/button';
 import { FieldButton } from '@/ui/field-button';
 import { Sheet } from '@/ui/sheet';
@@ -41,25 +42,9 @@ function DetailFields({ form }: EditorProps): ReactNode {
 
   return (
     <>
-      <EqualColumns>
-        <FormMasterField
-          form={form}
-          name="zoneId"
-          table="zones"
-          isOptional
-          onChange={(_id, zone) => prefillCostCentre(zone)}
-        />
-        <FormMasterField form={form} name="costCentreId" table="costCentres" isOptional />
-      </EqualColumns>
+      <AllocationFields form={form} onZoneChange={prefillCostCentre} />
       <FormTextField form={form} name="note" label={t('transactions.fields.note')} multiline />
-      <FormTextField
-        form={form}
-        name="reference"
-        label={t('transactions.fields.reference')}
-        placeholder={t('transactions.editor.referencePlaceholder')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <ReferenceField form={form} />
       <EqualColumns>
         <FormDecimalField
           form={form}
