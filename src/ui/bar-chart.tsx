@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { Canvas } from '@shopify/react-native-skia';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { BarGroup, CartesianChart } from 'victory-native';
 
@@ -94,38 +95,54 @@ export function BarChart({ series, groups, onPressGroup }: BarChartProps): React
   );
 }
 
+/**
+ * The chart is headless, in a canvas of its own. Otherwise it would subscribe to every context above it and
+ * draw itself again on each navigation, also while it is covered.
+ */
 function Bars({ series, groups, domain }: BarChartProps & { domain: [number, number] }): ReactNode {
   const { colors } = useTheme();
+  const [width, setWidth] = useState(0);
   const yKeys = series.map((_, index) => `series${index}`);
   const data: Record<string, number>[] = groups.map(({ amounts }, groupIndex) => ({
     groupIndex,
     ...Object.fromEntries(yKeys.map((key, index) => [key, amounts[index] ?? 0])),
   }));
   const cornerRadius = groups.length > MAX_GROUP_LABEL_COUNT ? 3 : 5;
+  const size = { width, height: PLOT_HEIGHT };
   return (
-    <View aria-hidden style={{ height: PLOT_HEIGHT }}>
-      <CartesianChart
-        data={data}
-        xKey="groupIndex"
-        yKeys={yKeys}
-        domain={{ x: [-0.5, groups.length - 0.5], y: domain }}
-        xAxis={{ lineWidth: 0, tickCount: 0, labelOffset: 0 }}
-        yAxis={[{ lineWidth: 0, tickCount: 0, labelOffset: 0 }]}
-        frame={{ lineWidth: 0 }}
-      >
-        {({ points, chartBounds }) => (
-          <BarGroup
-            chartBounds={chartBounds}
-            betweenGroupPadding={groups.length > 2 ? 0.32 : 0.7}
-            withinGroupPadding={0.08}
-            roundedCorners={{ topLeft: cornerRadius, topRight: cornerRadius }}
+    <View
+      aria-hidden
+      style={{ height: PLOT_HEIGHT }}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
+      {width > 0 && (
+        <Canvas style={size}>
+          <CartesianChart
+            headless
+            explicitSize={size}
+            data={data}
+            xKey="groupIndex"
+            yKeys={yKeys}
+            domain={{ x: [-0.5, groups.length - 0.5], y: domain }}
+            xAxis={{ lineWidth: 0, tickCount: 0, labelOffset: 0 }}
+            yAxis={[{ lineWidth: 0, tickCount: 0, labelOffset: 0 }]}
+            frame={{ lineWidth: 0 }}
           >
-            {series.map(({ color }, index) => (
-              <BarGroup.Bar key={index} points={points[`series${index}`] ?? []} color={colors[color]} />
-            ))}
-          </BarGroup>
-        )}
-      </CartesianChart>
+            {({ points, chartBounds }) => (
+              <BarGroup
+                chartBounds={chartBounds}
+                betweenGroupPadding={groups.length > 2 ? 0.32 : 0.7}
+                withinGroupPadding={0.08}
+                roundedCorners={{ topLeft: cornerRadius, topRight: cornerRadius }}
+              >
+                {series.map(({ color }, index) => (
+                  <BarGroup.Bar key={index} points={points[`series${index}`] ?? []} color={colors[color]} />
+                ))}
+              </BarGroup>
+            )}
+          </CartesianChart>
+        </Canvas>
+      )}
     </View>
   );
 }

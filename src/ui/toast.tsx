@@ -23,7 +23,7 @@ type ToastStore = {
   subscribe: (listener: () => void) => () => void;
 };
 
-/** Not context state: a victory-native chart draws itself again when any context above it changes. */
+/** Not context state, which would render every user of `useToast` again for each toast. */
 function createToastStore(): ToastStore {
   let state: { toast?: Toast; outletIds: string[] } = { outletIds: [] };
   const listeners = new Set<() => void>();

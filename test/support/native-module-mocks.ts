@@ -16,7 +16,7 @@ jest.mock(
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 
 // Charts draw on a Skia canvas, which has no accessibility tree. The e2e suite renders them.
-jest.mock('@shopify/react-native-skia', () => ({ useFont: () => null }));
+jest.mock('@shopify/react-native-skia', () => ({ Canvas: () => null }));
 jest.mock('victory-native', () => ({ CartesianChart: () => null }));
 
 // The native module supplies the launch URL, and the app's manifest supplies the scheme.

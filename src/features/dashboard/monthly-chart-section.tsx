@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { sumMoney } from '@/core/common/money';
@@ -51,7 +51,8 @@ function MonthlyChart({ months }: { months: MonthTotals[] }): ReactNode {
   );
 }
 
-export function MonthlyChartSection(): ReactNode {
+/** Memoised, so that the chart is drawn again only when its own data changes. */
+export const MonthlyChartSection = memo(function MonthlyChartSection(): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const query = useCoreQuery(['monthlyTotals'], (context) => listMonthlyTotals(context, today, MONTH_COUNT));
@@ -63,4 +64,4 @@ export function MonthlyChartSection(): ReactNode {
       </QueryView>
     </>
   );
-}
+});
