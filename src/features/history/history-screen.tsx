@@ -35,7 +35,8 @@ function History({ variant, title, initialFilter = {} }: HistoryProps): ReactNod
   const [filter, setFilter] = useState(initialFilter);
   const [searchText, setSearchText] = useState('');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const search = useDebouncedValue(searchText.trim());
+  const typedSearch = searchText.trim();
+  const search = useDebouncedValue(typedSearch, typedSearch === '' ? 0 : undefined);
   const appliedFilter = useMemo(
     () => (search ? { ...filter, search, isBalance: undefined } : filter),
     [filter, search],
