@@ -54,6 +54,7 @@ export function ScreenBody({
 }: ScreenBodyProps & LayoutProps): ReactNode {
   const styles = useStyles();
   const [footerHeight, setFooterHeight] = useState(0);
+  const needsFooterHeight = isScrollable && !isContentSized;
   const sizeStyle = isContentSized ? styles.contentSized : styles.fill;
   return (
     <>
@@ -70,7 +71,9 @@ export function ScreenBody({
       </View>
       {footer && (
         <View
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          onLayout={
+            needsFooterHeight ? (event) => setFooterHeight(event.nativeEvent.layout.height) : undefined
+          }
           style={[
             styles.footer,
             !isFooterPlain && styles.raisedFooter,

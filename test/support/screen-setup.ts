@@ -1,14 +1,11 @@
 import './unmount-after-each';
 import './network-guard';
 
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 // A `findBy` query may wait for a screen's modules to be transformed and loaded.
 configure({ asyncUtilTimeout: 15_000 });
-
-// The default, a zero timeout, delivers a query's result after the `act` scope that caused it has ended.
-notifyManager.setScheduler(queueMicrotask);
 
 // The garbage collection timers of the query cache last minutes, and would keep a finished file's modules in memory.
 const queryTimers = new Set<NodeJS.Timeout>();

@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { hideAsync as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
 
@@ -26,6 +26,9 @@ export type DatabaseProviderProps = {
 type Startup =
   | { status: 'ready'; services: Services; queryClient: QueryClient }
   | { status: 'cannotOpen' | 'databaseTooNew' | 'recovering' };
+
+// The default, a zero timeout, delays each result: React Native runs timers with its next frame.
+notifyManager.setScheduler(queueMicrotask);
 
 /** Data is local and changes only through the app, so a query runs again only when it is invalidated. */
 function createQueryClient(): QueryClient {
