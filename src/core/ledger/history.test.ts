@@ -62,6 +62,17 @@ test('counts one side of a transfer that precedes the other opening date', async
   expect(summary.total).toBe(-500_00);
 });
 
+test('applies the current values of a filter object that an earlier page used', async () => {
+  const context = await createTestContext();
+  await insertExpense(context, { note: 'diesel' });
+  const filter = { search: 'diesel' };
+  await getHistoryPage(context, filter);
+
+  filter.search = 'seeds';
+
+  expect((await getHistoryPage(context, filter)).rows).toEqual([]);
+});
+
 test('marks a row that precedes the opening date', async () => {
   const context = await createTestContext({ openingDate: '2026-04-01' });
   await insertExpense(context, { date: '2026-03-31' });

@@ -1,12 +1,19 @@
-import { type RawBuilder, sql } from 'kysely';
+import { type CompiledQuery, type RawBuilder, sql } from 'kysely';
+import memoizeOne from 'memoize-one';
 
 import type { CalendarDate } from '@/core/common/calendar-date';
 import type { CoreContext } from '@/core/common/context';
 import { type Money, requireSafeTotal, sumMoney } from '@/core/common/money';
 import { selectValues } from '@/db/select-values';
+import type { Database } from '@/db/tables';
 
-import { buildFilterCondition, buildFlowConditions, type TransactionFilter } from './transaction-filter';
-import { TOTAL_AMOUNT } from './transaction-sql';
+import {
+  buildFilterCondition,
+  buildFlowConditions,
+  hasCoveringIndex,
+  type TransactionFilter,
+} from './transaction-filter';
+import { IS_ACTIVE, TOTAL_AMOUNT } from './transaction-sql';
 import { createView, type TransactionView, VIEW_TABLES, VIEW_VALUES } from './transaction-views';
 
 export const HISTORY_PAGE_SIZE = 50;
@@ -17,6 +24,8 @@ export interface HistoryCursor {
   date: CalendarDate;
   sequence: number;
 }
+
+const FIRST_PAGE_CURSOR: HistoryCursor = { date: '9999-12-31', sequence: Number.MAX_SAFE_INTEGER };
 
 export interface HistoryRow extends TransactionView {
   /** The row's contribution to the totals of its filter: the amount, its negation or 0. */
@@ -44,23 +53,40 @@ function selectNetAmount(filter: TransactionFilter): RawBuilder<Money> {
   return sql`case when ${isInflow} then transactions.amount when ${isOutflow} then -transactions.amount else 0 end`;
 }
 
-/** Reads one row more than a page, and the total of the whole day of the last row. */
-async function readRows(
-  context: CoreContext,
-  filter: TransactionFilter,
-  cursor: HistoryCursor | null,
-): Promise<{ rows: HistoryRow[]; lastDayTotal: number }> {
+interface PageResult {
+  rowsText: string | null;
+  lastDayTotal: number;
+}
+
+/**
+ * Selects one row more than a page, and the total of the whole day of the last row. The caller appends the
+ * cursor's two parameters, so every page and refetch of a list reuses one compiled query.
+ */
+const compilePageQuery = memoizeOne((database: Database, filterJson: string): CompiledQuery<PageResult> => {
+  const filter = JSON.parse(filterJson) as TransactionFilter;
   const isSelected = buildFilterCondition(filter);
   const netAmount = selectNetAmount(filter);
-  const afterCursor = cursor ? sql`and (date, sequence) < (${cursor.date}, ${cursor.sequence})` : sql``;
-  const result = await sql<{ rowsText: string | null; lastDayTotal: number }>`
+  return sql<PageResult>`
     select rowsText,
       (select total(${netAmount}) from transactions where ${isSelected} and date = lastDate) as lastDayTotal
     from (select group_concat(rowText) as rowsText, min(date) as lastDate from (
       select date, json_array(${VIEW_VALUES}, ${netAmount}) as rowText from ${VIEW_TABLES}
-      where ${isSelected} ${afterCursor} order by date desc, sequence desc limit ${ROW_LIMIT}
+      where ${isSelected} and (date, sequence) < (?, ?) order by date desc, sequence desc limit ${ROW_LIMIT}
     ))
-  `.execute(context.database);
+  `.compile(database);
+});
+
+async function readRows(
+  { database }: CoreContext,
+  filter: TransactionFilter,
+  cursor: HistoryCursor | null,
+): Promise<{ rows: HistoryRow[]; lastDayTotal: number }> {
+  const query = compilePageQuery(database, JSON.stringify(filter));
+  const { date, sequence } = cursor ?? FIRST_PAGE_CURSOR;
+  const result = await database.executeQuery<PageResult>({
+    ...query,
+    parameters: [...query.parameters, date, sequence],
+  });
   const { rowsText = null, lastDayTotal = 0 } = result.rows[0] ?? {};
   const rows = (JSON.parse(`[${rowsText ?? ''}]`) as unknown[][]).map((values) => {
     const row = createView(values) as HistoryRow;
@@ -113,6 +139,8 @@ export async function getHistorySummary(
       sql<number>`${TOTAL_AMOUNT} filter (where ${isOutflow})`.as('outflow'),
     ])
     .where(buildFilterCondition(filter))
+    // `IS_ACTIVE` admits the partial indexes, which are faster than the table only if they cover the query.
+    .$if(hasCoveringIndex(filter), (query) => query.where(IS_ACTIVE))
     .executeTakeFirstOrThrow();
   const openingBalance = filter.isBalance ? await getOpeningBalance(context, filter.accountIds ?? []) : null;
   return {

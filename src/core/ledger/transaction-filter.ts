@@ -126,6 +126,23 @@ export function buildFilterCondition(filter: TransactionFilter): Condition {
   return conditions.length > 0 ? sql`(${sql.join(conditions, sql` and `)})` : sql`true`;
 }
 
+const COMMON_INDEXED_KEYS = ['startDate', 'endDate', 'type', 'excludesInvestments', 'flow'] as const;
+
+/** The filter properties whose columns are in the index by account, and those in the index by category. */
+const INDEXED_KEY_LISTS: (keyof TransactionFilter)[][] = [
+  [...COMMON_INDEXED_KEYS, 'accountIds', 'isBalance'],
+  [...COMMON_INDEXED_KEYS, 'categoryId', 'excludedCategoryIds', 'isOperating', 'isFarmInput'],
+];
+
+/** True when one index of the active transactions has every column that the totals of `filter` read. */
+export function hasCoveringIndex({ status = 'active', ...filter }: TransactionFilter): boolean {
+  const keys = (Object.keys(filter) as (keyof typeof filter)[]).filter((key) => filter[key] !== undefined);
+  return (
+    status === 'active' &&
+    INDEXED_KEY_LISTS.some((indexedKeys) => keys.every((key) => indexedKeys.includes(key)))
+  );
+}
+
 export interface FlowConditions {
   isInflow: Condition;
   isOutflow: Condition;

@@ -29,15 +29,19 @@ const TRANSACTION_ID = extendType(UNIQUE_TEXT, (column) =>
 const INDEXES = [
   // History pages, whose key is (date, sequence). The other columns let a search skip a row without reading it.
   { name: 'Date', columns: ['date', 'sequence', 'status', 'personId', 'referenceKey', 'noteKey'] },
-  // Covers balances and serves the duplicate check.
-  { name: 'Account', columns: ['accountId', 'type', 'date', 'amount'], condition: "status = 'active'" },
+  // Covers balances and the totals of an account filter, and serves the duplicate check.
+  {
+    name: 'Account',
+    columns: ['accountId', 'type', 'date', 'amount', 'toAccountId'],
+    condition: "status = 'active'",
+  },
   {
     name: 'ToAccount',
     columns: ['toAccountId', 'date', 'status', 'amount'],
     condition: 'toAccountId is not null',
   },
   // Covers category totals.
-  { name: 'Category', columns: ['categoryId', 'date', 'amount'], condition: "status = 'active'" },
+  { name: 'Category', columns: ['categoryId', 'date', 'amount', 'type'], condition: "status = 'active'" },
   {
     name: 'Subcategory',
     columns: ['subcategoryId', 'date', 'status', 'amount'],
