@@ -7,6 +7,7 @@ import type { ProgressListener } from '@/core/common/progress';
 import { rejectInput } from '@/core/common/result';
 import { listMasters } from '@/core/masters/master-records';
 import { requireOrganisation } from '@/core/settings/organisation';
+import { getLastChangeCount } from '@/db/change-count';
 import type { Database } from '@/db/tables';
 import { SYSTEM_CATEGORY_KEYS } from '@/db/tables/masters';
 
@@ -50,16 +51,13 @@ async function insertBatch(database: Database, batch: RowBatch): Promise<void> {
   const { name, columns, keySourceNames } = batch.table;
   const names = [...columns.map((column) => column.name), ...keySourceNames.map((source) => `${source}Key`)];
   const values = sql.raw(names.map((_, index) => `value ->> '$[${index}]'`).join(', '));
-  // Values are extracted from JSONB twice as fast as from text.
-  const fileRows = sql`select jsonb(value) as value from json_each(${serialiseRows(batch)})`;
+  // Values are extracted from JSONB twice as fast as from text. OFFSET keeps the subquery from being flattened,
+  // which would convert a row once for each value.
+  const fileRows = sql`select jsonb(value) as value from json_each(${serialiseRows(batch)}) limit -1 offset 0`;
   // `or ignore` skips a row that breaks a constraint. An error could not be told from a storage failure.
-  const { numInsertedOrUpdatedRows } = await database
-    .insertInto(name as never)
-    .orIgnore()
-    .columns(names as never[])
-    .expression(sql`with fileRows as materialized (${fileRows}) select ${values} from fileRows`)
-    .executeTakeFirstOrThrow();
-  if (Number(numInsertedOrUpdatedRows) !== batch.rows.length) await rejectSkippedRow(database, batch);
+  await sql`insert or ignore into ${sql.id(name)} (${sql.raw(names.map((column) => `"${column}"`).join(', '))})
+    select ${values} from (${fileRows})`.execute(database);
+  if ((await getLastChangeCount(database)) !== batch.rows.length) await rejectSkippedRow(database, batch);
 }
 
 /** Checks what first run guarantees and the screens rely on. */
