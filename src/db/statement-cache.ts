@@ -1,9 +1,7 @@
 import type { SqliteConnection, SqliteParameter, SqliteStatement } from './sqlite-connection';
 
-export const MAX_CACHED_STATEMENT_COUNT = 100;
-
-/** A longer statement is a bulk insert, whose program and bound values are too large to keep. */
-export const MAX_CACHED_SOURCE_LENGTH = 4000;
+/** The total length of the cached SQL texts. A statement's memory grows with its text, and a bulk insert's is long. */
+export const MAX_CACHED_SOURCE_LENGTH = 100_000;
 
 const CACHED_STATEMENT_PATTERN = /^\s*(select|with|insert)\b/;
 
@@ -14,21 +12,26 @@ const CACHED_STATEMENT_PATTERN = /^\s*(select|with|insert)\b/;
 export function createCachingReader(sqlite: SqliteConnection): SqliteConnection['getAllAsync'] {
   /** The idle statements by SQL text, least recently used first. */
   const statements = new Map<string, SqliteStatement>();
+  let cachedLength = 0;
+
+  function takeStatement(source: string): SqliteStatement | undefined {
+    const statement = statements.get(source);
+    if (statements.delete(source)) cachedLength -= source.length;
+    return statement;
+  }
 
   async function storeStatement(source: string, statement: SqliteStatement): Promise<void> {
     statements.set(source, statement);
-    for (const [oldestSource, oldestStatement] of statements) {
-      if (statements.size <= MAX_CACHED_STATEMENT_COUNT) return;
-      statements.delete(oldestSource);
-      await oldestStatement.finalizeAsync();
+    cachedLength += source.length;
+    for (const oldestSource of statements.keys()) {
+      if (cachedLength <= MAX_CACHED_SOURCE_LENGTH) return;
+      await takeStatement(oldestSource)?.finalizeAsync();
     }
   }
 
   return async <Row>(source: string, parameters: SqliteParameter[]) => {
-    const isCached = source.length <= MAX_CACHED_SOURCE_LENGTH && CACHED_STATEMENT_PATTERN.test(source);
-    if (!isCached) return sqlite.getAllAsync<Row>(source, parameters);
-    const statement = statements.get(source) ?? (await sqlite.prepareAsync(source));
-    statements.delete(source);
+    if (!CACHED_STATEMENT_PATTERN.test(source)) return sqlite.getAllAsync<Row>(source, parameters);
+    const statement = takeStatement(source) ?? (await sqlite.prepareAsync(source));
     let rows: Row[];
     try {
       rows = await (await statement.executeAsync<Row>(parameters)).getAllAsync();

@@ -31,8 +31,8 @@ function createSearchKeys({
   note,
 }: TransactionFields): Pick<Transaction, 'referenceKey' | 'noteKey'> {
   return {
-    referenceKey: createNameKey(reference ?? '') || null,
-    noteKey: createNameKey(note ?? '') || null,
+    referenceKey: (reference && createNameKey(reference)) || null,
+    noteKey: (note && createNameKey(note)) || null,
   };
 }
 
@@ -40,14 +40,17 @@ function createSearchKeys({
 export function buildTransaction(
   context: CoreContext,
   fields: TransactionFields,
-  origin = MANUAL_ORIGIN,
+  { source, sourceRef } = MANUAL_ORIGIN,
 ): NewTransaction {
   const now = context.clock.now().toISOString();
+  const { referenceKey, noteKey } = createSearchKeys(fields);
   return {
-    id: context.generateId(),
     ...fields,
-    ...createSearchKeys(fields),
-    ...origin,
+    id: context.generateId(),
+    referenceKey,
+    noteKey,
+    source,
+    sourceRef,
     status: 'active',
     duplicateFlag: 'none',
     createdAt: now,
