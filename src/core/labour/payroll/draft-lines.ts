@@ -17,24 +17,36 @@ export interface DraftLine extends CalculatedLine {
   hasWage: boolean;
 }
 
-/** Returns the active extra pay in `period`, oldest first. */
-export function listPeriodExtraPay(context: CoreContext, period: DateRange): Promise<ExtraPay[]> {
-  return context.database
+/** Returns the active extra pay in `period`, of all workers or of `personId`, oldest first. */
+export function listPeriodExtraPay(
+  context: CoreContext,
+  period: DateRange,
+  personId?: string,
+): Promise<ExtraPay[]> {
+  const query = context.database
     .selectFrom('extraPay')
     .selectAll()
     .where('status', '=', 'active')
     .where('date', '>=', period.start)
     .where('date', '<=', period.end)
-    .orderBy('date')
-    .execute();
+    .orderBy('date');
+  return (personId ? query.where('personId', '=', personId) : query).execute();
 }
 
-/** Calculates a line for every worker with attendance or extra pay in `period`, in name order. */
-export async function calculateDraftLines(context: CoreContext, period: DateRange): Promise<DraftLine[]> {
+/** Calculates a line for every worker with attendance or extra pay in `period`, or only for `personId`, in name order. */
+export async function calculateDraftLines(
+  context: CoreContext,
+  period: DateRange,
+  personId?: string,
+): Promise<DraftLine[]> {
   const getPersonId = (record: { personId: string }): string => record.personId;
-  const work = groupBy(await listEarnings(context, { range: period }), getPersonId);
-  const extraPay = groupBy(await listPeriodExtraPay(context, period), getPersonId);
-  const advances = groupBy(await listOutstandingAdvances(context, { latestDate: period.end }), getPersonId);
+  const personIds = personId ? [personId] : undefined;
+  const work = groupBy(await listEarnings(context, { range: period, personIds }), getPersonId);
+  const extraPay = groupBy(await listPeriodExtraPay(context, period, personId), getPersonId);
+  const advances = groupBy(
+    await listOutstandingAdvances(context, { personId, latestDate: period.end }),
+    getPersonId,
+  );
   const workers = await context.database
     .selectFrom('people')
     .select([

@@ -26,17 +26,15 @@ export async function getLineDetails(
   personId: string,
 ): Promise<LineDetails> {
   const run = await requireRecord(context, 'payrollRuns', runId);
-  const lines = await listRunLines(context, run);
-  const line =
-    lines.find((candidate) => candidate.personId === personId) ?? rejectInput({ code: 'notFound' });
+  const [line] = await listRunLines(context, run, personId);
+  if (!line) rejectInput({ code: 'notFound' });
   const range = getRunPeriod(run);
-  const extraPay = await listPeriodExtraPay(context, range);
   const advances = await listAdvanceViews(context, personId);
   return {
     run,
     line,
     work: await listEarnings(context, { range, personIds: [personId] }),
-    extraPay: extraPay.filter((record) => record.personId === personId),
+    extraPay: await listPeriodExtraPay(context, range, personId),
     deductions: line.recoveries.map(({ advanceId, amount }) => ({
       advance: advances.find(({ id }) => id === advanceId) as Advance,
       amount,

@@ -36,8 +36,8 @@ export interface RunDetails {
   canReopen: boolean;
 }
 
-async function listDraftLines(context: CoreContext, run: PayrollRun): Promise<RunLine[]> {
-  const lines = await calculateDraftLines(context, getRunPeriod(run));
+async function listDraftLines(context: CoreContext, run: PayrollRun, personId?: string): Promise<RunLine[]> {
+  const lines = await calculateDraftLines(context, getRunPeriod(run), personId);
   return lines.map(({ figures, ...line }) => ({
     ...line,
     ...figures,
@@ -47,30 +47,28 @@ async function listDraftLines(context: CoreContext, run: PayrollRun): Promise<Ru
   }));
 }
 
-async function listStoredLines(context: CoreContext, run: PayrollRun): Promise<RunLine[]> {
-  const lines = await context.database
-    .selectFrom('payrollLines')
+async function listStoredLines(context: CoreContext, run: PayrollRun, personId?: string): Promise<RunLine[]> {
+  const runLines = context.database.selectFrom('payrollLines').where('payrollRunId', '=', run.id);
+  const selectedLines = personId ? runLines.where('payrollLines.personId', '=', personId) : runLines;
+  const lines = await selectedLines
     .innerJoin('people', 'people.id', 'payrollLines.personId')
     .leftJoin('transactions', 'transactions.id', 'payrollLines.transactionId')
     .leftJoin('accounts', 'accounts.id', 'transactions.accountId')
     .selectAll('payrollLines')
     .select([selectPersonLabel().as('personName'), 'accounts.name as accountName'])
-    .where('payrollRunId', '=', run.id)
     .orderBy('people.nameKey')
     .execute();
-  const recoveries = await context.database
-    .selectFrom('payrollLines')
+  const recoveries = await selectedLines
     .innerJoin('advanceRecoveries', 'payrollLineId', 'payrollLines.id')
     .select(['payrollLineId', 'advanceId', 'amount'])
-    .where('payrollRunId', '=', run.id)
     .execute();
   const recoveriesByLineId = groupBy(recoveries, ({ payrollLineId }) => payrollLineId);
   return lines.map((line) => ({ ...line, hasWage: true, recoveries: recoveriesByLineId.get(line.id) ?? [] }));
 }
 
-/** A draft is calculated on every call; a finalised or paid run returns its stored lines. */
-export function listRunLines(context: CoreContext, run: PayrollRun): Promise<RunLine[]> {
-  return run.status === 'draft' ? listDraftLines(context, run) : listStoredLines(context, run);
+/** Returns the lines of all workers or of `personId`. Those of a draft are calculated on every call. */
+export function listRunLines(context: CoreContext, run: PayrollRun, personId?: string): Promise<RunLine[]> {
+  return (run.status === 'draft' ? listDraftLines : listStoredLines)(context, run, personId);
 }
 
 export async function getRunDetails(context: CoreContext, id: string): Promise<RunDetails> {
