@@ -14,9 +14,13 @@ async function getMasterName(context: CoreContext, table: MasterTable, id: strin
   return deletion?.changes.name?.[0] ?? null;
 }
 
-/** Returns the audit entries of a transaction, newest first, with the id of each master replaced by its name. */
+/**
+ * Returns the audit entries of a transaction, newest first, with the id of each master replaced by its name. A
+ * single entry has no `changes`, because they equal the transaction's current values.
+ */
 export async function getAuditTrail(context: CoreContext, transactionId: string): Promise<AuditEntry[]> {
   const entries = await listAuditEntries(context, transactionId);
+  if (entries.length === 1) return entries.map((entry) => ({ ...entry, changes: {} }));
   const namesById = new Map<string, AuditValue>();
 
   async function resolveName(table: MasterTable, id: AuditValue): Promise<AuditValue> {

@@ -154,6 +154,14 @@ describe('audit trail', () => {
     expect(await getAuditTrail(context, id)).toHaveLength(1);
   });
 
+  test('omits the values of a transaction that never changed', async () => {
+    const { id } = await insertExpense(context, expenseInput);
+
+    const [entry] = await getAuditTrail(context, id);
+
+    expect(entry.changes).toEqual({});
+  });
+
   test('names a master that has since been deleted', async () => {
     const { id } = await insertExpense(context, expenseInput);
     await updateTransaction(context, {

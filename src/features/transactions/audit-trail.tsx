@@ -30,10 +30,10 @@ const ACTION_STYLES = {
   restore: { icon: RotateCcw, tint: 'teal' },
 } as const;
 
-function AuditRow({ entry, showsChanges }: { entry: AuditEntry; showsChanges: boolean }): ReactNode {
+function AuditRow({ entry }: { entry: AuditEntry }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const lines = showsChanges ? describeAuditChanges(t, formatter, entry) : [];
+  const lines = describeAuditChanges(t, formatter, entry);
   return (
     <RowFrame>
       <Row gap="md" style={{ flex: 1, alignItems: 'flex-start' }}>
@@ -67,8 +67,7 @@ export function AuditTrail({ transactionId }: { transactionId: string }): ReactN
         {(entries) => (
           <ListCard>
             {entries.map((entry) => (
-              // The values of a record that never changed are already on the screen.
-              <AuditRow key={entry.id} entry={entry} showsChanges={entries.length > 1} />
+              <AuditRow key={entry.id} entry={entry} />
             ))}
           </ListCard>
         )}
