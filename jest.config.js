@@ -90,8 +90,9 @@ module.exports = {
   projects: [coreProject, createScreenProject('ios'), createScreenProject('android')],
   // One more than the cores, because a screen test spends about a quarter of its time in timers.
   maxWorkers: Math.min(availableParallelism() + 1, MAX_WORKER_COUNT),
-  // A worker has no open handle at the end, but takes longer than the default 500 ms to free its heap.
-  workerGracefulExitTimeout: 10_000,
+  // A worker has no open handle at the end, but can take longer than the default 500 ms to free its memory. The
+  // timeout is shorter than a toast's timer, so that a leaked one still causes Jest's warning.
+  workerGracefulExitTimeout: 2_000,
   testSequencer: '<rootDir>/test/jest/sequencer.js',
   // With an empty cache, the first test of a file includes the transformation of the modules that it loads.
   testTimeout: 180_000,
