@@ -29,7 +29,13 @@ export function ScreenHeader({
   const styles = useStyles();
   const { t } = useTranslation();
   return (
-    <View style={[styles.header, navigationButton && styles.headerWithButton]}>
+    <View
+      style={[
+        styles.header,
+        navigationButton && styles.headerWithButton,
+        subtitle !== undefined && styles.headerWithSubtitle,
+      ]}
+    >
       {navigationButton && (
         <IconButton
           icon={navigationButton === 'back' ? ArrowLeft : X}
@@ -64,6 +70,7 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingVertical: spacing.xs,
   },
   headerWithButton: { paddingLeft: spacing.xs },
+  headerWithSubtitle: { paddingBottom: spacing.sm },
   titles: { flex: 1, paddingVertical: spacing.xs },
   right: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginLeft: spacing.sm },
 }));
