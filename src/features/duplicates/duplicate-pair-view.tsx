@@ -32,6 +32,13 @@ function RecordCard({ title, record, otherRecord }: RecordCardProps): ReactNode 
           {title}
         </Text>
         <TransactionRow transaction={record} hasBadges={false} onPress={() => openTransaction(record.id)} />
+        {record.amount !== otherRecord.amount && (
+          <KeyValueRow
+            label={t('transactions.fields.amount')}
+            value={formatter.formatMoney(record.amount)}
+            isHighlighted
+          />
+        )}
         {fields.map(({ label, value, isDifferent }) => (
           <KeyValueRow
             key={label}

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { countSuspectedDuplicates } from '@/core/ledger/duplicate-review';
 import { pressControl } from '@test/support/editor-steps';
+import { insertExpense } from '@test/support/factories';
 import { importCsv, listStoredTransactions } from '@test/support/import-factories';
 import { renderApp } from '@test/support/render-app';
 import { createTestContext } from '@test/support/test-context';
@@ -71,6 +72,20 @@ test('saves a duplicate as suspected with "Import anyway"', async () => {
 
   await screen.findByText('1 row imported');
   expect(await countSuspectedDuplicates(context)).toBe(1);
+});
+
+test('shows both amounts of an exported row that was changed and imported anyway', async () => {
+  const context = await createTestContext();
+  const { id } = await insertExpense(context, { amount: 50_00 });
+  await importCsv(context, [`${HEADER},id`, `2026-04-30,expense,65,Cash,,${id}`], {
+    includedRowNumbers: [2],
+  });
+
+  await renderApp(context, { url: '/duplicates' });
+
+  expect(await screen.findByText(/^The later one was imported from an export/)).toBeOnTheScreen();
+  expect(screen.getByText('₹50.00')).toBeOnTheScreen();
+  expect(screen.getByText('₹65.00')).toBeOnTheScreen();
 });
 
 test('undoes a past import', async () => {
