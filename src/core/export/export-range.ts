@@ -21,10 +21,12 @@ export interface ExportRange {
 
 /** The WHERE, ORDER BY and LIMIT clauses that select `range` of `filter` from `transactions`. */
 export function buildRangeClauses(
-  filter: TransactionFilter,
+  { startDate = '', ...filter }: TransactionFilter,
   { startKey, rowCount }: ExportRange,
 ): RawBuilder<unknown> {
-  return sql`where ${buildFilterCondition(filter)} and (date, sequence) >= (${startKey.date}, ${startKey.sequence})
+  // One lower bound. Given both, SQLite would scan from `startDate` for every range.
+  const { date, sequence } = startKey.date < startDate ? { ...FIRST_KEY, date: startDate } : startKey;
+  return sql`where ${buildFilterCondition(filter)} and (date, sequence) >= (${date}, ${sequence})
     order by date, sequence limit ${sql.lit(rowCount)}`;
 }
 

@@ -139,6 +139,14 @@ test('writes each row once when chunks end inside a date', async () => {
   expect((await exportRows(context)).map(({ id }) => id)).toEqual(ids);
 });
 
+test('writes each row of a period once when it spans several chunks', async () => {
+  const { context, ids } = await createLargeLedger();
+
+  const rows = await exportRows(context, { startDate: '2025-01-03' });
+
+  expect(rows.map(({ id }) => id)).toEqual(ids.slice(14));
+});
+
 test('splits rows into parts that together hold each row once', async () => {
   const { context, ids } = await createLargeLedger();
 

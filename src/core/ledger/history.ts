@@ -25,8 +25,6 @@ export interface HistoryCursor {
   sequence: number;
 }
 
-const FIRST_PAGE_CURSOR: HistoryCursor = { date: '9999-12-31', sequence: Number.MAX_SAFE_INTEGER };
-
 export interface HistoryRow extends TransactionView {
   /** The row's contribution to the totals of its filter: the amount, its negation or 0. */
   netAmount: Money;
@@ -78,11 +76,12 @@ const compilePageQuery = memoizeOne((database: Database, filterJson: string): Co
 
 async function readRows(
   { database }: CoreContext,
-  filter: TransactionFilter,
+  { endDate = '9999-12-31', ...filter }: TransactionFilter,
   cursor: HistoryCursor | null,
 ): Promise<{ rows: HistoryRow[]; lastDayTotal: number }> {
   const query = compilePageQuery(database, JSON.stringify(filter));
-  const { date, sequence } = cursor ?? FIRST_PAGE_CURSOR;
+  // The cursor stands for `endDate`. Given both bounds, SQLite would scan from `endDate` for every page.
+  const { date, sequence } = cursor ?? { date: endDate, sequence: Number.MAX_SAFE_INTEGER };
   const result = await database.executeQuery<PageResult>({
     ...query,
     parameters: [...query.parameters, date, sequence],
