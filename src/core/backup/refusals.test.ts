@@ -239,3 +239,32 @@ describe('clearances', () => {
     ),
   );
 });
+
+describe('control totals', () => {
+  const changeAmount = (text) => text.replace('"amount":11100,', '"amount":17100,');
+
+  test.each([
+    ['an amount', changeAmount, 'transactions'],
+    ['a date', (text) => text.replace('"date":"2026-04-30"', '"date":"2026-04-20"'), 'transactions'],
+    ['an opening balance', (text) => text.replace('"openingBalance":0', '"openingBalance":8'), 'accounts'],
+  ])('refuses a backup with one changed digit in %s', (_description, damageText, table) =>
+    expectRefusal(damageText(backupText), 'backupValueChanged', { table }),
+  );
+
+  test('refuses a changed amount in a reformatted backup', () =>
+    expectRefusal(JSON.stringify(JSON.parse(changeAmount(backupText)), null, 2), 'backupValueChanged', {
+      table: 'transactions',
+    }));
+
+  test('restores an edited backup from which the totals were removed', async () => {
+    const context = await createTestContext();
+    const repairedText = changeAmount(backupText).replace(/"controlTotals":\{.*?\},/, '');
+
+    unwrapResult(await restoreContent(context, repairedText));
+
+    expect((await readAllTables(context)).transactions).toMatchObject([
+      { amount: 171_00 },
+      { amount: 222_00 },
+    ]);
+  });
+});

@@ -134,6 +134,7 @@ export type BackupErrorCode =
   | 'backupTableMissing' // table
   | 'backupContentUnknown' // name
   | 'backupRowCountDiffers' // table, rowCount, expectedCount
+  | 'backupValueChanged' // table
   | 'backupFieldMissing' // table, rowNumber, column
   | 'backupFieldWrongType' // table, rowNumber, column
   | 'backupRowInvalid' // table, rowNumber

@@ -73,10 +73,11 @@ test('applies a filter for a missing value to whole months', async () => {
 
 test('follows the transactions of a restored backup, not the replaced ones', async () => {
   const context = await createTestContext();
-  await insertExpense(context, { date: '2026-01-15', amount: 777_00 });
-  const editedBackupText = (await createBackupText(context)).replace('"amount":77700', '"amount":500');
+  const { id } = await insertExpense(context, { date: '2026-01-15', amount: 500 });
+  const backupText = await createBackupText(context);
+  unwrapResult(await updateTransaction(context, { id, amount: 777_00 }));
 
-  unwrapResult(await restoreContent(context, editedBackupText));
+  unwrapResult(await restoreContent(context, backupText));
 
   expect(await listCategoryPeriodTotals(context, {}, MONTHS)).toMatchObject([
     { amount: 500, transactionCount: 1 },

@@ -2,7 +2,7 @@ import { rejectInput } from '@/core/common/result';
 
 // A document is a backup or a configuration: one JSON object, written so that it can be read line by line.
 //
-//   {"format":"fms-backup","version":1,"exportedAt":"…","rowCounts":{"accounts":2,…},
+//   {"format":"fms-backup","version":1,"exportedAt":"…","controlTotals":{…},"rowCounts":{"accounts":2,…},
 //   "organisation":{…},
 //   "accounts":[
 //   {…},
@@ -30,6 +30,8 @@ export interface DocumentHeader {
   format: DocumentFormat;
   version: number;
   exportedAt: string;
+  /** Absent from a configuration, and from a backup that was repaired by hand. */
+  controlTotals?: Record<string, number>;
   rowCounts: Record<string, number>;
 }
 
@@ -67,7 +69,8 @@ export function checkFormatAndVersion({ format, version }: JsonObject, expectedF
 
 export function checkHeader(header: JsonObject, expectedFormat: DocumentFormat): DocumentHeader {
   checkFormatAndVersion(header, expectedFormat);
-  if (!isTimestamp(header.exportedAt) || !isJsonObject(header.rowCounts)) {
+  const { exportedAt, controlTotals = {}, rowCounts } = header;
+  if (!isTimestamp(exportedAt) || !isJsonObject(controlTotals) || !isJsonObject(rowCounts)) {
     rejectInput({ code: 'backupMalformed' });
   }
   return header as unknown as DocumentHeader;

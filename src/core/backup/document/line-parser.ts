@@ -2,7 +2,7 @@ import { rejectInput } from '@/core/common/result';
 
 import { type DocumentVisitor, type JsonObject, parseJson } from './format';
 
-export const HEADER_LINE_PATTERN = /^\{"format":[^{]*"rowCounts":\{[^{]*\},$/;
+export const HEADER_LINE_PATTERN = /^\{"format":[^{]*("controlTotals":\{[^{]*)?"rowCounts":\{[^{]*\},$/;
 const ARRAY_START_PATTERN = /^"(\w+)":\[$/;
 const OBJECT_MEMBER_PATTERN = /^"(\w+)":(\{.*)$/s;
 

@@ -14,6 +14,7 @@ import { SYSTEM_CATEGORY_KEYS } from '@/db/tables/masters';
 import type { InspectedDocument } from '../inspect-backup';
 import { checkReferences } from './check-references';
 import type { RowBatch } from './check-rows';
+import { checkControlTotals } from './control-totals';
 import { deferIndexes } from './defer-indexes';
 import { type DocumentFormat, ORGANISATION_TABLE } from './format';
 import { readDocument } from './read-document';
@@ -83,12 +84,12 @@ export async function loadDocument(
   onProgress?: ProgressListener,
 ): Promise<void> {
   const { database } = context;
-  for (const { name } of await listTableSchemas(database, format)) {
-    await database.deleteFrom(name as never).execute();
-  }
-  await deferIndexes(database, rowCounts, () =>
+  const tables = await listTableSchemas(database, format);
+  for (const { name } of tables) await database.deleteFrom(name as never).execute();
+  const { controlTotals } = await deferIndexes(database, rowCounts, () =>
     readDocument(database, source, format, (batch) => insertBatch(database, batch), onProgress),
   );
   await checkReferences(database);
   await checkRequiredRecords(context);
+  if (controlTotals) await checkControlTotals(database, tables, controlTotals);
 }

@@ -87,8 +87,8 @@ export async function parseWholeFile(
   if (file.byteCount > MAX_REFORMATTED_BYTE_COUNT) rejectInput({ code: 'backupMalformed' });
   const document = parseJson(decodeText(await readBytes(file, 0, file.byteCount)));
   if (!isJsonObject(document)) rejectInput({ code: 'backupUnrecognised' });
-  const { format, version, exportedAt, rowCounts, ...members } = document;
-  visitor.visitHeader({ format, version, exportedAt, rowCounts });
+  const { format, version, exportedAt, controlTotals, rowCounts, ...members } = document;
+  visitor.visitHeader({ format, version, exportedAt, controlTotals, rowCounts });
 
   const entries = Object.entries(members);
   for (const [index, [name, value]] of entries.entries()) {

@@ -4,7 +4,14 @@ import type { CoreContext } from '@/core/common/context';
 import type { ProgressListener } from '@/core/common/progress';
 import type { Database } from '@/db/tables';
 
-import { type DocumentFormat, type DocumentHeader, FORMAT_VERSION, ORGANISATION_TABLE } from './format';
+import { calculateControlTotals } from './control-totals';
+import {
+  BACKUP_FORMAT,
+  type DocumentFormat,
+  type DocumentHeader,
+  FORMAT_VERSION,
+  ORGANISATION_TABLE,
+} from './format';
 import { countTableRows, listTableSchemas, type TableSchema } from './table-schemas';
 
 const CHUNK_ROW_COUNT = 500;
@@ -56,7 +63,9 @@ export async function writeDocument(
 ): Promise<DocumentHeader> {
   const tables = await listTableSchemas(database, format);
   const rowCounts = await countTableRows(database, tables);
-  const header = { format, version: FORMAT_VERSION, exportedAt: clock.now().toISOString(), rowCounts };
+  const controlTotals = format === BACKUP_FORMAT ? await calculateControlTotals(database, tables) : undefined;
+  const exportedAt = clock.now().toISOString();
+  const header = { format, version: FORMAT_VERSION, exportedAt, controlTotals, rowCounts };
   const totalCount = Object.values(rowCounts).reduce((sum, rowCount) => sum + rowCount, 0);
   const appendText = (text: string): Promise<void> => writePart(sql.val(text));
   let completedCount = 0;

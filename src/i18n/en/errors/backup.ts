@@ -20,6 +20,8 @@ export const backupErrors: Record<BackupErrorCode, string> = {
     'This file contains “{{name}}”, which this app does not know. Use the file as it was exported.',
   backupRowCountDiffers:
     'The list “{{table}}” should have {{expectedCount, number}} records but has {{rowCount, number}}. Use another copy of this file.',
+  backupValueChanged:
+    'An amount, number or date in “{{table}}” has changed since this backup was made. Use another copy of this file.',
   backupFieldMissing:
     'Record {{rowNumber}} in “{{table}}” has no “{{column}}”. Use another copy of this file.',
   backupFieldWrongType:
