@@ -79,6 +79,8 @@ export async function getReconciliationSummary(
   const account = await requireMaster(context, 'accounts', accountId);
   const lastReconciliation = await findLastReconciliation(context, accountId);
   const draft = await findDraft(context, accountId);
+  if (!lastReconciliation && !draft)
+    return { account, lastReconciliation, changeSinceReconciliation: 0, draft };
   const totals = await getEntryTotals(context, account, draft?.date ?? account.openingDate);
   return {
     account,
