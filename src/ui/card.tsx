@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, use } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { type StyleProp, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { createStyles } from './theme/create-styles';
 
@@ -36,16 +36,25 @@ type ListCardProps = {
 /** A surface for rows. Each row draws a divider above itself, and the card clips that of its first row. */
 export function ListCard({ position = 'only', children }: ListCardProps): ReactNode {
   const styles = useStyles();
-  const hasTopEdge = position === 'only' || position === 'first';
   return (
     <View style={[styles.segment, styles[position]]}>
       <View style={styles.clip}>
-        <View style={hasTopEdge && styles.dividerOffset}>
+        <View style={hasTopEdge(position) && styles.dividerOffset}>
           <IsInListCardContext value={true}>{children}</IsInListCardContext>
         </View>
       </View>
     </View>
   );
+}
+
+/** The border and background of the part of a card that the row at `position` draws. */
+export function useCardSegmentStyle(position: RowPosition | undefined): StyleProp<ViewStyle> {
+  const styles = useStyles();
+  return position && [styles.segment, styles[position]];
+}
+
+export function hasTopEdge(position: RowPosition | undefined): boolean {
+  return position === 'only' || position === 'first';
 }
 
 export function Divider(): ReactNode {

@@ -55,19 +55,17 @@ export function ListRow({
   return (
     <RowFrame {...radioProps} {...frameProps}>
       {leading}
-      <View style={styles.body}>
-        <SplitLine end={end}>
-          <Text variant="bodyStrong" color={titleColor}>
-            {title}
+      <SplitLine end={end} style={styles.body}>
+        <Text variant="bodyStrong" color={titleColor}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="secondary" numberOfLines={3}>
+            {subtitle}
           </Text>
-          {subtitle ? (
-            <Text variant="secondary" numberOfLines={3}>
-              {subtitle}
-            </Text>
-          ) : null}
-          {children ? <View style={styles.details}>{children}</View> : null}
-        </SplitLine>
-      </View>
+        ) : null}
+        {children ? <View style={styles.details}>{children}</View> : null}
+      </SplitLine>
       {isSelected && <Icon icon={Check} color="link" />}
       {hasChevron && <Icon icon={ChevronRight} size={18} color="textSecondary" />}
     </RowFrame>

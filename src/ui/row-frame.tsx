@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, View } from 'react-native';
 
-import { ListCard, type RowPosition, useIsInListCard } from './card';
+import { hasTopEdge, type RowPosition, useCardSegmentStyle, useIsInListCard } from './card';
 import { createStyles } from './theme/create-styles';
 import { MIN_TOUCH_SIZE } from './theme/metrics';
 
@@ -22,20 +22,22 @@ export type RowFrameProps = Pick<
 };
 
 /** The padding, divider and pressed state of a row. Outside a ListCard it has no padding and no divider. */
-export function RowFrame({ position, ...props }: RowFrameProps & { children: ReactNode }): ReactNode {
-  if (position === undefined) return <RowSurface {...props} />;
-  return (
-    <ListCard position={position}>
-      <RowSurface {...props} />
-    </ListCard>
-  );
-}
-
-function RowSurface({ onPress, children, ...props }: RowFrameProps & { children: ReactNode }): ReactNode {
+export function RowFrame({
+  position,
+  onPress,
+  children,
+  ...props
+}: RowFrameProps & { children: ReactNode }): ReactNode {
   const styles = useStyles();
-  const isInListCard = useIsInListCard();
-  const rowStyle = [styles.row, isInListCard && styles.rowInCard];
-  const divider = isInListCard && <View style={styles.divider} />;
+  const isInCard = useIsInListCard() || position !== undefined;
+  const segmentStyle = useCardSegmentStyle(position);
+  const rowStyle = [
+    styles.row,
+    isInCard && styles.rowInCard,
+    segmentStyle,
+    hasTopEdge(position) && styles.topRow,
+  ];
+  const divider = isInCard && !hasTopEdge(position) && <View style={styles.divider} />;
   if (!onPress) {
     return (
       <View accessible={props.role !== undefined} {...props} style={rowStyle}>
@@ -65,6 +67,8 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     paddingBottom: 10,
     backgroundColor: colors.surface,
   },
+  // It has no divider above it.
+  topRow: { paddingTop: 10 },
   pressed: { backgroundColor: colors.surfaceMuted },
   divider: {
     position: 'absolute',

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { createStyles } from './theme/create-styles';
 
-type SplitLineProps = { end?: ReactNode; minStartWidth?: number; children: ReactNode };
+type SplitLineProps = { end?: ReactNode; minStartWidth?: number; style?: ViewStyle; children: ReactNode };
 
 /** `children` at the start and `end` at the end. An `end` that leaves too little width moves to a second line. */
-export function SplitLine({ end, minStartWidth = 116, children }: SplitLineProps): ReactNode {
+export function SplitLine({ end, minStartWidth = 116, style, children }: SplitLineProps): ReactNode {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, style]}>
       <View style={[styles.start, { flexBasis: minStartWidth * fontScale }]}>{children}</View>
       {end && <View style={styles.end}>{end}</View>}
     </View>
