@@ -6,6 +6,7 @@ import { UnsafeTotalError } from '@/core/common/money';
 import { InvalidInputError } from '@/core/common/result';
 import { translateErrors } from '@/i18n/translate-error';
 
+import { Delayed } from './delayed';
 import { ErrorState } from './empty-state';
 import { LIST_CONTENT_STYLE, useIsInScrollingContent } from './screen-body';
 import { ListSkeleton } from './skeleton';
@@ -33,7 +34,11 @@ export function QueryView<Data>({ children, ...props }: QueryViewProps<Data>): R
 /** The error of `query`, or else its loading state. */
 export function QueryFallback({
   query,
-  skeleton = <ListSkeleton />,
+  skeleton = (
+    <Delayed>
+      <ListSkeleton />
+    </Delayed>
+  ),
   isPadded = false,
 }: QueryFallbackProps): ReactNode {
   const hasPadding = useIsInScrollingContent() || isPadded;

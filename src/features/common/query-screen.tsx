@@ -1,9 +1,9 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 
+import { Delayed } from '@/ui/delayed';
 import { QueryFallback, type QueryState } from '@/ui/query-view';
 import { Screen, type ScreenProps } from '@/ui/screen';
-
-const LOADING_DELAY_MILLISECONDS = 100;
+import { ListSkeleton } from '@/ui/skeleton';
 
 type QueryScreenProps<Data> = Pick<ScreenProps, 'title' | 'variant'> & {
   query: QueryState<Data>;
@@ -17,25 +17,16 @@ export function QueryScreen<Data>({ query, children, ...screenProps }: QueryScre
   return <FallbackScreen {...screenProps} query={query} />;
 }
 
-/**
- * The error of `query`, or else its loading state, as a whole screen. Most queries finish while the screen is
- * starting to slide in, so the loading state is delayed instead of being mounted and replaced at once.
- */
+/** The error of `query`, or else its loading state, as a whole screen. */
 export function FallbackScreen({
   query,
-  skeleton,
+  skeleton = <ListSkeleton />,
   ...screenProps
 }: ScreenProps & { query: QueryState<unknown>; skeleton?: ReactNode }): ReactNode {
-  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setHasDelayElapsed(true), LOADING_DELAY_MILLISECONDS);
-    return () => clearTimeout(timeoutId);
-  }, []);
-
-  if (!query.error && !hasDelayElapsed) return null;
-  return (
+  const screen = (
     <Screen {...screenProps}>
       <QueryFallback query={query} skeleton={skeleton} />
     </Screen>
   );
+  return query.error ? screen : <Delayed>{screen}</Delayed>;
 }

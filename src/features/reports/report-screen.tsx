@@ -7,6 +7,7 @@ import { REPORT_OPTIONS, type ReportRequest } from '@/core/reports/report-reques
 import { ReportTooLongError } from '@/core/reports/row-limit';
 import { QueryScreen } from '@/features/common/query-screen';
 import { Chip } from '@/ui/chip';
+import { Delayed } from '@/ui/delayed';
 import { ProgressBar } from '@/ui/progress-bar';
 import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
@@ -78,7 +79,14 @@ function ReportView({ request: initialRequest, runs }: ReportDefaults): ReactNod
       {needsParty && <NoPartyState onSelect={(personId) => changeRequest({ filters: { personId } })} />}
       {isTooLong && <TooLongState request={request} onChange={changeRequest} />}
       {isComplete && !isTooLong && (
-        <QueryView query={query} skeleton={<ReportSkeleton />}>
+        <QueryView
+          query={query}
+          skeleton={
+            <Delayed>
+              <ReportSkeleton />
+            </Delayed>
+          }
+        >
           {(report) => (
             <ReportList
               report={report}
