@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -35,7 +35,11 @@ type WorkerFieldProps = EntryFormProps & {
 };
 
 /** Choosing a worker also fills in their zone and cost centre, unless `keepsAllocation` is true. */
-export function WorkerField({ form, keepsAllocation, ...props }: WorkerFieldProps): ReactNode {
+export const WorkerField = memo(function WorkerField({
+  form,
+  keepsAllocation,
+  ...props
+}: WorkerFieldProps): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
 
@@ -57,7 +61,7 @@ export function WorkerField({ form, keepsAllocation, ...props }: WorkerFieldProp
       onChange={fillAllocation}
     />
   );
-}
+});
 
 type DateAndAccountFieldsProps = EntryFormProps & {
   /** Null for an entry that moves no money. */
@@ -79,7 +83,9 @@ export function DateAndAccountFields({
   );
 }
 
-export function AllocationAndNoteFields({ form }: EntryFormProps): ReactNode {
+export const AllocationAndNoteFields = memo(function AllocationAndNoteFields({
+  form,
+}: EntryFormProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
@@ -95,4 +101,4 @@ export function AllocationAndNoteFields({ form }: EntryFormProps): ReactNode {
       />
     </>
   );
-}
+});

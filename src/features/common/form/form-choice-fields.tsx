@@ -13,13 +13,14 @@ import { SelectField, type SelectFieldProps } from '@/ui/select-field';
 import { SwitchRow } from '@/ui/switch-row';
 
 import { DateField, type DateFieldProps } from '../date-field';
+import { memoiseField } from './memoise-field';
 import { type BoundProps, type FormFieldProps, useFieldBinding } from './use-form-field';
 
-export function FormDateField<Values extends FieldValues>(
+export const FormDateField = memoiseField(function FormDateField<Values extends FieldValues>(
   props: BoundProps<Values, DateFieldProps>,
 ): ReactNode {
   return <DateField {...props} {...useFieldBinding(props, props.onChange)} />;
-}
+});
 
 export function FormChoiceField<Values extends FieldValues, Value extends string | number>(
   props: BoundProps<Values, ChoiceChipsProps<Value>>,

@@ -7,12 +7,13 @@ import { IconButton } from '@/ui/icon-button';
 import { useCurrency } from '@/ui/locale';
 import { TextField, type TextFieldProps } from '@/ui/text-field';
 
+import { memoiseField } from './memoise-field';
 import { type FormFieldProps, useFormField } from './use-form-field';
 
 type FormTextFieldProps<Values extends FieldValues> = FormFieldProps<Values> &
   Omit<TextFieldProps, 'value' | 'error' | 'ref'>;
 
-export function FormTextField<Values extends FieldValues>({
+export const FormTextField = memoiseField(function FormTextField<Values extends FieldValues>({
   form,
   name,
   onChangeText,
@@ -31,7 +32,7 @@ export function FormTextField<Values extends FieldValues>({
       }}
     />
   );
-}
+});
 
 export function FormDecimalField<Values extends FieldValues>(props: FormTextFieldProps<Values>): ReactNode {
   return <FormTextField inputMode="decimal" autoCorrect={false} {...props} />;

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import {
   type DefaultValues,
   type FieldPath,
@@ -8,6 +8,7 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import type { AppError, Result } from '@/core/common/result';
 import { translateError, translateErrors } from '@/i18n/translate-error';
@@ -38,7 +39,7 @@ type CommandFormOptions<Values extends FieldValues, Value, Argument> = Omit<
 };
 
 /** What a field needs from its form. */
-export type FormHandle<Values extends FieldValues> = UseFormReturn<Values> & {
+export type FormHandle<Values extends FieldValues> = Omit<UseFormReturn<Values>, 'formState'> & {
   /** Registers a mounted field with the function that brings it into view, and returns its removal. */
   registerField: (name: string, reveal: () => void) => () => void;
 };
@@ -72,7 +73,7 @@ export function useCommandForm<Values extends FieldValues, Value, Argument = voi
   const clearFormError = useCallback(() => setFormError(undefined), []);
   const [{ revealFunctions, registerField }] = useState(createFieldRegistry);
   const [hasUnsavedDefaults, setHasUnsavedDefaults] = useState(isInitiallyDirty);
-  const { confirmDiscard, allowLeaving } = useDiscardGuard(
+  const discardGuard = useDiscardGuard(
     asksBeforeLeaving && (form.formState.isDirty || hasUnsavedDefaults),
     () => {
       form.reset();
@@ -117,7 +118,7 @@ export function useCommandForm<Values extends FieldValues, Value, Argument = voi
         if (commandOptions.isSaved?.(value) !== false) {
           form.reset(form.getValues());
           setHasUnsavedDefaults(false);
-          allowLeaving();
+          discardGuard.allowLeaving();
           isUnchangedSinceSaveRef.current = true;
         }
         onSuccess?.(value, argument);
@@ -125,14 +126,27 @@ export function useCommandForm<Values extends FieldValues, Value, Argument = voi
     },
   );
 
-  async function submit(argument: Argument): Promise<void> {
+  const submit = useLatestCallback(async (argument: Argument) => {
     if (isUnchangedSinceSaveRef.current) return;
     form.clearErrors();
     clearFormError();
     await run(argument);
-  }
+  });
+  const confirmDiscard = useLatestCallback(discardGuard.confirmDiscard);
 
-  return { ...form, registerField, submit, isSaving: isPending, formError, clearFormError, confirmDiscard };
+  // A stable result lets the fields skip the renders of the screen, such as the one that `useForm` adds on mount.
+  return useMemo(
+    () => ({
+      ...form,
+      registerField,
+      submit,
+      isSaving: isPending,
+      formError,
+      clearFormError,
+      confirmDiscard,
+    }),
+    [form, registerField, submit, isPending, formError, clearFormError, confirmDiscard],
+  );
 }
 
 function createFieldRegistry(): Pick<FormHandle<FieldValues>, 'registerField'> & {

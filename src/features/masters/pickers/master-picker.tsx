@@ -3,6 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { MasterTables } from '@/db/tables/masters';
+import { memoiseField } from '@/features/common/form/memoise-field';
 import { type BoundProps, useFieldBinding } from '@/features/common/form/use-form-field';
 import { FieldButton, type FieldButtonProps } from '@/ui/field-button';
 
@@ -60,9 +61,10 @@ export function MasterField<Table extends ListedTable>(props: MasterFieldProps<T
   );
 }
 
-export function FormMasterField<Values extends FieldValues, Table extends ListedTable>(
-  props: BoundProps<Values, MasterFieldProps<Table>>,
-): ReactNode {
+export const FormMasterField = memoiseField(function FormMasterField<
+  Values extends FieldValues,
+  Table extends ListedTable,
+>(props: BoundProps<Values, MasterFieldProps<Table>>): ReactNode {
   const binding = useFieldBinding<string | null, Values>(props);
   return (
     <MasterField<Table>
@@ -74,4 +76,4 @@ export function FormMasterField<Values extends FieldValues, Table extends Listed
       }}
     />
   );
-}
+});
