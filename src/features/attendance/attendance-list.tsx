@@ -1,6 +1,6 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
-import { type ReactNode, useMemo, useState } from 'react';
+import { memo, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AttendanceDay, SheetWorker } from '@/core/labour/attendance-day';
@@ -33,10 +33,23 @@ function useSheetWorkers(workers: SheetWorker[], { zoneId }: SheetScope): SheetW
   }, [workers, joinedIds]);
 }
 
-export function AttendanceList({ day, scope }: { day: AttendanceDay; scope: SheetScope }): ReactNode {
+export const AttendanceList = memo(function AttendanceList({
+  day,
+  scope,
+}: {
+  day: AttendanceDay;
+  scope: SheetScope;
+}): ReactNode {
   const { t } = useTranslation();
   const [isAddingWorker, setIsAddingWorker] = useState(false);
   const [openWorker, setOpenWorker] = useState<SheetWorker | null>(null);
+  const [sheetDate, setSheetDate] = useState(scope.date);
+  // The date can change under an open sheet, at midnight.
+  if (sheetDate !== scope.date) {
+    setSheetDate(scope.date);
+    setIsAddingWorker(false);
+    setOpenWorker(null);
+  }
   const sheetWorkers = useSheetWorkers(day.workers, scope);
   const isRecovered = useDraftSelector((draft) => draft.isRecovered);
   const hasRows = sheetWorkers.length > 0;
@@ -83,4 +96,4 @@ export function AttendanceList({ day, scope }: { day: AttendanceDay; scope: Shee
       {openWorker && <MarkSheet worker={openWorker} scope={scope} onClose={() => setOpenWorker(null)} />}
     </>
   );
-}
+});
