@@ -58,6 +58,7 @@ export function searchMasters(
   searchText: string,
 ): AnyMaster[] {
   const searchKey = createNameKey(searchText);
+  if (subcategories.length === 0) return records.filter((record) => matchesSearch(record, searchKey));
   return records.flatMap((record) => {
     const children = subcategories.filter(({ categoryId }) => categoryId === record.id);
     if (matchesSearch(record, searchKey)) return [record, ...children];

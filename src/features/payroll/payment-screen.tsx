@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { groupBy } from '@/core/common/group-by';
 import { payPayrollRun } from '@/core/labour/payroll/payments';
-import { getRunDetails, type RunDetails, type RunLine } from '@/core/labour/payroll/run-details';
+import type { RunDetails, RunLine } from '@/core/labour/payroll/run-details';
 import { type AccountWithBalance, listAccountBalances } from '@/core/ledger/balances';
 import { findDefaultAccount } from '@/core/ledger/default-account';
 import { FormScreen } from '@/features/common/form/form-containers';
-import { QueryScreen } from '@/features/common/query-screen';
+import { FallbackScreen } from '@/features/common/query-screen';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { MasterPicker } from '@/features/masters/pickers/master-picker';
 import { Amount } from '@/ui/amount';
@@ -26,22 +26,25 @@ import { VirtualisedList } from '@/ui/virtualised-list';
 
 import { AccountPayouts } from './account-payouts';
 import { PaymentFields } from './payment-fields';
-import { useRunTitle } from './run-queries';
+import { useRunDetails, useRunTitle } from './run-queries';
 import { usePaymentForm } from './use-payment-form';
 
 export function PaymentScreen(): ReactNode {
   const { t } = useTranslation();
   const { runId } = useLocalSearchParams<{ runId: string }>();
-  const query = useCoreQuery(['runPayment', runId], async (context) => ({
-    details: await getRunDetails(context, runId),
+  // The screen of the run, which this one covers, has already loaded it.
+  const runQuery = useRunDetails(runId);
+  const accountsQuery = useCoreQuery(['paymentAccounts'], async (context) => ({
     accounts: await listAccountBalances(context),
     defaultAccountId: (await findDefaultAccount(context))?.id ?? null,
   }));
-  return (
-    <QueryScreen query={query} variant="modal" title={t('payroll.payment.title')}>
-      {(data) => <PaymentForm {...data} />}
-    </QueryScreen>
-  );
+  const failedQuery = [runQuery, accountsQuery].find(({ error }) => error);
+  if (failedQuery || !runQuery.data || !accountsQuery.data) {
+    return (
+      <FallbackScreen query={failedQuery ?? runQuery} variant="modal" title={t('payroll.payment.title')} />
+    );
+  }
+  return <PaymentForm details={runQuery.data} {...accountsQuery.data} />;
 }
 
 type PaymentFormProps = {

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  listReconciliationStatuses,
-  type ReconciliationStatus,
+import type {
+  ReconciliationStatus,
+  TransactionSideStatus,
 } from '@/core/reconciliation/reconciliation-status';
-import { useCoreQuery } from '@/features/common/use-core-query';
 import { Badge } from '@/ui/badge';
 import { ListCard } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
@@ -18,12 +17,9 @@ const STATUS_TINTS: Record<ReconciliationStatus, TintName> = {
 };
 
 /** The reconciliation status of each side of a transaction that counts in a balance. */
-export function ReconciliationStatusCard({ transactionId }: { transactionId: string }): ReactNode {
+export function ReconciliationStatusCard({ sides }: { sides: TransactionSideStatus[] }): ReactNode {
   const { t } = useTranslation();
-  const { data: sides } = useCoreQuery(['reconciliationStatuses', transactionId], (context) =>
-    listReconciliationStatuses(context, transactionId),
-  );
-  if (!sides?.length) return null;
+  if (sides.length === 0) return null;
   return (
     <ListCard>
       {sides.map(({ accountId, accountName, reconciliationStatus: status, reconciledDate: date }) => (

@@ -7,15 +7,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AuditEntry } from '@/core/common/audit';
-import { getAuditTrail } from '@/core/ledger/audit-trail';
-import { useCoreQuery } from '@/features/common/use-core-query';
 import { ListCard } from '@/ui/card';
 import { IconBadge } from '@/ui/icon-badge';
 import { useFormatter } from '@/ui/locale';
-import { QueryView } from '@/ui/query-view';
 import { RowFrame } from '@/ui/row-frame';
 import { SectionHeader } from '@/ui/section-header';
-import { ListSkeleton } from '@/ui/skeleton';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
@@ -55,23 +51,16 @@ function AuditRow({ entry }: { entry: AuditEntry }): ReactNode {
   );
 }
 
-export function AuditTrail({ transactionId }: { transactionId: string }): ReactNode {
+export function AuditTrail({ entries }: { entries: AuditEntry[] }): ReactNode {
   const { t } = useTranslation();
-  const query = useCoreQuery(['auditTrail', transactionId], (context) =>
-    getAuditTrail(context, transactionId),
-  );
   return (
     <>
       <SectionHeader title={t('transactions.detail.auditTitle')} />
-      <QueryView query={query} skeleton={<ListSkeleton rowCount={1} />}>
-        {(entries) => (
-          <ListCard>
-            {entries.map((entry) => (
-              <AuditRow key={entry.id} entry={entry} />
-            ))}
-          </ListCard>
-        )}
-      </QueryView>
+      <ListCard>
+        {entries.map((entry) => (
+          <AuditRow key={entry.id} entry={entry} />
+        ))}
+      </ListCard>
     </>
   );
 }

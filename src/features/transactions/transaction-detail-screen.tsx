@@ -6,8 +6,15 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { AuditEntry } from '@/core/common/audit';
+import type { CoreContext } from '@/core/common/context';
+import { getAuditTrail } from '@/core/ledger/audit-trail';
 import { isOwnedByLabour } from '@/core/ledger/transaction-commands';
 import { findTransactionDetail, type TransactionDetail } from '@/core/ledger/transaction-detail';
+import {
+  listReconciliationStatuses,
+  type TransactionSideStatus,
+} from '@/core/reconciliation/reconciliation-status';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { VoidBanner } from '@/features/common/void-banner';
 import { LabourSourceLink } from '@/features/payroll/labour-source-link';
@@ -31,6 +38,19 @@ import { useTransactionActions } from './use-transaction-actions';
 
 type DetailProps = { transaction: TransactionDetail };
 
+type DetailData = DetailProps & { sides: TransactionSideStatus[]; auditEntries: AuditEntry[] };
+
+/** One query, so that the screen is drawn once and no card moves the others. */
+async function loadDetailData(context: CoreContext, id: string): Promise<DetailData | null> {
+  const transaction = await findTransactionDetail(context, id);
+  if (!transaction) return null;
+  return {
+    transaction,
+    sides: await listReconciliationStatuses(context, id),
+    auditEntries: await getAuditTrail(context, id),
+  };
+}
+
 function Notices({ transaction }: DetailProps): ReactNode {
   const { t } = useTranslation();
   const openReview = (): void => router.navigate({ pathname: '/duplicates', params: { id: transaction.id } });
@@ -50,7 +70,7 @@ function Notices({ transaction }: DetailProps): ReactNode {
   );
 }
 
-function DetailContent({ transaction }: DetailProps): ReactNode {
+function DetailContent({ transaction, sides, auditEntries }: DetailData): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { confirmAndVoid, isPending } = useTransactionActions();
@@ -70,8 +90,8 @@ function DetailContent({ transaction }: DetailProps): ReactNode {
           ({ label, value }) => value !== null && <KeyValueRow key={label} label={label} value={value} />,
         )}
       </ListCard>
-      <ReconciliationStatusCard transactionId={transaction.id} />
-      <AuditTrail transactionId={transaction.id} />
+      <ReconciliationStatusCard sides={sides} />
+      <AuditTrail entries={auditEntries} />
       {transaction.status === 'active' && (
         <Button
           variant="danger"
@@ -119,16 +139,15 @@ function DetailFooter({ transaction }: DetailProps): ReactNode {
 export function TransactionDetailScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useCoreQuery(['transaction', id], (context) => findTransactionDetail(context, id));
+  const query = useCoreQuery(['transaction', id], (context) => loadDetailData(context, id));
+  const transaction = query.data?.transaction;
   return (
     <Screen
-      title={query.data ? t(`transactions.types.${query.data.type}`) : t('transactions.detail.title')}
-      footer={query.data && <DetailFooter transaction={query.data} />}
+      title={transaction ? t(`transactions.types.${transaction.type}`) : t('transactions.detail.title')}
+      footer={transaction && <DetailFooter transaction={transaction} />}
     >
       <QueryView query={query}>
-        {(transaction) =>
-          transaction ? <DetailContent transaction={transaction} /> : <MissingTransaction />
-        }
+        {(data) => (data ? <DetailContent {...data} /> : <MissingTransaction />)}
       </QueryView>
     </Screen>
   );

@@ -1,8 +1,9 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getMonthRange } from '@/core/common/date-range';
-import { getWorkerStatement } from '@/core/labour/worker-statement';
+import { type DateRange, getMonthRange } from '@/core/common/date-range';
+import { getWorkerStatement, type WorkerStatement } from '@/core/labour/worker-statement';
 import { MonthStepper } from '@/features/common/month-stepper';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { ExtraPayRow } from '@/features/extra-pay/extra-pay-row';
@@ -20,10 +21,14 @@ import { StatementRow } from './statement-row';
 
 const CALENDAR_HEIGHT = 330;
 
-/** One month of a worker: the calendar, what they earned, and their payroll, advances and payments. */
-export function WorkerMonth({ personId }: { personId: string }): ReactNode {
-  const { t } = useTranslation();
-  const latestDate = useLatestEntryDate();
+type WorkerMonthState = {
+  selectedMonth: DateRange;
+  setSelectedMonth: (month: DateRange) => void;
+  query: UseQueryResult<WorkerStatement & { month: DateRange }>;
+};
+
+/** Called by the screen, so that the month loads together with the worker. */
+export function useWorkerMonth(personId: string): WorkerMonthState {
   const [selectedMonth, setSelectedMonth] = useState(getMonthRange(useToday()));
   const query = useCoreQuery(
     ['workerMonth', personId, selectedMonth],
@@ -33,6 +38,18 @@ export function WorkerMonth({ personId }: { personId: string }): ReactNode {
     }),
     { keepsPreviousData: true },
   );
+  return { selectedMonth, setSelectedMonth, query };
+}
+
+/** One month of a worker: the calendar, what they earned, and their payroll, advances and payments. */
+export function WorkerMonth({
+  personId,
+  selectedMonth,
+  setSelectedMonth,
+  query,
+}: WorkerMonthState & { personId: string }): ReactNode {
+  const { t } = useTranslation();
+  const latestDate = useLatestEntryDate();
   return (
     <>
       <MonthStepper latestDate={latestDate} month={selectedMonth} onChange={setSelectedMonth} />

@@ -10,18 +10,18 @@ import { getWorkerBalance } from '@/core/labour/worker-balance';
 import { findMaster, requireMaster } from '@/core/masters/master-records';
 import { getPersonLabel } from '@/core/masters/people';
 import { getWorkerAdvancesHref } from '@/features/advances/advance-hrefs';
+import { FallbackScreen } from '@/features/common/query-screen';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { getExtraPayEditorHref } from '@/features/labour/labour-href';
 import { getMasterEditorHref } from '@/features/masters/master-routes';
 import { WageHistory } from '@/features/wages/wage-history';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
-import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { EqualColumns } from '@/ui/stack';
 
 import { BalanceCard } from './balance-card';
-import { WorkerMonth } from './worker-month';
+import { useWorkerMonth, WorkerMonth } from './worker-month';
 
 export function WorkerScreen(): ReactNode {
   const { t } = useTranslation();
@@ -35,39 +35,38 @@ export function WorkerScreen(): ReactNode {
       balance: await getWorkerBalance(context, personId),
     };
   });
-  const person = query.data?.person;
+  const month = useWorkerMonth(personId);
+  if (!query.data || query.error || month.query.isPending) {
+    return <FallbackScreen query={query} title={t('labour.worker')} />;
+  }
+
+  const { person, zone, rates, balance } = query.data;
   const openEditor = (): void => router.navigate(getMasterEditorHref('people', { id: personId }));
   return (
     <Screen
-      title={person ? getPersonLabel(person) : t('labour.worker')}
-      subtitle={person?.isArchived ? t('common.archived') : query.data?.zone?.name}
-      headerRight={person && <Chip icon={Pencil} label={t('common.edit')} onPress={openEditor} />}
+      title={getPersonLabel(person)}
+      subtitle={person.isArchived ? t('common.archived') : zone?.name}
+      headerRight={<Chip icon={Pencil} label={t('common.edit')} onPress={openEditor} />}
     >
-      <QueryView query={query}>
-        {({ rates, balance }) => (
-          <>
-            {rates.length === 0 && <WageHistory personId={personId} rates={rates} />}
-            <BalanceCard balance={balance} />
-            <EqualColumns>
-              <Button
-                variant="secondary"
-                icon={HandCoins}
-                label={t('workers.advances')}
-                onPress={() => router.navigate(getWorkerAdvancesHref(personId))}
-              />
-              <Button
-                variant="secondary"
-                icon={Plus}
-                label={t('extraPay.title')}
-                accessibilityLabel={t('extraPay.add')}
-                onPress={() => router.navigate(getExtraPayEditorHref({ personId }))}
-              />
-            </EqualColumns>
-            <WorkerMonth personId={personId} />
-            {rates.length > 0 && <WageHistory personId={personId} rates={rates} />}
-          </>
-        )}
-      </QueryView>
+      {rates.length === 0 && <WageHistory personId={personId} rates={rates} />}
+      <BalanceCard balance={balance} />
+      <EqualColumns>
+        <Button
+          variant="secondary"
+          icon={HandCoins}
+          label={t('workers.advances')}
+          onPress={() => router.navigate(getWorkerAdvancesHref(personId))}
+        />
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label={t('extraPay.title')}
+          accessibilityLabel={t('extraPay.add')}
+          onPress={() => router.navigate(getExtraPayEditorHref({ personId }))}
+        />
+      </EqualColumns>
+      <WorkerMonth personId={personId} {...month} />
+      {rates.length > 0 && <WageHistory personId={personId} rates={rates} />}
     </Screen>
   );
 }

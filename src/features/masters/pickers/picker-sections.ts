@@ -58,7 +58,10 @@ export function createPickerSections(
 ): MasterSection[] {
   const records = data.records.filter((record) => isSelectable(record, filter));
   const subcategories = data.subcategories.filter((record) => isSelectable(record, filter));
-  const recordsById = new Map(records.map((record) => [record.id, record]));
+  const recentIds = new Set(data.recentIds);
+  const recordsById = new Map(
+    records.filter(({ id }) => recentIds.has(id)).map((record) => [record.id, record]),
+  );
   const recentRecords = data.recentIds.flatMap((id) => recordsById.get(id) ?? []).slice(0, MAX_RECENT_COUNT);
   const otherRecords = records.filter((record) => !recentRecords.includes(record));
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -16,7 +16,10 @@ import { type BalanceProps, useBalanceAfter } from './use-balance-after';
 const CHARACTER_WIDTH_EM = 0.6;
 const FONT_SIZES = { regular: 48, compact: 38 };
 
-export function AmountDisplay({ isCompact, ...props }: BalanceProps & { isCompact: boolean }): ReactNode {
+export const AmountDisplay = memo(function AmountDisplay({
+  isCompact,
+  ...props
+}: BalanceProps & { isCompact: boolean }): ReactNode {
   const { t } = useTranslation();
   const currency = useCurrency();
   const { width } = useWindowDimensions();
@@ -67,4 +70,4 @@ export function AmountDisplay({ isCompact, ...props }: BalanceProps & { isCompac
       </Text>
     </View>
   );
-}
+});

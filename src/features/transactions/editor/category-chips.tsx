@@ -3,10 +3,8 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listSuggestedCategories } from '@/core/ledger/recent-masters';
 import type { CategoryType } from '@/db/tables/masters';
 import { useFormField } from '@/features/common/form/use-form-field';
-import { useCoreQuery } from '@/features/common/use-core-query';
 import { useMasters } from '@/features/masters/master-queries';
 import { CategoryPicker, type CategorySelection } from '@/features/masters/pickers/category-picker';
 import { getCategoryIcon } from '@/ui/category-badge';
@@ -15,6 +13,7 @@ import { ChipBar } from '@/ui/chip-bar';
 import { FieldFrame } from '@/ui/field-frame';
 import { Column, Row } from '@/ui/stack';
 
+import { useSuggestedCategories } from './editor-queries';
 import type { EditorProps, EditorValues } from './editor-values';
 
 const SUGGESTION_COUNT = 4;
@@ -26,7 +25,7 @@ export function CategoryChips({ form, categoryType, isCompact }: CategoryChipsPr
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { viewRef, ...category } = useFormField<string | null, EditorValues>(form, 'categoryId');
   const subcategory = useFormField<string | null, EditorValues>(form, 'subcategoryId');
-  const { data: allSuggestions = [] } = useCoreQuery(['suggestedCategories'], listSuggestedCategories);
+  const { data: allSuggestions = [] } = useSuggestedCategories();
   const selectedCategory = useMasters('categories').data?.find(({ id }) => id === category.value);
   const subcategories = (useMasters('subcategories').data ?? []).filter(
     ({ id, categoryId, isArchived }) =>

@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react';
+import { memo, Children, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -66,7 +66,10 @@ function FieldGrid({ isCompact, children }: { isCompact: boolean; children: Reac
   );
 }
 
-export function EditorFields({ isCompact, ...props }: BalanceProps & { isCompact: boolean }): ReactNode {
+export const EditorFields = memo(function EditorFields({
+  isCompact,
+  ...props
+}: BalanceProps & { isCompact: boolean }): ReactNode {
   const { t } = useTranslation();
   const { form } = props;
   const type = useWatch({ control: form.control, name: 'type' });
@@ -112,4 +115,4 @@ export function EditorFields({ isCompact, ...props }: BalanceProps & { isCompact
       </FieldGrid>
     </>
   );
-}
+});

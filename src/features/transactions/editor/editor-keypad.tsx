@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
@@ -17,7 +17,7 @@ import type { SaveOptions } from './use-checked-form';
 type EditorKeypadProps = { form: CommandForm<EditorValues, SaveOptions>; isNew: boolean };
 
 /** The amount keypad and the Save buttons. */
-export function EditorKeypad({ form, isNew }: EditorKeypadProps): ReactNode {
+export const EditorKeypad = memo(function EditorKeypad({ form, isNew }: EditorKeypadProps): ReactNode {
   const { t } = useTranslation();
   const currency = useCurrency();
   const type = useWatch({ control: form.control, name: 'type' });
@@ -55,4 +55,4 @@ export function EditorKeypad({ form, isNew }: EditorKeypadProps): ReactNode {
       </Row>
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -9,9 +9,9 @@ import { AdvanceEditor } from '@/features/advances/advance-editor-screen';
 import { LabourTransactionEditor } from '@/features/advances/labour-transaction-editor';
 import { SettlementEditor } from '@/features/advances/settlement-editor-screen';
 import { FormErrorBanner } from '@/features/common/form/form-containers';
+import { FallbackScreen } from '@/features/common/query-screen';
 import { useCoreQuery } from '@/features/common/use-core-query';
 import { useCurrency } from '@/ui/locale';
-import { QueryView } from '@/ui/query-view';
 import { Screen } from '@/ui/screen';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { useIsWindowTall } from '@/ui/use-is-window-tall';
@@ -21,12 +21,13 @@ import { AmountDisplay } from './amount-display';
 import { DuplicatePrompt } from './duplicate-prompt';
 import { EditorFields } from './editor-fields';
 import { EditorKeypad } from './editor-keypad';
+import { useAreFieldsLoaded } from './editor-queries';
 import { EditorSkeleton } from './editor-skeleton';
 import { type EditorProps, type EditorRouteParams, type EditorState, loadEditorState } from './editor-values';
 import { type LabourEntry, useLabourCategory } from './use-labour-category';
 import { useTransactionForm } from './use-transaction-form';
 
-function TypeControl({ form }: EditorProps): ReactNode {
+const TypeControl = memo(function TypeControl({ form }: EditorProps): ReactNode {
   const { t } = useTranslation();
   const type = useWatch({ control: form.control, name: 'type' });
 
@@ -46,7 +47,7 @@ function TypeControl({ form }: EditorProps): ReactNode {
       onChange={changeType}
     />
   );
-}
+});
 
 type TransactionEditorProps = {
   title: string;
@@ -85,6 +86,7 @@ function TransactionEditor({ title, state, onChooseLabourCategory }: Transaction
 export function TransactionEditorScreen(): ReactNode {
   const { t } = useTranslation();
   const currency = useCurrency();
+  const areFieldsLoaded = useAreFieldsLoaded();
   const params = useLocalSearchParams<EditorRouteParams>();
   const query = useCoreQuery(['transactionEditor', params], (context) =>
     loadEditorState(context, params, currency),
@@ -97,13 +99,14 @@ export function TransactionEditorScreen(): ReactNode {
   if (editedTransaction && isOwnedByLabour(editedTransaction)) {
     return <LabourTransactionEditor title={title} transaction={editedTransaction} />;
   }
-  if (query.data)
+  if (query.data && areFieldsLoaded)
     return <TransactionEditor title={title} state={query.data} onChooseLabourCategory={setLabourEntry} />;
-  return (
-    <Screen variant="modal" title={title}>
-      <QueryView query={query} skeleton={<EditorSkeleton />}>
-        {() => <MissingTransaction />}
-      </QueryView>
-    </Screen>
-  );
+  if (query.data === null && !query.error) {
+    return (
+      <Screen variant="modal" title={title}>
+        <MissingTransaction />
+      </Screen>
+    );
+  }
+  return <FallbackScreen variant="modal" title={title} query={query} skeleton={<EditorSkeleton />} />;
 }

@@ -2,11 +2,10 @@ import { useWatch } from 'react-hook-form';
 
 import { type Money, parseMoney } from '@/core/common/money';
 import { getBalanceEffect } from '@/core/ledger/balance-effect';
-import { listAccountBalances } from '@/core/ledger/balances';
 import type { Transaction } from '@/db/tables/ledger';
-import { useCoreQuery } from '@/features/common/use-core-query';
 import { useCurrency } from '@/ui/locale';
 
+import { useAccountBalances } from './editor-queries';
 import type { EditorProps } from './editor-values';
 
 export type BalanceProps = EditorProps & { editedTransaction: Transaction | null };
@@ -21,7 +20,7 @@ export function useBalanceAfter(
     control: form.control,
     name: ['type', 'date', 'amount', 'accountId', 'toAccountId'],
   });
-  const { data: accounts } = useCoreQuery(['accountBalances'], (context) => listAccountBalances(context));
+  const { data: accounts } = useAccountBalances();
   const selectedId = field === 'accountId' ? accountId : toAccountId;
   const account = accounts?.find(({ id }) => id === selectedId);
   if (!account) return null;
