@@ -28,6 +28,13 @@ export function interceptStatements(
   };
 }
 
+/** Holds every statement of `connection` until the returned function is called. */
+export function pauseStatements(connection: InterceptedConnection): () => void {
+  const { promise, resolve } = Promise.withResolvers<void>();
+  connection.interceptor = (_sql, execute) => promise.then(execute);
+  return resolve;
+}
+
 /** A real SQLite connection that passes each statement through `interceptor` while one is set. */
 export function openInterceptedConnection(path?: string): InterceptedConnection {
   const connection: InterceptedConnection = {

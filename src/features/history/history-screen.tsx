@@ -7,10 +7,8 @@ import { useTranslation } from 'react-i18next';
 import type { TransactionFilter } from '@/core/ledger/transaction-filter';
 import { useDebouncedValue } from '@/features/common/use-debounced-value';
 import { HistoryExportButton } from '@/features/export/history-export-button';
-import { NoTransactions } from '@/features/transactions/no-transactions';
 import { Chip } from '@/ui/chip';
 import { ChipBar } from '@/ui/chip-bar';
-import { NoMatchState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
 import { SearchField, type SearchFieldProps } from '@/ui/search-field';
 
@@ -69,10 +67,7 @@ function History({ variant, title, initialFilter = {} }: HistoryProps): ReactNod
       toolbar={toolbar}
       isScrollable={false}
     >
-      <HistoryList
-        filter={appliedFilter}
-        emptyState={isNarrowed ? <NoMatchState onClear={clearFilters} /> : <NoTransactions />}
-      />
+      <HistoryList filter={appliedFilter} isNarrowed={isNarrowed} onClearFilters={clearFilters} />
       {isSheetOpen && (
         <FilterSheet filter={filter} onChange={setFilter} onClose={() => setIsSheetOpen(false)} />
       )}

@@ -1,10 +1,9 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getHistorySummary } from '@/core/ledger/history';
-import type { TransactionFilter } from '@/core/ledger/transaction-filter';
-import { useCoreQuery } from '@/features/common/use-core-query';
+import type { HistorySummary } from '@/core/ledger/history';
 import { Amount } from '@/ui/amount';
 import { Card, Divider } from '@/ui/card';
 import { KeyValueRow } from '@/ui/key-value-row';
@@ -15,15 +14,8 @@ import { SplitLine } from '@/ui/split-line';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
-export function HistorySummaryCard({ filter }: { filter: TransactionFilter }): ReactNode {
+export function HistorySummaryCard({ query }: { query: UseQueryResult<HistorySummary> }): ReactNode {
   const { t } = useTranslation();
-  const query = useCoreQuery(
-    ['history', filter, 'summary'],
-    (context) => getHistorySummary(context, filter),
-    {
-      keepsPreviousData: true,
-    },
-  );
   return (
     <QueryView query={query} skeleton={<ListSkeleton rowCount={1} />} isPadded>
       {({ transactionCount, inflow, outflow, openingBalance, total }) => (

@@ -15,7 +15,7 @@ import {
   insertTransaction,
   insertZone,
 } from '@test/support/factories';
-import { openInterceptedConnection } from '@test/support/intercepted-connection';
+import { openInterceptedConnection, pauseStatements } from '@test/support/intercepted-connection';
 import { navigateBack, renderApp } from '@test/support/render-app';
 import { createTestContext } from '@test/support/test-context';
 
@@ -176,6 +176,21 @@ describe('History', () => {
     await pressControl(user, 'Clear filters');
 
     expect(await screen.findByRole('button', { name: /^Fuel/ })).toBeOnTheScreen();
+  });
+
+  test('does not report empty books while a cleared search reloads', async () => {
+    await insertExpense(context, { categoryId: fuel.id });
+    const { user } = await renderApp(context, { url: '/history' });
+    await user.paste(await screen.findByRole('searchbox'), 'gearbox');
+    await screen.findByText('Nothing matches');
+    const resumeStatements = pauseStatements(connection);
+
+    await pressControl(user, 'Clear filters');
+    await waitFor(() => expect(screen.queryByText('Nothing matches')).not.toBeOnTheScreen());
+
+    expect(screen.queryByText('No transactions yet')).not.toBeOnTheScreen();
+    resumeStatements();
+    await screen.findByRole('button', { name: /^Fuel/ });
   });
 
   test('shows progress until a search has finished', async () => {
