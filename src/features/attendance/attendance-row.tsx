@@ -3,10 +3,12 @@ import Clock from 'lucide-react-native/icons/clock';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import type { SheetWorker } from '@/core/labour/attendance-day';
 import { applyStatus, isMarkedInOtherZone } from '@/core/labour/attendance-sheet';
 import { formatHours } from '@/core/labour/format-work';
+import type { AttendanceStatus } from '@/db/tables/labour';
 import { getWorkerHref } from '@/features/labour/labour-href';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
@@ -30,6 +32,33 @@ type AttendanceRowProps = {
   onOpenMark: (worker: SheetWorker) => void;
 };
 
+type WorkerButtonProps = { personId: string; name: string; details: string; hasWage: boolean };
+
+const WorkerButton = memo(function WorkerButton({
+  personId,
+  name,
+  details,
+  hasWage,
+}: WorkerButtonProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={name}
+      onPress={() => router.navigate(getWorkerHref(personId))}
+      style={styles.identity}
+    >
+      <Avatar name={name} />
+      <View style={styles.fill}>
+        <Text variant="bodyStrong">{name}</Text>
+        <Text variant="secondary" color={hasWage ? 'textSecondary' : 'warning'}>
+          {details}
+        </Text>
+      </View>
+    </Touchable>
+  );
+});
+
+/** Its larger parts are memoised, because a change of date renders every row. */
 export const AttendanceRow = memo(function AttendanceRow(props: AttendanceRowProps): ReactNode {
   const { worker, scope, onOpenMark } = props;
   const { t } = useTranslation();
@@ -43,22 +72,18 @@ export const AttendanceRow = memo(function AttendanceRow(props: AttendanceRowPro
   const wageText = rate ? t(wageKey, { amount: rate.dailyWage }) : t('wages.none');
   const hoursText =
     mark.overtimeMinutes > 0 && t('attendance.hours', { hours: formatHours(mark.overtimeMinutes) });
+  const selectStatus = useLatestCallback((status: AttendanceStatus) =>
+    status === mark.status ? onOpenMark(worker) : setMark(applyStatus(mark, status, zoneId)),
+  );
   return (
     <Card style={styles.card}>
       <Row>
-        <Touchable
-          aria-label={name}
-          onPress={() => router.navigate(getWorkerHref(worker.personId))}
-          style={styles.identity}
-        >
-          <Avatar name={name} />
-          <View style={styles.fill}>
-            <Text variant="bodyStrong">{name}</Text>
-            <Text variant="secondary" color={rate ? 'textSecondary' : 'warning'}>
-              {[wageText, zoneName].filter(Boolean).join(' · ')}
-            </Text>
-          </View>
-        </Touchable>
+        <WorkerButton
+          personId={worker.personId}
+          name={name}
+          details={[wageText, zoneName].filter(Boolean).join(' · ')}
+          hasWage={rate !== null}
+        />
         {isReadOnly && hoursText && <Badge tint="green" label={`+${hoursText}`} />}
         {!isReadOnly && !isInOtherZone && (
           <Chip
@@ -85,14 +110,7 @@ export const AttendanceRow = memo(function AttendanceRow(props: AttendanceRowPro
           )}
         </Row>
       ) : (
-        <StatusButtons
-          workerName={name}
-          value={mark.status}
-          isReadOnly={isReadOnly}
-          onPress={(status) =>
-            status === mark.status ? onOpenMark(worker) : setMark(applyStatus(mark, status, zoneId))
-          }
-        />
+        <StatusButtons workerName={name} value={mark.status} isReadOnly={isReadOnly} onPress={selectStatus} />
       )}
     </Card>
   );

@@ -33,7 +33,6 @@ export function AttendanceSegment(): ReactNode {
     async (context) => ({
       ...(await getAttendanceDay(context, date)),
       zones: await listMasters(context, 'zones'),
-      date,
     }),
     { keepsPreviousData: true },
   );

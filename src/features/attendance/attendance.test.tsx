@@ -6,6 +6,7 @@ import { deleteMaster } from '@/core/masters/master-lifecycle';
 import { backgroundApp } from '@test/support/app-state';
 import { insertZone } from '@test/support/factories';
 import { pickDate } from '@test/support/fake-date-picker';
+import { openInterceptedConnection, pauseStatements } from '@test/support/intercepted-connection';
 import { insertAttendance, insertWorker } from '@test/support/labour-factories';
 import { insertAdvance } from '@test/support/payroll-factories';
 import { navigateTo, renderApp } from '@test/support/render-app';
@@ -147,6 +148,34 @@ describe('attendance sheet', () => {
     expect(await findButton('Today, 1 May')).toBeOnTheScreen();
   });
 
+  test('closes the sheet of a mark when the day changes under it', async () => {
+    const { context } = await createFarm();
+    const { user } = await renderApp(context, { url: '/labour' });
+    await user.press(await findButton('Ramesh: Overtime'));
+    await findRadio('2 h');
+
+    await backgroundApp(context.clock, 24 * 60);
+
+    await findButton('Today, 1 May');
+    await waitFor(() => expect(screen.queryByRole('radio', { name: '2 h' })).not.toBeOnTheScreen());
+  });
+
+  test('offers no row of the previous date while another date loads', async () => {
+    const connection = openInterceptedConnection();
+    const context = await createTestContext({}, connection);
+    await insertWorker(context, { name: 'Ramesh' });
+    const { user } = await renderApp(context, { url: '/labour' });
+    await findRadio('Ramesh: Present');
+    const resumeStatements = pauseStatements(connection);
+
+    await user.press(await findButton('Previous day'));
+
+    await findButton(/^Yesterday/);
+    expect(screen.queryByRole('radio', { name: 'Ramesh: Present' })).not.toBeOnTheScreen();
+    resumeStatements();
+    await findRadio('Ramesh: Present');
+  });
+
   test('moves a worker who is marked in another zone on request', async () => {
     const { context, north, river, ramesh } = await createFarm();
     await insertAttendance(context, ramesh.id, '2026-04-30', { zoneId: river.id });
@@ -196,7 +225,7 @@ describe('attendance sheet', () => {
     expect(screen.getByText('₹400 a day')).toBeOnTheScreen();
   });
 
-  test('marking one worker of 500 re-renders only that row and the count', async () => {
+  test('marking one worker of 500 re-renders only the controls of that row and the count', async () => {
     const context = await createTestContext();
     for (let index = 100; index < 600; index += 1) {
       await insertWorker(context, { name: `Worker ${index}`, dailyWage: null });
@@ -208,7 +237,7 @@ describe('attendance sheet', () => {
 
     await user.press(statusButton);
 
-    const rowTexts = ['W1', 'Worker 101', 'No wage', 'Overtime', 'Present', 'Half day', 'Absent', 'Leave'];
+    const rowTexts = ['Overtime', 'Present', 'Half day', 'Absent', 'Leave'];
     const countTexts = ['1 of 500 marked', '499 unmarked · ₹0 earned', 'Save day'];
     expect(mockRecordText.mock.calls.flat()).toEqual([...rowTexts, ...countTexts]);
   });

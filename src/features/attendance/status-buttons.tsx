@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -18,7 +18,12 @@ type StatusButtonsProps = {
 };
 
 /** Not built from Touchable, which would fade the selected status of a read-only row. */
-export function StatusButtons({ workerName, value, isReadOnly, onPress }: StatusButtonsProps): ReactNode {
+export const StatusButtons = memo(function StatusButtons({
+  workerName,
+  value,
+  isReadOnly,
+  onPress,
+}: StatusButtonsProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, tints } = useTheme();
@@ -56,7 +61,7 @@ export function StatusButtons({ workerName, value, isReadOnly, onPress }: Status
       })}
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors, radius }) => ({
   group: { flexDirection: 'row', gap: 6 },
