@@ -8,6 +8,7 @@ import { createAprilFarm } from '@test/support/april-farm';
 import { createAprilFarmWithLabour } from '@test/support/april-labour';
 import { pressControl } from '@test/support/editor-steps';
 import { createWritableFile } from '@test/support/fake-files';
+import { openInterceptedConnection, pauseStatements } from '@test/support/intercepted-connection';
 import { insertAttendance, insertWorker } from '@test/support/labour-factories';
 import { navigateBack, navigateTo, renderApp } from '@test/support/render-app';
 import { insertManyExpenses } from '@test/support/report-helpers';
@@ -123,6 +124,21 @@ test('a report that is too long to print offers CSV', async () => {
   await waitFor(() =>
     expect(services.shareSheet.sharedFiles[0]?.name).toBe('account-statement-2026-04-30.csv'),
   );
+});
+
+test('the category report shows a spinner until a new grouping has loaded', async () => {
+  const connection = openInterceptedConnection();
+  const context = await createTestContext({}, connection);
+  await insertManyExpenses(context, 1);
+  const { user } = await renderReport(context, { kind: 'incomeExpense' });
+  await screen.findByRole('tab', { name: 'Zone' });
+  const resumeStatements = pauseStatements(connection);
+
+  await pressControl(user, 'Zone', 'tab');
+
+  expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
+  resumeStatements();
+  await waitFor(() => expect(screen.queryByLabelText('Loading')).not.toBeOnTheScreen());
 });
 
 describe('progress', () => {
