@@ -59,6 +59,19 @@ describe('editor', () => {
     expect(screen.getByLabelText('Amount: ₹1,200')).toBeOnTheScreen();
   });
 
+  test('saves although the suggested categories cannot be read', async () => {
+    connection.interceptor = (source, execute) =>
+      source.includes('select "categoryId"')
+        ? Promise.reject(new Error('simulated read failure'))
+        : execute();
+    const { user } = await openFilledEditor();
+
+    await pressControl(user, 'Save expense');
+
+    await screen.findByText('Transaction saved');
+    expect(await listRows()).toHaveLength(1);
+  });
+
   test('keeps the date and clears the amount for the next entry', async () => {
     const { user } = await openFilledEditor('&date=2026-04-02');
 

@@ -36,7 +36,7 @@ export function WorkerScreen(): ReactNode {
     };
   });
   const month = useWorkerMonth(personId);
-  if (!query.data || query.error || month.query.isPending) {
+  if (!query.data || query.error || (month.query.isPending && !month.query.isFetched)) {
     return <FallbackScreen query={query} title={t('labour.worker')} />;
   }
 

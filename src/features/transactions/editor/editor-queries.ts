@@ -22,5 +22,6 @@ export function useAreFieldsLoaded(): boolean {
     useMasters('categories'),
     useMasters('subcategories'),
   ];
-  return queries.every(({ isPending }) => !isPending);
+  // A failed query is pending again while it is retried, which must not unmount the form.
+  return queries.every(({ isFetched }) => isFetched);
 }
