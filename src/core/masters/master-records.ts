@@ -8,6 +8,8 @@ import { insertRows } from '@/db/insert-rows';
 import type { AuditAction } from '@/db/tables/audit';
 import type { Master, MasterTable, MasterTables } from '@/db/tables/masters';
 
+import { listPeople } from './list-people';
+
 /** The columns of a master that its save function supplies. */
 export type MasterValues<Table extends MasterTable> = Omit<MasterTables[Table], keyof Master> & {
   name: string;
@@ -45,6 +47,7 @@ export async function listMasters<Table extends MasterTable>(
   context: CoreContext,
   table: Table,
 ): Promise<MasterTables[Table][]> {
+  if (table === 'people') return (await listPeople(context)) as MasterTables[Table][];
   const query = getMasterDatabase(context)
     .selectFrom(table as MasterTable)
     .selectAll()
