@@ -14,8 +14,12 @@ import { SplitLine } from '@/ui/split-line';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
+const HIDDEN_STYLE = { opacity: 0 };
+
 export function HistorySummaryCard({ query }: { query: UseQueryResult<HistorySummary> }): ReactNode {
   const { t } = useTranslation();
+  // The figures of the previous filter are hidden. They stay mounted, so that the rows below do not move.
+  const isStale = query.isPlaceholderData;
   return (
     <QueryView query={query} skeleton={<ListSkeleton rowCount={1} />} isPadded>
       {({ transactionCount, inflow, outflow, openingBalance, total }) => (
@@ -23,26 +27,30 @@ export function HistorySummaryCard({ query }: { query: UseQueryResult<HistorySum
           <View testID="history-total">
             <SplitLine
               end={
-                query.isPlaceholderData ? (
+                isStale ? (
                   <Spinner />
                 ) : (
                   <Amount amount={total} size="tile" isSigned={openingBalance === null} />
                 )
               }
             >
-              <Text variant="bodyStrong">{t('history.count', { count: transactionCount })}</Text>
+              <Text variant="bodyStrong">
+                {isStale ? t('history.totalling') : t('history.count', { count: transactionCount })}
+              </Text>
             </SplitLine>
           </View>
-          <Row isWrapping justify="space-between" style={{ rowGap: 0 }}>
-            <Text variant="secondary">{t('history.inflow', { amount: inflow })}</Text>
-            <Text variant="secondary">{t('history.outflow', { amount: outflow })}</Text>
-          </Row>
-          {openingBalance !== null && (
-            <Column gap="sm" style={{ marginTop: 6 }}>
-              <Divider />
-              <KeyValueRow label={t('history.openingBalance')} value={<Amount amount={openingBalance} />} />
-            </Column>
-          )}
+          <Column gap="sm" aria-hidden={isStale} style={isStale && HIDDEN_STYLE}>
+            <Row isWrapping justify="space-between" style={{ rowGap: 0 }}>
+              <Text variant="secondary">{t('history.inflow', { amount: inflow })}</Text>
+              <Text variant="secondary">{t('history.outflow', { amount: outflow })}</Text>
+            </Row>
+            {openingBalance !== null && (
+              <>
+                <Divider />
+                <KeyValueRow label={t('history.openingBalance')} value={<Amount amount={openingBalance} />} />
+              </>
+            )}
+          </Column>
         </Card>
       )}
     </QueryView>

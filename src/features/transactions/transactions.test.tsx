@@ -222,6 +222,24 @@ describe('History', () => {
     await waitFor(() => expect(screen.queryByLabelText('Loading')).not.toBeOnTheScreen());
   });
 
+  test('shows no figure of the previous filter while the totals of a search load', async () => {
+    await insertExpense(context, { amount: 300_00, note: 'Diesel' });
+    await insertExpense(context, { amount: 50_00, note: 'Rope' });
+    const { user } = await renderApp(context, { url: '/history' });
+    await screen.findByText('Out ₹350.00');
+    const { promise: totalsReady, resolve: resumeTotals } = Promise.withResolvers();
+    connection.interceptor = (source, execute) =>
+      source.includes('transactionCount') ? totalsReady.then(execute) : execute();
+
+    await user.paste(screen.getByRole('searchbox'), 'diesel');
+    await waitFor(() => expect(screen.queryByRole('button', { name: /Rope/ })).not.toBeOnTheScreen());
+
+    expect(screen.queryByText('2 transactions')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Out ₹350.00')).not.toBeOnTheScreen();
+    resumeTotals();
+    await screen.findByText('Out ₹300.00');
+  });
+
   test('totals the same as the Dashboard tile that opened it', async () => {
     await insertExpense(context, { amount: 300_00 });
     await insertExpense(context, { amount: 1_00, date: '2026-03-31' });

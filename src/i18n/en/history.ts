@@ -6,6 +6,7 @@ export const history = {
   any: 'Any',
   count_one: '{{count}} transaction',
   count_other: '{{count}} transactions',
+  totalling: 'Adding up…',
   inflow: 'In {{amount, money}}',
   outflow: 'Out {{amount, money}}',
   openingBalance: 'Opening balance',

@@ -1,4 +1,4 @@
-import { memo, Children, type ReactNode } from 'react';
+import { Children, memo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
