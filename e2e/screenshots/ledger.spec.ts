@@ -22,6 +22,16 @@ test('dashboard', async ({ app }) => {
   await app.capture('duplicates-empty');
 });
 
+test('history during a swipe', async ({ app, page }) => {
+  await app.open('/history', { sample: 'farm' });
+  const row = page.getByRole('button', { name: /^Milk sales/ }).first();
+  await row.hover({ position: { x: 300, y: 20 } });
+  const { y } = await row.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(100, y + 20, { steps: 12 });
+  await app.capture('history-swipe');
+});
+
 test('history and detail', async ({ app, page }) => {
   await app.open('/history', { sample: 'farm' });
   await page.getByTestId('history-total').waitFor();

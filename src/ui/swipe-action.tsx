@@ -37,7 +37,9 @@ export function SwipeAction({ label, icon, color, onSwipe, children }: SwipeActi
   // A new configuration would be sent to the native handler each time the list recycles the row.
   const gestureConfig = useMemo(
     (): PanGestureConfig => ({
-      activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+      activeOffsetX: -ACTIVATION_DISTANCE,
+      // On iOS, a drag to the right is the gesture that goes back.
+      failOffsetX: ACTIVATION_DISTANCE,
       onActivate: () => {
         'worklet';
         scheduleOnRN(setHasBeenDragged, true);
