@@ -80,7 +80,8 @@ export function AttendanceSegment(): ReactNode {
         }
       >
         {(loadedDay) => (
-          <View aria-hidden={isStale} style={isStale ? STALE_LIST_STYLE : LIST_STYLE}>
+          // A collapsed view would be created for `isStale`, which moves the native list to another parent.
+          <View collapsable={false} aria-hidden={isStale} style={isStale ? STALE_LIST_STYLE : LIST_STYLE}>
             <AttendanceList key={scope.zoneId} day={loadedDay} scope={scope} />
           </View>
         )}
