@@ -11,7 +11,7 @@ import {
 import { getOrganisation } from '@/core/settings/organisation';
 import type { Organisation } from '@/db/tables/settings';
 
-import type { RowBatch } from './document/check-rows';
+import { checkRows, type RowBatch } from './document/check-rows';
 import {
   BACKUP_FORMAT,
   CONFIGURATION_FORMAT,
@@ -49,12 +49,13 @@ async function inspectSource(
   onProgress?: ProgressListener,
 ): Promise<InspectedDocument> {
   const identity = { organisationId: '', organisationName: '' };
-  async function recordIdentity({ table, rows }: RowBatch): Promise<void> {
-    if (table.name !== ORGANISATION_TABLE) return;
-    const { id, name } = rows[0] as unknown as Organisation;
+  async function inspectBatch(batch: RowBatch<unknown>): Promise<void> {
+    checkRows(batch);
+    if (batch.table.name !== ORGANISATION_TABLE) return;
+    const { id, name } = batch.rows[0] as unknown as Organisation;
     Object.assign(identity, { organisationId: id, organisationName: name });
   }
-  const header = await readDocument(context.database, source, format, recordIdentity, onProgress);
+  const header = await readDocument(context.database, source, format, inspectBatch, onProgress);
   return { ...identity, source, exportedAt: header.exportedAt, rowCounts: header.rowCounts };
 }
 

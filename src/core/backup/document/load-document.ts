@@ -86,8 +86,9 @@ export async function loadDocument(
   const { database } = context;
   const tables = await listTableSchemas(database, format);
   for (const { name } of tables) await database.deleteFrom(name as never).execute();
+  // The inspection has checked the fields and types of every row.
   const { controlTotals } = await deferIndexes(database, rowCounts, () =>
-    readDocument(database, source, format, (batch) => insertBatch(database, batch), onProgress),
+    readDocument(database, source, format, (batch) => insertBatch(database, batch as RowBatch), onProgress),
   );
   await checkReferences(database);
   await checkRequiredRecords(context);

@@ -4,7 +4,7 @@ import { rejectInput } from '@/core/common/result';
 import type { Database } from '@/db/tables';
 
 import { parseReplacedData } from '../replaced-data';
-import { checkRows, type RowBatch } from './check-rows';
+import type { RowBatch } from './check-rows';
 import {
   BACKUP_FORMAT,
   checkHeader,
@@ -49,12 +49,12 @@ function checkRowCounts(header: DocumentHeader, tables: TableSchema[], rowCounts
   }
 }
 
-/** Passes every row of `source` to `processBatch`, and rejects any structure that `format` does not have. */
+/** Passes every row of `source`, unchecked, to `processBatch`, and rejects any structure that `format` does not have. */
 export async function readDocument(
   database: Database,
   source: DocumentSource,
   format: DocumentFormat,
-  processBatch: (batch: RowBatch) => Promise<void>,
+  processBatch: (batch: RowBatch<unknown>) => Promise<void>,
   onProgress?: ProgressListener,
 ): Promise<DocumentHeader> {
   const tables = await listTableSchemas(database, format);
@@ -71,9 +71,7 @@ export async function readDocument(
       const rows = name === ORGANISATION_TABLE ? [value] : value;
       if (!Array.isArray(rows)) rejectInput({ code: 'backupTableMissing', params: { table: name } });
       const previousCount = rowCounts.get(name) ?? 0;
-      const batch: RowBatch<unknown> = { table, rows, firstRowNumber: previousCount + 1 };
-      checkRows(batch);
-      await processBatch(batch);
+      await processBatch({ table, rows, firstRowNumber: previousCount + 1 });
       rowCounts.set(name, previousCount + rows.length);
     },
   };
