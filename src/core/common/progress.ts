@@ -19,7 +19,7 @@ export function scaleProgress(
 }
 
 /** A timer takes a millisecond or more to fire, so yielding more often than this slows long work down. */
-const YIELD_INTERVAL_MS = 25;
+const YIELD_INTERVAL_MS = 40;
 
 let lastYieldTimeMs = -Infinity;
 
