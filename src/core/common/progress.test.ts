@@ -12,14 +12,14 @@ async function hasYieldedAt(timeMs) {
 
 afterEach(() => jest.restoreAllMocks());
 
-test('does not yield within 25 ms of the previous yield', async () => {
+test('does not yield within 40 ms of the previous yield', async () => {
   await hasYieldedAt(1000);
 
-  expect(await hasYieldedAt(1024)).toBe(false);
+  expect(await hasYieldedAt(1039)).toBe(false);
 });
 
-test('yields 25 ms after the previous yield', async () => {
+test('yields 40 ms after the previous yield', async () => {
   await hasYieldedAt(2000);
 
-  expect(await hasYieldedAt(2025)).toBe(true);
+  expect(await hasYieldedAt(2040)).toBe(true);
 });
