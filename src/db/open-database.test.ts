@@ -20,6 +20,7 @@ beforeEach(() => {
 afterEach(() => rmSync(directory, { recursive: true }));
 
 test.each([
+  ['page_size', 8192],
   ['journal_mode', 'wal'],
   ['synchronous', 2],
   ['foreign_keys', 1],

@@ -10,6 +10,8 @@ import type { Database, Tables } from './tables';
 export async function openDatabase(connection: SqliteConnection): Promise<Database> {
   const database = new Kysely<Tables>({ dialect: createDialect(connection), plugins: [booleanPlugin] });
   try {
+    // Applies to a new database only. Twice the default, which halves the file operations of a restore.
+    await sql`pragma page_size = 8192`.execute(database);
     await sql`pragma journal_mode = wal`.execute(database);
     await sql`pragma synchronous = full`.execute(database);
     // A large import grows the write-ahead log. This shrinks it afterwards.

@@ -8,7 +8,7 @@ import { insertExpense } from './factories';
 import { openNodeSqliteConnection } from './node-sqlite-connection';
 import { createEmptyContext, createTestContext } from './test-context';
 
-const PAGE_BYTE_COUNT = 4096;
+const PAGE_BYTE_COUNT = 8192;
 
 /** Opens a farm whose table or index `name` has an overwritten root page. Closing it deletes its file. */
 export async function createCorruptContext(name: string) {
