@@ -47,10 +47,10 @@ export async function readAllTables({ database }: CoreContext) {
   return tables;
 }
 
-/** `readAllTables` without the table that a backup omits. */
+/** `readAllTables` without the data that a restore has replaced. */
 export async function readDataTables(context: CoreContext) {
-  const { replacedDataChunks, ...tables } = await readAllTables(context);
-  return tables;
+  const entries = Object.entries(await readAllTables(context));
+  return Object.fromEntries(entries.filter(([name]) => !name.startsWith('replaced')));
 }
 
 /** A farm with at least one row in every table. */

@@ -22,7 +22,7 @@ import { rejectMalformedFile } from './document/parse-file';
 import { type DocumentSource, readDocument } from './document/read-document';
 import { countTableRows, listTableSchemas } from './document/table-schemas';
 import { MAX_BACKUP_BYTE_COUNT } from './limits';
-import { getLastChunkSequence } from './replaced-data';
+import { findReplacedData } from './replaced-data';
 
 /** What the user compares before a restore. */
 interface DataSummary {
@@ -106,9 +106,9 @@ export async function inspectReplacedData(
   context: CoreContext,
   onProgress?: ProgressListener,
 ): Promise<Result<InspectedDocument>> {
-  const lastSequence = await getLastChunkSequence(context);
-  if (lastSequence === 0) return createFailure({ code: 'notFound' });
-  const source = { kind: 'replacedData', lastSequence } as const;
+  const replacedData = await findReplacedData(context);
+  if (!replacedData) return createFailure({ code: 'notFound' });
+  const source = { kind: 'replacedData', replacedData } as const;
   return convertToResult(inspectSource(context, source, BACKUP_FORMAT, onProgress));
 }
 

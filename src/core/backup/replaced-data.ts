@@ -1,62 +1,75 @@
-import type { RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 
 import type { CoreContext, WriteContext } from '@/core/common/context';
 import type { ProgressListener } from '@/core/common/progress';
+import { selectValues } from '@/db/select-values';
 import type { Database } from '@/db/tables';
 
-import { BACKUP_FORMAT, checkHeader, type DocumentVisitor } from './document/format';
-import { createLineParser, parseHeaderLine } from './document/line-parser';
-import { writeDocument } from './document/write-document';
+import { BACKUP_FORMAT, type DocumentHeader, type DocumentVisitor } from './document/format';
+import { createLineParser } from './document/line-parser';
+import { listTableSchemas, type TableSchema } from './document/table-schemas';
+import { createHeader, writeDocument } from './document/write-document';
 
-/** Returns 0 when no data is kept. */
-export async function getLastChunkSequence({ database }: CoreContext): Promise<number> {
-  const { sequence } = await database
-    .selectFrom('replacedDataChunks')
-    .select(({ fn }) => fn.max<number | null>('sequence').as('sequence'))
-    .executeTakeFirstOrThrow();
-  return sequence ?? 0;
+/** The data that a restore has replaced. */
+export interface ReplacedData {
+  generation: number;
+  header: DocumentHeader;
 }
 
-/** Writes a backup of the current data after the chunks that are already kept. */
-export async function appendReplacedData(
-  context: WriteContext,
-  onProgress?: ProgressListener,
-): Promise<void> {
-  async function insertChunk(text: RawBuilder<string>): Promise<void> {
-    await context.database.insertInto('replacedDataChunks').values({ text }).execute();
+function getTablePrefix(generation: number): string {
+  return `replaced${generation}_`;
+}
+
+export async function findReplacedData({ database }: CoreContext): Promise<ReplacedData | null> {
+  const row = await database.selectFrom('replacedData').selectAll().executeTakeFirst();
+  return row ? { generation: row.generation, header: JSON.parse(row.header) as DocumentHeader } : null;
+}
+
+/** Renames `tables` with `prefix` and creates them again, empty. Their indexes and triggers move to the new ones. */
+async function rotateTables(database: Database, tables: TableSchema[], prefix: string): Promise<void> {
+  const { rows: schemaObjects } = await sql<{ type: string; name: string; definition: string }>`
+    select type, name, sql as definition from sqlite_schema
+    where tbl_name in ${selectValues(tables.map(({ name }) => name))} and sql is not null
+    order by rowid`.execute(database);
+  for (const { type, name } of schemaObjects) {
+    if (type !== 'table') await sql`drop ${sql.raw(type)} ${sql.id(name)}`.execute(database);
   }
-  await writeDocument(context, BACKUP_FORMAT, insertChunk, onProgress);
+  // SQLite also renames the target of each foreign key, so the renamed tables refer only to each other.
+  for (const { name } of tables)
+    await database.schema.alterTable(name).renameTo(`${prefix}${name}`).execute();
+  for (const { definition } of schemaObjects) await sql.raw(definition).execute(database);
 }
 
-export async function deleteReplacedData(context: WriteContext, lastSequence: number): Promise<void> {
-  await context.database.deleteFrom('replacedDataChunks').where('sequence', '<=', lastSequence).execute();
+/** Keeps the current data as `generation`, without copying it, and leaves the data tables empty. */
+export async function keepCurrentData(context: WriteContext, generation: number): Promise<void> {
+  const { database } = context;
+  const tables = await listTableSchemas(database, BACKUP_FORMAT);
+  const header = JSON.stringify(await createHeader(context, BACKUP_FORMAT, tables));
+  await database.insertInto('replacedData').values({ generation, header }).execute();
+  await rotateTables(database, tables, getTablePrefix(generation));
 }
 
-/** Parses the chunks up to and including `lastSequence`. */
+export async function deleteReplacedData({ database }: WriteContext, generation: number): Promise<void> {
+  for (const { storageName } of await listTableSchemas(database, BACKUP_FORMAT, getTablePrefix(generation))) {
+    await database.schema.dropTable(storageName).execute();
+  }
+  await database.deleteFrom('replacedData').where('generation', '=', generation).execute();
+}
+
+/** Passes the replaced data to `visitor` as a backup. */
 export async function parseReplacedData(
   database: Database,
-  lastSequence: number,
+  { generation, header }: ReplacedData,
   visitor: DocumentVisitor,
   onProgress?: ProgressListener,
 ): Promise<void> {
   const parser = createLineParser(visitor);
-  const chunks = database.selectFrom('replacedDataChunks').where('sequence', '<=', lastSequence);
-  const keys = await chunks.select('sequence').orderBy('sequence').execute();
-  for (const [index, { sequence }] of keys.entries()) {
-    const { text } = await chunks.select('text').where('sequence', '=', sequence).executeTakeFirstOrThrow();
-    await parser.parseLines(text);
-    onProgress?.({ completedCount: index + 1, totalCount: keys.length });
-  }
+  const tables = await listTableSchemas(database, BACKUP_FORMAT, getTablePrefix(generation));
+  await writeDocument(database, { header, tables }, parser.parseLines, onProgress);
   parser.finishParsing();
 }
 
 /** Returns the time of the restore that can be undone, or null. */
-export async function getLastRestoreTime({ database }: CoreContext): Promise<string | null> {
-  const firstChunk = await database
-    .selectFrom('replacedDataChunks')
-    .select('text')
-    .orderBy('sequence')
-    .limit(1)
-    .executeTakeFirst();
-  return firstChunk ? checkHeader(parseHeaderLine(firstChunk.text.trim()), BACKUP_FORMAT).exportedAt : null;
+export async function getLastRestoreTime(context: CoreContext): Promise<string | null> {
+  return (await findReplacedData(context))?.header.exportedAt ?? null;
 }

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 
 import { createFailure, unwrapResult } from '@/core/common/result';
+import { deleteMaster } from '@/core/masters/master-lifecycle';
 import {
   createBackupText,
   readAllTables,
@@ -15,6 +16,7 @@ import {
 import { createCorruptContext } from '@test/support/corrupt-database';
 import { insertExpense } from '@test/support/factories';
 import { createReadableFile } from '@test/support/fake-files';
+import { insertWorker } from '@test/support/labour-factories';
 import { openNodeSqliteConnection } from '@test/support/node-sqlite-connection';
 import { createEmptyContext, createTestContext } from '@test/support/test-context';
 
@@ -86,7 +88,7 @@ test.each([
   ['fails', (text) => text.replace('"amount":10000', '"amount":0')],
 ])('has the same schema after a restore that %s', async (_outcome, edit) => {
   const { context } = await createRestoredPhone();
-  const query = sql`select sql from sqlite_schema order by name`;
+  const query = sql`select sql from sqlite_schema where tbl_name not like 'replaced%' order by name`;
   const { rows: schemaBefore } = await query.execute(context.database);
 
   await restoreContent(context, edit(await createBackupText(context)));
@@ -94,7 +96,7 @@ test.each([
   expect((await query.execute(context.database)).rows).toEqual(schemaBefore);
 });
 
-test.each(['transactions', 'auditEntries', 'transactionsByCategory', 'replacedDataChunks'])(
+test.each(['transactions', 'auditEntries', 'transactionsByCategory', 'replacedData'])(
   'reports a corrupt database when a page of %s is unreadable',
   async (name) => {
     const context = await createCorruptContext(name);
@@ -125,6 +127,38 @@ describe('undo', () => {
     unwrapResult(await undoRestore(context));
 
     expect(await readDataTables(context)).toEqual(tablesBefore);
+  });
+
+  test('restores a worker who was in use before the restore and was deleted after it', async () => {
+    const context = await createTestContext();
+    const { id } = await insertWorker(context);
+    const backupText = await createBackupText(context);
+    await insertExpense(context, { personId: id });
+    const tablesBefore = await readDataTables(context);
+    unwrapResult(await restoreContent(context, backupText));
+    unwrapResult(await deleteMaster(context, { table: 'people', id }));
+
+    unwrapResult(await undoRestore(context));
+
+    expect(await readDataTables(context)).toEqual(tablesBefore);
+  });
+
+  test('keeps the replaced data of the last restore only', async () => {
+    const { context, backupText } = await createRestoredPhone();
+    const tableCount = Object.keys(await readAllTables(context)).length;
+
+    unwrapResult(await restoreContent(context, backupText));
+
+    expect(Object.keys(await readAllTables(context))).toHaveLength(tableCount);
+  });
+
+  test('refuses replaced data in which an amount has changed', async () => {
+    const { context } = await createRestoredPhone();
+    await sql`update replaced1_transactions set amount = amount + 1`.execute(context.database);
+
+    expect(await undoRestore(context)).toEqual(
+      createFailure({ code: 'backupValueChanged', params: { table: 'transactions' } }),
+    );
   });
 
   test('gives the time of the last restore', async () => {

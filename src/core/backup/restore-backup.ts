@@ -1,5 +1,5 @@
 import type { CoreContext, WriteContext } from '@/core/common/context';
-import { type ProgressListener, scaleProgress } from '@/core/common/progress';
+import type { ProgressListener } from '@/core/common/progress';
 import type { Result } from '@/core/common/result';
 import { getOrganisation } from '@/core/settings/organisation';
 
@@ -8,25 +8,20 @@ import { BACKUP_FORMAT } from './document/format';
 import { loadDocument } from './document/load-document';
 import { runLoad } from './document/run-load';
 import type { InspectedDocument } from './inspect-backup';
-import { appendReplacedData, deleteReplacedData, getLastChunkSequence } from './replaced-data';
-
-/** The share of the progress that keeping the replaced data takes. */
-const KEEP_PERCENT = 20;
+import { deleteReplacedData, findReplacedData, keepCurrentData } from './replaced-data';
 
 async function replaceData(
   context: WriteContext,
   backup: InspectedDocument,
   onProgress?: ProgressListener,
 ): Promise<void> {
-  const previousLastSequence = await getLastChunkSequence(context);
-  if (await getOrganisation(context)) {
-    await appendReplacedData(context, scaleProgress(0, KEEP_PERCENT, onProgress));
-  }
+  const previousGeneration = (await findReplacedData(context))?.generation ?? 0;
+  if (await getOrganisation(context)) await keepCurrentData(context, previousGeneration + 1);
   // The triggers of `transactions` fill it again during the load.
   await context.database.deleteFrom('categoryMonthTotals').execute();
-  await loadDocument(context, backup, BACKUP_FORMAT, scaleProgress(KEEP_PERCENT, 100, onProgress));
-  // Last, because an undo reads these chunks.
-  await deleteReplacedData(context, previousLastSequence);
+  await loadDocument(context, backup, BACKUP_FORMAT, onProgress);
+  // Last, because an undo reads this generation.
+  await deleteReplacedData(context, previousGeneration);
 }
 
 /**

@@ -3,7 +3,8 @@ import type { WritableFile } from '@/core/common/devices/files';
 import type { ProgressListener } from '@/core/common/progress';
 
 import { BACKUP_FORMAT, CONFIGURATION_FORMAT, type DocumentFormat } from './document/format';
-import { type PartWriter, writeDocument } from './document/write-document';
+import { listTableSchemas } from './document/table-schemas';
+import { createHeader, writeDocument } from './document/write-document';
 
 async function writeSnapshot(
   context: CoreContext,
@@ -11,12 +12,10 @@ async function writeSnapshot(
   file: WritableFile,
   onProgress?: ProgressListener,
 ): Promise<void> {
-  await context.database.transaction().execute((database) => {
-    const appendPart: PartWriter = async (expression) => {
-      const { text } = await database.selectNoFrom(expression.as('text')).executeTakeFirstOrThrow();
-      await file.appendText(text);
-    };
-    return writeDocument({ ...context, database }, format, appendPart, onProgress);
+  await context.database.transaction().execute(async (database) => {
+    const tables = await listTableSchemas(database, format);
+    const header = await createHeader({ ...context, database }, format, tables);
+    await writeDocument(database, { header, tables }, (text) => file.appendText(text), onProgress);
   });
 }
 

@@ -1,12 +1,11 @@
-import type { Generated } from 'kysely';
-
 export interface BackupTables {
   /**
-   * The data that the last restore replaced, as consecutive parts of a backup's text. A backup omits this
-   * table. Being in the database, it commits or rolls back together with that restore.
+   * One row for the data that the last restore replaced, whose tables are named `replaced{generation}_{table}`.
+   * Migrations leave those tables unchanged: with `header` they are read as a backup of their own version.
    */
-  replacedDataChunks: {
-    sequence: Generated<number>;
-    text: string;
+  replacedData: {
+    generation: number;
+    /** The JSON header that a backup of the data would have had. */
+    header: string;
   };
 }

@@ -3,13 +3,17 @@ import { sql } from 'kysely';
 import { rejectInput } from '@/core/common/result';
 import type { Database } from '@/db/tables';
 
+import type { TableSchema } from './table-schemas';
+
 /**
- * Rejects the loaded tables if a row refers to a missing one. Two references of `clearances` are not foreign keys:
+ * Rejects the loaded `tables` if a row refers to a missing one. Two references of `clearances` are not foreign keys:
  * its transaction, and its reconciliation, which is a finished one or the account's next.
  */
-export async function checkReferences(database: Database): Promise<void> {
+export async function checkReferences(database: Database, tables: TableSchema[]): Promise<void> {
   const { rows } = await sql<{ table: string; parent: string }>`
-    select "table", parent from pragma_foreign_key_check
+    select violations."table", violations.parent
+    from json_each(${JSON.stringify(tables.map(({ name }) => name))}) as tableNames,
+      pragma_foreign_key_check(tableNames.value) as violations
     union all
     select 'clearances', 'transactions' from clearances
     where transactionSequence not in (select sequence from transactions)

@@ -27,9 +27,10 @@ export async function calculateControlTotals(
   database: Database,
   tables: TableSchema[],
 ): Promise<ControlTotals> {
+  // NOT INDEXED reads each table's own pages, so a restore does not keep a corrupt table unnoticed.
   const totals = tables.map(
     (table) =>
-      sql`(select ${sql.raw(buildTotalExpression(table))} from ${sql.id(table.name)}) as ${sql.id(table.name)}`,
+      sql`(select ${sql.raw(buildTotalExpression(table))} from ${sql.id(table.name)} not indexed) as ${sql.id(table.name)}`,
   );
   const { rows } = await sql<ControlTotals>`select ${sql.join(totals)}`.execute(database);
   return { ...rows[0] };

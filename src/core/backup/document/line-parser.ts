@@ -17,7 +17,7 @@ function removeTrailingComma(text: string): string {
   return text.endsWith(',') ? text.slice(0, -1) : text;
 }
 
-export function parseHeaderLine(line: string): JsonObject {
+function parseHeaderLine(line: string): JsonObject {
   if (!HEADER_LINE_PATTERN.test(line)) rejectInput({ code: 'backupMalformed' });
   return parseJson(`${removeTrailingComma(line)}}`) as JsonObject;
 }

@@ -90,7 +90,7 @@ export async function loadDocument(
   const { controlTotals } = await deferIndexes(database, rowCounts, () =>
     readDocument(database, source, format, (batch) => insertBatch(database, batch as RowBatch), onProgress),
   );
-  await checkReferences(database);
+  await checkReferences(database, tables);
   await checkRequiredRecords(context);
   if (controlTotals) await checkControlTotals(database, tables, controlTotals);
 }

@@ -3,7 +3,7 @@ import type { ProgressListener } from '@/core/common/progress';
 import { rejectInput } from '@/core/common/result';
 import type { Database } from '@/db/tables';
 
-import { parseReplacedData } from '../replaced-data';
+import { parseReplacedData, type ReplacedData } from '../replaced-data';
 import type { RowBatch } from './check-rows';
 import {
   BACKUP_FORMAT,
@@ -17,7 +17,8 @@ import { parseFileByLine, parseWholeFile } from './parse-file';
 import { listTableSchemas, type TableSchema } from './table-schemas';
 
 export type DocumentSource =
-  { kind: 'file' | 'reformattedFile'; file: ReadableFile } | { kind: 'replacedData'; lastSequence: number };
+  | { kind: 'file' | 'reformattedFile'; file: ReadableFile }
+  | { kind: 'replacedData'; replacedData: ReplacedData };
 
 function parseSource(
   database: Database,
@@ -31,7 +32,7 @@ function parseSource(
     case 'reformattedFile':
       return parseWholeFile(source.file, visitor, onProgress);
     case 'replacedData':
-      return parseReplacedData(database, source.lastSequence, visitor, onProgress);
+      return parseReplacedData(database, source.replacedData, visitor, onProgress);
   }
 }
 

@@ -24,7 +24,10 @@ export interface Column {
 }
 
 export interface TableSchema {
+  /** The name in a document. */
   name: string;
+  /** The name in the database. */
+  storageName: string;
   /** The columns that a document holds. */
   columns: Column[];
   /** The text columns `x` that have a column `xKey`, which a document omits and a load computes again. */
@@ -40,7 +43,7 @@ interface ColumnInfo extends Column {
   primaryKeyIndex: number;
 }
 
-function createTableSchema(name: string, columnInfos: ColumnInfo[]): TableSchema {
+function createTableSchema(name: string, storageName: string, columnInfos: ColumnInfo[]): TableSchema {
   const columnNames = columnInfos.map((column) => column.name);
   const keySourceNames = columnNames.filter((columnName) => columnNames.includes(`${columnName}Key`));
   const keyNames = keySourceNames.map((sourceName) => `${sourceName}Key`);
@@ -49,25 +52,33 @@ function createTableSchema(name: string, columnInfos: ColumnInfo[]): TableSchema
     .sort((first, second) => first.primaryKeyIndex - second.primaryKeyIndex);
   return {
     name,
+    storageName,
     columns: columnInfos.filter((column) => !keyNames.includes(column.name)),
     keySourceNames,
     storageKey: columnInfos[0]?.hasRowId ? ['rowid'] : primaryKey.map((column) => column.name),
   };
 }
 
-/** Returns the tables of `format` in creation order. SQLite lists them, so a backup cannot omit a new one. */
-export async function listTableSchemas(database: Database, format: DocumentFormat): Promise<TableSchema[]> {
+/**
+ * Returns the tables of `format` in creation order. SQLite lists them, so a backup cannot omit a new one.
+ * `prefix` selects the tables of replaced data instead of the current ones.
+ */
+export async function listTableSchemas(
+  database: Database,
+  format: DocumentFormat,
+  prefix = '',
+): Promise<TableSchema[]> {
   const { rows } = await sql<ColumnInfo>`
-    select tables.name as tableName, not options.wr as hasRowId,
+    select substr(tables.name, length(${prefix}) + 1) as tableName, not options.wr as hasRowId,
       columns.name, upper(columns.type) as type, not columns."notnull" as isNullable, columns.pk as primaryKeyIndex
     from sqlite_schema as tables
       join pragma_table_list(tables.name) as options
       join pragma_table_info(tables.name) as columns
-    where tables.type = 'table' and tables.name not like 'sqlite%'
-      and tables.name not in ('replacedDataChunks', 'categoryMonthTotals')
+    where tables.type = 'table' and tables.name glob ${`${prefix}*`}
+      and tableName not glob 'sqlite*' and tableName not glob 'replaced*' and tableName != 'categoryMonthTotals'
     order by tables.rowid, columns.cid`.execute(database);
   const schemas = [...groupBy(rows, (row) => row.tableName)].map(([name, columnInfos]) =>
-    createTableSchema(name, columnInfos),
+    createTableSchema(name, `${prefix}${name}`, columnInfos),
   );
   if (format !== CONFIGURATION_FORMAT) return schemas;
   return schemas.filter(({ name }) => CONFIGURATION_TABLES.some((table) => table === name));

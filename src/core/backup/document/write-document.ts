@@ -12,15 +12,12 @@ import {
   FORMAT_VERSION,
   ORGANISATION_TABLE,
 } from './format';
-import { countTableRows, listTableSchemas, type TableSchema } from './table-schemas';
+import { countTableRows, type TableSchema } from './table-schemas';
 
 const CHUNK_ROW_COUNT = 500;
 
 /** The values of a table's `storageKey`. */
 type RowKey = unknown[];
-
-/** Receives a part of a document as an SQL expression, so that a copy inside the database skips JavaScript. */
-export type PartWriter = (text: RawBuilder<string>) => Promise<void>;
 
 function selectKey({ storageKey }: TableSchema): RawBuilder<unknown> {
   return sql.raw(storageKey.join(', '));
@@ -29,14 +26,21 @@ function selectKey({ storageKey }: TableSchema): RawBuilder<unknown> {
 /** The FROM, WHERE and ORDER BY clauses of the rows from `startKey`, or from the first row if it is null. */
 function buildRowSource(table: TableSchema, startKey: RowKey | null): RawBuilder<unknown> {
   const condition = startKey ? sql`(${selectKey(table)}) >= (${sql.join(startKey)})` : sql`true`;
-  return sql`from ${sql.id(table.name)} where ${condition} order by ${selectKey(table)}`;
+  return sql`from ${sql.id(table.storageName)} where ${condition} order by ${selectKey(table)}`;
 }
 
 /** One JSON object on each line, separated by commas. SQLite builds it faster than JavaScript could. */
-function selectChunkText(table: TableSchema, startKey: RowKey | null): RawBuilder<string> {
+async function readChunkText(
+  database: Database,
+  table: TableSchema,
+  startKey: RowKey | null,
+): Promise<string> {
   const members = sql.raw(table.columns.map(({ name }) => `'${name}', "${name}"`).join(', '));
-  return sql`(select group_concat(rowJson, ',' || char(10)) from (
-    select json_object(${members}) as rowJson ${buildRowSource(table, startKey)} limit ${sql.lit(CHUNK_ROW_COUNT)}))`;
+  const { rows } = await sql<{ text: string | null }>`
+    select group_concat(rowJson, ',' || char(10)) as text from (
+      select json_object(${members}) as rowJson ${buildRowSource(table, startKey)} limit ${sql.lit(CHUNK_ROW_COUNT)}
+    )`.execute(database);
+  return rows[0]?.text ?? '';
 }
 
 /** Returns the key of the row after the chunk that starts at `startKey`, or null if there is none. */
@@ -51,31 +55,37 @@ async function findNextKey(
   return rows[0] ? (JSON.parse(rows[0].keyJson) as RowKey) : null;
 }
 
-/**
- * Passes the document to `writePart` in parts that each end with a line feed. `context.database` must be a
- * database transaction, so that every table is read from one snapshot.
- */
-export async function writeDocument(
+/** Describes the current rows of `tables`. */
+export async function createHeader(
   { database, clock }: CoreContext,
   format: DocumentFormat,
-  writePart: PartWriter,
-  onProgress?: ProgressListener,
+  tables: TableSchema[],
 ): Promise<DocumentHeader> {
-  const tables = await listTableSchemas(database, format);
   const rowCounts = await countTableRows(database, tables);
   const controlTotals = format === BACKUP_FORMAT ? await calculateControlTotals(database, tables) : undefined;
   const exportedAt = clock.now().toISOString();
-  const header = { format, version: FORMAT_VERSION, exportedAt, controlTotals, rowCounts };
-  const totalCount = Object.values(rowCounts).reduce((sum, rowCount) => sum + rowCount, 0);
-  const appendText = (text: string): Promise<void> => writePart(sql.val(text));
+  return { format, version: FORMAT_VERSION, exportedAt, controlTotals, rowCounts };
+}
+
+/**
+ * Passes the document to `appendText` in parts that each end with a line feed. `tables` must not change between
+ * the creation of `header` and the last part.
+ */
+export async function writeDocument(
+  database: Database,
+  { header, tables }: { header: DocumentHeader; tables: TableSchema[] },
+  appendText: (text: string) => Promise<void>,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const totalCount = Object.values(header.rowCounts).reduce((sum, rowCount) => sum + rowCount, 0);
   let completedCount = 0;
 
   async function appendRows(table: TableSchema): Promise<void> {
-    const rowCount = rowCounts[table.name] ?? 0;
+    const rowCount = header.rowCounts[table.name] ?? 0;
     let startKey: RowKey | null = null;
     for (let rowIndex = 0; rowIndex < rowCount; rowIndex += CHUNK_ROW_COUNT) {
       const nextKey = await findNextKey(database, table, startKey);
-      await writePart(sql`${selectChunkText(table, startKey)} || ${nextKey ? ',\n' : '\n'}`);
+      await appendText(`${await readChunkText(database, table, startKey)}${nextKey ? ',' : ''}\n`);
       startKey = nextKey;
       completedCount += Math.min(CHUNK_ROW_COUNT, rowCount - rowIndex);
       onProgress?.({ completedCount, totalCount });
@@ -86,7 +96,7 @@ export async function writeDocument(
   for (const table of tables) {
     const separator = table === tables.at(-1) ? '' : ',';
     if (table.name === ORGANISATION_TABLE) {
-      await writePart(sql`${`"${table.name}":`} || ${selectChunkText(table, null)} || ${`${separator}\n`}`);
+      await appendText(`"${table.name}":${await readChunkText(database, table, null)}${separator}\n`);
       completedCount += 1;
     } else {
       await appendText(`"${table.name}":[\n`);
@@ -95,5 +105,4 @@ export async function writeDocument(
     }
   }
   await appendText('}\n');
-  return header;
 }
