@@ -222,6 +222,7 @@ describe('clearances', () => {
   test.each([
     [{ transactionSequence: 3 }, 'transactions'],
     [{ reconciliationNumber: 0 }, 'reconciliations'],
+    [{ accountId: 'missing' }, 'accounts'],
     [{ reconciliationNumber: 3 }, 'reconciliations'],
   ])('refuses the dangling reference %j', (changes, parent) =>
     expectRefusal(

@@ -47,6 +47,8 @@ export async function keepCurrentData(context: WriteContext, generation: number)
   const header = JSON.stringify(await createHeader(context, BACKUP_FORMAT, tables));
   await database.insertInto('replacedData').values({ generation, header }).execute();
   await rotateTables(database, tables, getTablePrefix(generation));
+  // Derived from `transactions`, whose triggers fill it again.
+  await database.deleteFrom('categoryMonthTotals').execute();
 }
 
 export async function deleteReplacedData({ database }: WriteContext, generation: number): Promise<void> {

@@ -16,9 +16,8 @@ async function replaceData(
   onProgress?: ProgressListener,
 ): Promise<void> {
   const previousGeneration = (await findReplacedData(context))?.generation ?? 0;
+  // Before first run the tables are empty, and there is nothing to keep.
   if (await getOrganisation(context)) await keepCurrentData(context, previousGeneration + 1);
-  // The triggers of `transactions` fill it again during the load.
-  await context.database.deleteFrom('categoryMonthTotals').execute();
   await loadDocument(context, backup, BACKUP_FORMAT, onProgress);
   // Last, because an undo reads this generation.
   await deleteReplacedData(context, previousGeneration);

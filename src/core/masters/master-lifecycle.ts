@@ -93,6 +93,10 @@ async function removeMaster(context: WriteContext, { table, id }: MasterReferenc
     }
   }
   if (table === 'people') await deleteWageRates(context, id);
+  if (table === 'accounts') {
+    // An unused account can still have the tick of a transaction that has moved to another account.
+    await context.database.deleteFrom('clearances').where('accountId', '=', id).execute();
+  }
   await getMasterDatabase(context).deleteFrom(table).where('id', '=', id).execute();
   await writeAuditEntries(context, [{ entityType: table, entityId: id, action: 'delete', before }]);
 }

@@ -37,8 +37,8 @@ export async function insertClearances(
     .insertInto('clearances')
     .columns(['transactionSequence', 'accountId', 'netAmount', 'clearedDate', 'reconciliationNumber'])
     .expression(
-      sql`select entries.sequence, ${account.id}, entries.netAmount, min(entries.date, ${date}),
-          ${selectNextNumber(account.id)}
+      sql`select entries.sequence, ${account.id}, entries.netAmount,
+          iif(entries.date < ${date}, entries.date, ${date}), ${selectNextNumber(account.id)}
         from ${selectEntries(account)} where ${condition} and ${isDue}`,
     )
     .onConflict((conflict) =>

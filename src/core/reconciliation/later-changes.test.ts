@@ -1,5 +1,7 @@
+import { unwrapResult } from '@/core/common/result';
 import { restoreTransaction, updateTransaction, voidTransaction } from '@/core/ledger/transaction-commands';
 import { saveAccount } from '@/core/masters/accounts';
+import { deleteMaster } from '@/core/masters/master-lifecycle';
 import { requireMaster } from '@/core/masters/master-records';
 import { insertAccount, insertCategory, insertExpense, insertTransfer } from '@test/support/factories';
 import {
@@ -8,6 +10,7 @@ import {
   listDraftRows,
   reconcileAll,
   startDraft,
+  tickTransaction,
 } from '@test/support/reconciliation-factories';
 
 import { finishReconciliation } from './finish-reconciliation';
@@ -132,4 +135,16 @@ test.each([
     changeSinceReconciliation: expectedChange,
     draft: { difference: -expectedChange },
   });
+});
+
+test('deletes the tick of a moved transaction with its former account', async () => {
+  const context = await createBankContext();
+  const expense = await insertExpense(context, { accountId: context.accountId });
+  await startDraft(context, 0);
+  await tickTransaction(context, expense);
+  await updateTransaction(context, { id: expense.id, accountId: context.cash.id });
+
+  unwrapResult(await deleteMaster(context, { table: 'accounts', id: context.accountId }));
+
+  expect(await context.database.selectFrom('clearances').selectAll().execute()).toEqual([]);
 });

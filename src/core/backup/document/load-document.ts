@@ -49,6 +49,7 @@ async function rejectSkippedRow(database: Database, batch: RowBatch): Promise<ne
 }
 
 async function insertBatch(database: Database, batch: RowBatch): Promise<void> {
+  if (batch.rows.length === 0) return;
   const { name, columns, keySourceNames } = batch.table;
   const names = [...columns.map((column) => column.name), ...keySourceNames.map((source) => `${source}Key`)];
   const values = sql.raw(names.map((_, index) => `value ->> '$[${index}]'`).join(', '));
@@ -76,7 +77,7 @@ async function checkRequiredRecords(context: WriteContext): Promise<void> {
   }
 }
 
-/** Replaces the tables of `format` with the rows of a document. It must run inside `runLoad`. */
+/** Fills the empty tables of `format` with the rows of a document. It must run inside `runLoad`. */
 export async function loadDocument(
   context: WriteContext,
   { source, rowCounts }: InspectedDocument,
@@ -84,13 +85,12 @@ export async function loadDocument(
   onProgress?: ProgressListener,
 ): Promise<void> {
   const { database } = context;
-  const tables = await listTableSchemas(database, format);
-  for (const { name } of tables) await database.deleteFrom(name as never).execute();
   // The inspection has checked the fields and types of every row.
   const { controlTotals } = await deferIndexes(database, rowCounts, () =>
     readDocument(database, source, format, (batch) => insertBatch(database, batch as RowBatch), onProgress),
   );
-  await checkReferences(database, tables);
+  await checkReferences(database);
   await checkRequiredRecords(context);
-  if (controlTotals) await checkControlTotals(database, tables, controlTotals);
+  if (controlTotals)
+    await checkControlTotals(database, await listTableSchemas(database, format), controlTotals);
 }

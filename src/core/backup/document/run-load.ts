@@ -5,7 +5,7 @@ import { createFailure, type Result } from '@/core/common/result';
 import { runWrite } from '@/core/common/run-write';
 import type { Database } from '@/db/tables';
 
-/** With foreign keys off, tables can be emptied at once and filled in any order. */
+/** With foreign keys off, tables can be dropped and filled in any order. */
 async function enterLoadMode(database: Database): Promise<void> {
   // Finding a page in a write-ahead log takes time in proportion to the log, which makes a large write quadratic.
   await sql`pragma journal_mode = truncate`.execute(database);

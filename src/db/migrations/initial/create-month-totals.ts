@@ -13,7 +13,7 @@ function buildAdjustment(row: 'new' | 'old'): string {
     set amount = amount + excluded.amount, transactionCount = transactionCount + excluded.transactionCount;`;
 }
 
-/** There is no delete trigger, because only a restore deletes transactions, and it empties the totals too. */
+/** There is no delete trigger, because a transaction is never deleted. A restore empties the totals. */
 export async function createMonthTotals(database: Database): Promise<void> {
   // No foreign key: a row of zeros must not keep its category in use.
   await defineTable(database.schema, 'categoryMonthTotals', {

@@ -59,11 +59,11 @@ export async function createReconciliationTables(schema: SchemaModule): Promise<
     .addUniqueConstraint('uniqueReconciliationNumber', ['accountId', 'number'])
     .execute();
 
+  // One tap can tick every transaction of an account, and checking foreign keys would take much of that time.
+  // A transaction is never deleted, `deleteMaster` deletes an account's ticks, and a restore calls `checkReferences`.
   await defineTable(schema, 'clearances', {
-    // Not a foreign key, whose check reads the whole transactions table when all are ticked. A transaction is
-    // never deleted, and a restore checks this column and `reconciliationNumber` in `checkReferences`.
     transactionSequence: INTEGER,
-    accountId: createReferenceType('accounts', 'cascade'),
+    accountId: TEXT,
     netAmount: SIGNED_AMOUNT,
     // Copied from a checked date. Checking it again would take a fifth of the time of ticking every row.
     clearedDate: TEXT,
