@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,7 +12,7 @@ import { ErrorState } from './empty-state';
 import { LIST_CONTENT_STYLE, useIsInScrollingContent } from './screen-body';
 import { ListSkeleton } from './skeleton';
 
-export type QueryState<Data> = { data: Data | undefined; error: Error | null; refetch: () => unknown };
+export type QueryState<Data> = { data: Data | undefined; error: Error | null };
 
 type QueryFallbackProps = {
   query: QueryState<unknown>;
@@ -44,15 +45,22 @@ export function QueryFallback({
   const hasPadding = useIsInScrollingContent() || isPadded;
   return (
     <View style={!hasPadding && LIST_CONTENT_STYLE}>
-      {query.error ? <QueryError error={query.error} onRetry={query.refetch} /> : skeleton}
+      {query.error ? <QueryError error={query.error} /> : skeleton}
     </View>
   );
 }
 
-function QueryError({ error, onRetry }: { error: Error; onRetry: () => void }): ReactNode {
+function QueryError({ error }: { error: Error }): ReactNode {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
+
+  // One fault usually fails several queries. Those of a covered screen are not active.
+  function refetchFailedQueries(): void {
+    void queryClient.refetchQueries({ type: 'active', predicate: ({ state }) => state.status === 'error' });
+  }
+
   let message: string | undefined;
   if (error instanceof UnsafeTotalError) message = t('errors.totalTooLarge');
   if (error instanceof InvalidInputError) message = translateErrors(t, error.errors);
-  return <ErrorState message={message} onRetry={onRetry} />;
+  return <ErrorState message={message} onRetry={refetchFailedQueries} />;
 }

@@ -139,6 +139,23 @@ test('hides the toast of the previous command while the next one runs', async ()
   await screen.findByText('Transaction restored');
 });
 
+test('refetches every failed query of a screen on one retry', async () => {
+  const connection = openInterceptedConnection();
+  const context = await createTestContext({}, connection);
+  await insertExpense(context);
+  const { user } = await renderApp(context, { url: '/manage' });
+  await screen.findByRole('heading', { name: 'Manage' });
+  connection.interceptor = () => Promise.reject(new Error('disk I/O error'));
+  await navigateTo('/transactions');
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  connection.interceptor = null;
+
+  await user.press(retryButton);
+
+  // The rows and their summary are separate queries, and the summary is shown only with the rows.
+  expect(await screen.findByText('1 transaction')).toBeOnTheScreen();
+});
+
 test('explains a database that cannot be opened, and opens it on retry', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const context = await createTestContext();
