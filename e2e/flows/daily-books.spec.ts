@@ -6,6 +6,8 @@ import Papa from 'papaparse';
 import { type AppDriver, test } from '../support/app-fixture';
 import { completeFirstRun } from '../support/april-first-run';
 import { typeAmount } from '../support/editor';
+import { dragRowLeft } from '../support/history-steps';
+import { waitForIdle } from '../support/page-activity';
 
 const START_TIME = '2026-04-30T10:00';
 const CASH_BOOK = readFileSync('test/fixtures/april-cash-book.csv', 'utf8');
@@ -96,14 +98,22 @@ test('records an expense in three taps plus digits', async ({ app, page }) => {
 
 test('voids a transaction with a swipe', async ({ app, page }) => {
   await app.open('/history', { sample: 'farm' });
-  const row = page.getByRole('button', { name: /^Milk sales/ }).first();
-  await row.hover({ position: { x: 300, y: 20 } });
-  const { y } = await row.boundingBox();
 
-  await page.mouse.down();
-  await page.mouse.move(100, y + 20, { steps: 12 });
+  await dragRowLeft(app, /^Milk sales/);
   await page.mouse.up();
   await app.answerConfirmation(true);
 
   await expect(app.getText('Transaction voided')).toBeVisible();
+});
+
+test('ignores a swipe whose row is recycled for another transaction', async ({ app, page }) => {
+  await app.open('/history', { sample: 'farm' });
+  await dragRowLeft(app, /^Milk sales/);
+  await app.search('Patil');
+  await expect(app.getControl(/^Milk sales/)).toBeHidden();
+
+  await page.mouse.up();
+  await waitForIdle(page);
+
+  await expect(page.getByRole('alertdialog')).toBeHidden();
 });

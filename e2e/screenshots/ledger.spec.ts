@@ -1,5 +1,6 @@
 import { test } from '../support/app-fixture';
 import { typeAmount } from '../support/editor';
+import { dragRowLeft } from '../support/history-steps';
 
 test('dashboard', async ({ app }) => {
   await app.open('/', { sample: 'farm' });
@@ -22,13 +23,9 @@ test('dashboard', async ({ app }) => {
   await app.capture('duplicates-empty');
 });
 
-test('history during a swipe', async ({ app, page }) => {
+test('history during a swipe', async ({ app }) => {
   await app.open('/history', { sample: 'farm' });
-  const row = page.getByRole('button', { name: /^Milk sales/ }).first();
-  await row.hover({ position: { x: 300, y: 20 } });
-  const { y } = await row.boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(100, y + 20, { steps: 12 });
+  await dragRowLeft(app, /^Milk sales/);
   await app.capture('history-swipe');
 });
 

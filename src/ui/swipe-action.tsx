@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, type PanGestureConfig, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -16,6 +16,8 @@ const COMPLETION_DISTANCE = 72;
 const PROJECTION_SECONDS = 0.05;
 
 type SwipeActionProps = {
+  /** Identifies the item that `children` show. A drag during which it changes calls nothing. */
+  itemKey: string;
   label: string;
   icon: IconComponent;
   color: 'primary' | 'danger';
@@ -27,13 +29,21 @@ type SwipeActionProps = {
  * Calls `onSwipe` when `children` are dragged to the left, and slides them back. They must offer the same action
  * to screen readers. The library's Swipeable mounts two gestures and six animated views for each row.
  */
-export function SwipeAction({ label, icon, color, onSwipe, children }: SwipeActionProps): ReactNode {
+export function SwipeAction({ itemKey, label, icon, color, onSwipe, children }: SwipeActionProps): ReactNode {
   const styles = useStyles();
   // Most rows never show their action.
   const [hasBeenDragged, setHasBeenDragged] = useState(false);
   const offset = useSharedValue(0);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const completeSwipe = useLatestCallback(onSwipe);
+  // New data can make a list recycle the row for another item while a finger holds it.
+  const draggedItemKeyRef = useRef<string>(null);
+  const startSwipe = useLatestCallback(() => {
+    draggedItemKeyRef.current = itemKey;
+    setHasBeenDragged(true);
+  });
+  const completeSwipe = useLatestCallback(() => {
+    if (draggedItemKeyRef.current === itemKey) onSwipe();
+  });
   // A new configuration would be sent to the native handler each time the list recycles the row.
   const gestureConfig = useMemo(
     (): PanGestureConfig => ({
@@ -42,7 +52,7 @@ export function SwipeAction({ label, icon, color, onSwipe, children }: SwipeActi
       failOffsetX: ACTIVATION_DISTANCE,
       onActivate: () => {
         'worklet';
-        scheduleOnRN(setHasBeenDragged, true);
+        scheduleOnRN(startSwipe);
       },
       onUpdate: ({ translationX }) => {
         'worklet';
@@ -55,7 +65,7 @@ export function SwipeAction({ label, icon, color, onSwipe, children }: SwipeActi
         if (!canceled && distance > COMPLETION_DISTANCE) scheduleOnRN(completeSwipe);
       },
     }),
-    [offset, completeSwipe],
+    [offset, startSwipe, completeSwipe],
   );
   const gesture = usePanGesture(gestureConfig);
 

@@ -26,6 +26,7 @@ export const SwipeableTransactionRow = memo(function SwipeableTransactionRow(
   return (
     <ListCard position={position}>
       <SwipeAction
+        itemKey={row.id}
         label={actionLabel}
         icon={isVoid ? RotateCcw : Ban}
         color={isVoid ? 'primary' : 'danger'}
