@@ -8,13 +8,35 @@ import { Amount } from '@/ui/amount';
 import { Card, Divider } from '@/ui/card';
 import { KeyValueRow } from '@/ui/key-value-row';
 import { QueryView } from '@/ui/query-view';
-import { ListSkeleton } from '@/ui/skeleton';
+import { ListSkeleton, Skeleton } from '@/ui/skeleton';
 import { Spinner } from '@/ui/spinner';
 import { SplitLine } from '@/ui/split-line';
 import { Column, Row } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
 const HIDDEN_STYLE = { opacity: 0 };
+const OVERLAY_STYLE = {
+  position: 'absolute',
+  inset: 0,
+  justifyContent: 'space-between',
+  paddingVertical: 4,
+} as const;
+
+/** Covers the hidden figures: money in and out, and with `hasOpeningBalance` the line below them. */
+function FiguresSkeleton({ hasOpeningBalance }: { hasOpeningBalance: boolean }): ReactNode {
+  const line = (
+    <Row justify="space-between">
+      <Skeleton height={12} width="35%" />
+      <Skeleton height={12} width="35%" />
+    </Row>
+  );
+  return (
+    <Column style={OVERLAY_STYLE}>
+      {line}
+      {hasOpeningBalance && line}
+    </Column>
+  );
+}
 
 export function HistorySummaryCard({ query }: { query: UseQueryResult<HistorySummary> }): ReactNode {
   const { t } = useTranslation();
@@ -39,18 +61,24 @@ export function HistorySummaryCard({ query }: { query: UseQueryResult<HistorySum
               </Text>
             </SplitLine>
           </View>
-          <Column gap="sm" aria-hidden={isStale} style={isStale && HIDDEN_STYLE}>
-            <Row isWrapping justify="space-between" style={{ rowGap: 0 }}>
-              <Text variant="secondary">{t('history.inflow', { amount: inflow })}</Text>
-              <Text variant="secondary">{t('history.outflow', { amount: outflow })}</Text>
-            </Row>
-            {openingBalance !== null && (
-              <>
-                <Divider />
-                <KeyValueRow label={t('history.openingBalance')} value={<Amount amount={openingBalance} />} />
-              </>
-            )}
-          </Column>
+          <View>
+            <Column gap="sm" aria-hidden={isStale} style={isStale && HIDDEN_STYLE}>
+              <Row isWrapping justify="space-between" style={{ rowGap: 0 }}>
+                <Text variant="secondary">{t('history.inflow', { amount: inflow })}</Text>
+                <Text variant="secondary">{t('history.outflow', { amount: outflow })}</Text>
+              </Row>
+              {openingBalance !== null && (
+                <>
+                  <Divider />
+                  <KeyValueRow
+                    label={t('history.openingBalance')}
+                    value={<Amount amount={openingBalance} />}
+                  />
+                </>
+              )}
+            </Column>
+            {isStale && <FiguresSkeleton hasOpeningBalance={openingBalance !== null} />}
+          </View>
         </Card>
       )}
     </QueryView>

@@ -9,7 +9,7 @@ export const history: Translation<typeof english> = {
   any: 'कोई भी',
   count_one: '{{count}} लेन-देन',
   count_other: '{{count}} लेन-देन',
-  totalling: 'जोड़ा जा रहा है…',
+  totalling: 'कुल निकाला जा रहा है…',
   inflow: 'आया {{amount, money}}',
   outflow: 'गया {{amount, money}}',
   openingBalance: 'शुरुआती बैलेंस',
