@@ -21,7 +21,7 @@ export const backupErrors: Record<BackupErrorCode, string> = {
   backupRowCountDiffers:
     'The list “{{table}}” should have {{expectedCount, number}} records but has {{rowCount, number}}. Use another copy of this file.',
   backupValueChanged:
-    'An amount, number or date in “{{table}}” has changed since this backup was made. Use another copy of this file.',
+    'This file has been edited or damaged: an amount, number or date in its list “{{table}}” is not the original one. Use another copy of it.',
   backupFieldMissing:
     'Record {{rowNumber}} in “{{table}}” has no “{{column}}”. Use another copy of this file.',
   backupFieldWrongType:

@@ -18,7 +18,7 @@ export const backupErrors: Record<BackupErrorCode, string> = {
   backupRowCountDiffers:
     '“{{table}}” सूची में {{expectedCount, number}} रिकॉर्ड होने चाहिए, पर {{rowCount, number}} हैं। इस फ़ाइल की दूसरी कॉपी लें।',
   backupValueChanged:
-    'यह बैकअप बनने के बाद “{{table}}” में कोई रकम, संख्या या तारीख़ बदल गई है। इस फ़ाइल की दूसरी कॉपी लें।',
+    'यह फ़ाइल बदली गई है या खराब हो गई है: इसकी “{{table}}” सूची में कोई रकम, संख्या या तारीख़ पहले जैसी नहीं है। इसकी दूसरी कॉपी लें।',
   backupFieldMissing: '“{{table}}” के रिकॉर्ड {{rowNumber}} में “{{column}}” नहीं है। इस फ़ाइल की दूसरी कॉपी लें।',
   backupFieldWrongType:
     '“{{table}}” के रिकॉर्ड {{rowNumber}} में “{{column}}” में ग़लत तरह की जानकारी है। इस फ़ाइल की दूसरी कॉपी लें।',
