@@ -13,7 +13,7 @@ function enlargeBackup(text: string) {
     backup.transactions.push({ ...template, id: `copy-${index}`, sequence: 100_000 + index, amount: 1 });
   }
   backup.rowCounts.transactions = backup.transactions.length;
-  return JSON.stringify({ ...backup, exportedAt: '2026-04-19T12:00:00.000Z' });
+  return JSON.stringify({ ...backup, controlTotals: undefined, exportedAt: '2026-04-19T12:00:00.000Z' });
 }
 
 /** Captures the screen while `action` waits for the picked file to be read. */
