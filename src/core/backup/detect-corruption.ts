@@ -1,8 +1,17 @@
 import { sql } from 'kysely';
 
 import type { CoreContext } from '@/core/common/context';
-import { createFailure, type Result } from '@/core/common/result';
+import { createFailure, rejectInput, type Result } from '@/core/common/result';
 import { StorageError } from '@/db/errors';
+import type { Database } from '@/db/tables';
+
+/** Reads every page of the tables `tableNames` and of their indexes, and rejects a corrupt one. */
+export async function checkTableIntegrity(database: Database, tableNames: string[]): Promise<void> {
+  const { rows } = await sql`
+    select 1 from json_each(${JSON.stringify(tableNames)}) as tableNames, pragma_quick_check(tableNames.value)
+    where quick_check != 'ok' limit 1`.execute(database);
+  if (rows.length > 0) rejectInput({ code: 'databaseCorrupt' });
+}
 
 /** It reads every page. SQLite reports some corruption as a row and some by failing the statement. */
 function isDatabaseCorrupt({ database }: CoreContext): Promise<boolean> {

@@ -5,6 +5,7 @@ import type { ProgressListener } from '@/core/common/progress';
 import { selectValues } from '@/db/select-values';
 import type { Database } from '@/db/tables';
 
+import { checkTableIntegrity } from './detect-corruption';
 import { BACKUP_FORMAT, type DocumentHeader, type DocumentVisitor } from './document/format';
 import { createLineParser } from './document/line-parser';
 import { listTableSchemas, type TableSchema } from './document/table-schemas';
@@ -25,7 +26,7 @@ export async function findReplacedData({ database }: CoreContext): Promise<Repla
   return row ? { generation: row.generation, header: JSON.parse(row.header) as DocumentHeader } : null;
 }
 
-/** Renames `tables` with `prefix` and creates them again, empty. Their indexes and triggers move to the new ones. */
+/** Renames `tables` with `prefix` and creates them again, empty. Named indexes and triggers move to the new ones. */
 async function rotateTables(database: Database, tables: TableSchema[], prefix: string): Promise<void> {
   const { rows: schemaObjects } = await sql<{ type: string; name: string; definition: string }>`
     select type, name, sql as definition from sqlite_schema
@@ -46,7 +47,11 @@ export async function keepCurrentData(context: WriteContext, generation: number)
   const tables = await listTableSchemas(database, BACKUP_FORMAT);
   const header = JSON.stringify(await createHeader(context, BACKUP_FORMAT, tables));
   await database.insertInto('replacedData').values({ generation, header }).execute();
-  await rotateTables(database, tables, getTablePrefix(generation));
+  const prefix = getTablePrefix(generation);
+  await rotateTables(database, tables, prefix);
+  // Renaming reads no rows, and an undo fails on a corrupt page of these tables or of their unique indexes.
+  const replacedTableNames = tables.map(({ name }) => `${prefix}${name}`);
+  await checkTableIntegrity(database, replacedTableNames);
   // Derived from `transactions`, whose triggers fill it again.
   await database.deleteFrom('categoryMonthTotals').execute();
 }

@@ -96,17 +96,29 @@ test.each([
   expect((await query.execute(context.database)).rows).toEqual(schemaBefore);
 });
 
-test.each(['transactions', 'auditEntries', 'transactionsByCategory', 'replacedData'])(
-  'reports a corrupt database when a page of %s is unreadable',
-  async (name) => {
-    const context = await createCorruptContext(name);
+test.each([
+  'transactions',
+  'auditEntries',
+  'transactionsByCategory',
+  'sqlite_autoindex_accounts_1',
+  'replacedData',
+])('reports a corrupt database when a page of %s is unreadable', async (name) => {
+  const context = await createCorruptContext(name);
 
-    const result = await restoreContent(context, await createBackupText(await createTestContext()));
-    await context.database.destroy();
+  const result = await restoreContent(context, await createBackupText(await createTestContext()));
+  await context.database.destroy();
 
-    expect(result).toEqual(createFailure({ code: 'databaseCorrupt' }));
-  },
-);
+  expect(result).toEqual(createFailure({ code: 'databaseCorrupt' }));
+});
+
+test('writes a restorable backup when a page of an index is unreadable', async () => {
+  const context = await createCorruptContext('auditEntriesByEntity');
+
+  const backupText = await createBackupText(context);
+  await context.database.destroy();
+
+  expect(await restoreContent(await createEmptyContext(), backupText)).toMatchObject({ ok: true });
+});
 
 describe('undo', () => {
   test('restores the data that the last restore replaced', async () => {

@@ -27,7 +27,7 @@ export async function calculateControlTotals(
   database: Database,
   tables: TableSchema[],
 ): Promise<ControlTotals> {
-  // NOT INDEXED reads each table's own pages, so a restore does not keep a corrupt table unnoticed.
+  // NOT INDEXED, so that a corrupt index does not prevent a backup.
   const totals = tables.map(
     (table) =>
       sql`(select ${sql.raw(buildTotalExpression(table))} from ${sql.id(table.name)} not indexed) as ${sql.id(table.name)}`,

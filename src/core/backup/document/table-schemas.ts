@@ -88,7 +88,10 @@ export async function countTableRows(
   database: Database,
   tables: TableSchema[],
 ): Promise<Record<string, number>> {
-  const counts = tables.map(({ name }) => sql`(select count(*) from ${sql.id(name)}) as ${sql.id(name)}`);
+  // NOT INDEXED, so that a corrupt index neither prevents a backup nor gives it a wrong count.
+  const counts = tables.map(
+    ({ name }) => sql`(select count(*) from ${sql.id(name)} not indexed) as ${sql.id(name)}`,
+  );
   const { rows } = await sql<Record<string, number>>`select ${sql.join(counts)}`.execute(database);
   return { ...rows[0] };
 }
