@@ -16,6 +16,8 @@ const COMMONJS_PATHS = [
 ];
 
 const sharedOptions = {
+  // Without this, each project crawls node_modules.
+  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
   // Each read of a global in Jest's sandbox is a native call. These are read in hot loops.
   sandboxInjectedGlobals: [
@@ -32,14 +34,21 @@ const sharedOptions = {
   ],
 };
 
-/** Converts only the module syntax, which is much faster than Expo's preset. */
-const commonJsOptions = {
-  configFile: false,
-  babelrc: false,
-  plugins: ['@babel/plugin-transform-modules-commonjs'],
+const TYPESCRIPT = { parser: { syntax: 'typescript' } };
+const JAVASCRIPT = { parser: { syntax: 'ecmascript' } };
+const FLOW = {
+  parser: { syntax: 'flow', jsx: true, all: true, components: true, enums: true },
+  // React Native's classes have type-only fields, which must not be initialised.
+  transform: { react: { runtime: 'automatic' }, useDefineForClassFields: false },
 };
+
+/** SWC is much faster than Babel. Screen tests keep Expo's Babel preset for the app's files and Expo's packages. */
+function createSwcTransform(jsc, module) {
+  return ['@swc/jest', { jsc, module, sourceMaps: true, inputSourceMap: false }];
+}
+
 const esmPackageTransform = {
-  [`/node_modules/(${ESM_PACKAGES.join('|')})/.*\\.m?js$`]: ['babel-jest', commonJsOptions],
+  [`/node_modules/(${ESM_PACKAGES.join('|')})/.*\\.m?js$`]: createSwcTransform(JAVASCRIPT),
 };
 
 function createIgnorePattern(transformedPackages) {
@@ -50,10 +59,10 @@ const coreProject = {
   ...sharedOptions,
   displayName: 'core',
   testEnvironment: 'node',
-  testMatch: ['<rootDir>/{src,test,dev}/**/*.test.ts'],
+  testMatch: ['**/*.test.ts'],
   transform: {
     ...esmPackageTransform,
-    '\\.ts$': ['babel-jest', { ...commonJsOptions, presets: ['@babel/preset-typescript'] }],
+    '\\.ts$': createSwcTransform(TYPESCRIPT),
   },
   transformIgnorePatterns: [createIgnorePattern(ESM_PACKAGES)],
 };
@@ -65,7 +74,7 @@ function createScreenProject(platform) {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
+    testMatch: ['**/*.test.tsx'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['<rootDir>/test/support/native-module-mocks.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/support/screen-setup.ts'],
@@ -73,10 +82,9 @@ function createScreenProject(platform) {
     // Native packages, whose index files import everything, relative imports are lazy too.
     transform: {
       ...esmPackageTransform,
-      '/node_modules/(react-native|@shopify).*\\.[jt]sx?$': [
-        babelJest,
-        { caller, configFile: require.resolve('./test/jest/lazy-babel-config.js') },
-      ],
+      '/node_modules/(@?react-native|@shopify).*\\.js$': createSwcTransform(FLOW, {
+        lazy: { patterns: ['.*'] },
+      }),
       '\\.[jt]sx?$': [
         babelJest,
         { ...babelOptions, caller, presets: [['babel-preset-expo', { lazyImports: true }]] },
