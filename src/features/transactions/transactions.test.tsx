@@ -16,7 +16,7 @@ import {
   insertZone,
 } from '@test/support/factories';
 import { openInterceptedConnection, pauseStatements } from '@test/support/intercepted-connection';
-import { navigateBack, renderApp } from '@test/support/render-app';
+import { navigateBack, navigateTo, renderApp } from '@test/support/render-app';
 import { createTestContext } from '@test/support/test-context';
 
 let connection;
@@ -60,11 +60,14 @@ describe('editor', () => {
   });
 
   test('saves although the suggested categories cannot be read', async () => {
+    // Shown first, because transforming the Dashboard's modules after the save can outlast the toast.
+    const { user } = await renderApp(context);
+    await screen.findByText('Total balance');
     connection.interceptor = (source, execute) =>
       source.includes('select "categoryId"')
         ? Promise.reject(new Error('simulated read failure'))
         : execute();
-    const { user } = await openFilledEditor();
+    await navigateTo(`/transactions/edit?amount=120000&categoryId=${fuel.id}`);
 
     await pressControl(user, 'Save expense');
 
