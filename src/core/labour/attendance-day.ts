@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import { addDays, type CalendarDate } from '@/core/common/calendar-date';
 import type { CoreContext } from '@/core/common/context';
 import { selectPersonLabel } from '@/core/masters/person-label-sql';
@@ -34,8 +36,10 @@ export interface AttendanceDay {
 }
 
 export async function getAttendanceDay(context: CoreContext, date: CalendarDate): Promise<AttendanceDay> {
+  const isListed = sql<boolean>`(isWorker and not isArchived)
+    or id in (select personId from attendance where date = ${date})`;
   const rows = await context.database
-    .selectFrom(selectRateIntervals({ start: date, end: date }).as('rates'))
+    .selectFrom(selectRateIntervals({ start: date, end: date }, isListed).as('rates'))
     .innerJoin('people', 'people.id', 'rates.personId')
     .leftJoin('attendance as saved', (join) =>
       join.onRef('saved.personId', '=', 'people.id').on('saved.date', '=', date),
@@ -46,7 +50,6 @@ export async function getAttendanceDay(context: CoreContext, date: CalendarDate)
     .select(['rates.personId', selectPersonLabel().as('label'), 'people.zoneId as homeZoneId'])
     .select(['isWorker', 'isArchived', 'joinDate', 'dailyWage', 'overtimeRate'])
     .select(['saved.status', 'saved.overtimeMinutes', 'saved.zoneId', 'previous.status as previousDayStatus'])
-    .where((builder) => builder.and({ isWorker: true, isArchived: false }).or('saved.status', 'is not', null))
     .orderBy('nameKey')
     .orderBy('disambiguationLabel')
     .execute();

@@ -42,18 +42,23 @@ interface RateInterval {
 }
 
 /**
- * Each person's rates as inclusive date intervals that cover `range` exactly: the first rate also covers earlier
- * dates, and a person with no rate has one interval with null rate columns.
+ * The rates of each of the `people` who match `isSelected`, as inclusive date intervals that cover `range` exactly:
+ * the first rate also covers earlier dates, and a person with no rate has one interval with null rate columns.
  */
-export function selectRateIntervals({ start, end }: DateRange): RawBuilder<RateInterval> {
+export function selectRateIntervals(
+  { start, end }: DateRange,
+  isSelected: RawBuilder<boolean>,
+): RawBuilder<RateInterval> {
   const personRates = sql`wageRates where personId = people.id`;
   const hasEarlierRate = sql`exists (select 1 from ${personRates} and effectiveFrom < rate.effectiveFrom)`;
+  // Materialised, so that no rate is looked up for the other people, who can be thousands of parties.
   return sql`(
+    with selectedPeople as materialized (select id from people where ${isSelected})
     select people.id as personId, effectiveFrom, dailyWage, overtimeRate,
       iif(effectiveFrom > ${start} and ${hasEarlierRate}, effectiveFrom, ${start}) as startDate,
       coalesce((select date(min(effectiveFrom), '-1 day') from ${personRates}
         and effectiveFrom > rate.effectiveFrom and effectiveFrom <= ${end}), ${end}) as endDate
-    from people left join wageRates as rate on rate.personId = people.id
+    from selectedPeople as people left join wageRates as rate on rate.personId = people.id
       and effectiveFrom >= coalesce((select max(effectiveFrom) from ${personRates} and effectiveFrom <= ${start}), '')
       and (effectiveFrom <= ${end} or not ${hasEarlierRate})
   )`;
@@ -79,6 +84,10 @@ async function queryEarnings<Column extends keyof CostAllocation>(
     columns.length > 0
       ? sql`and (status = 'present' or status = 'half') group by ${sql.join(columns)}`
       : sql`having count(*) > 0`;
+  const isSelected = personIds
+    ? sql<boolean>`id in ${selectValues(personIds)}`
+    : sql<boolean>`exists (select 1 from attendance
+        where personId = people.id and date between ${range.start} and ${range.end})`;
   // The subquery scans one index range for each rate. Grouping a join instead would sort every day of `range`.
   const { rows } = await sql<RateRow>`
     select personId, effectiveFrom, dailyWage, overtimeRate,
@@ -88,8 +97,7 @@ async function queryEarnings<Column extends keyof CostAllocation>(
           ${excludesFinalised ? sql`and ${IS_OPEN_DATE}` : sql``}
         ${grouping}
       )) as totalsJson
-    from ${selectRateIntervals(range)} as rates
-    ${personIds ? sql`where rates.personId in ${selectValues(personIds)}` : sql``}
+    from ${selectRateIntervals(range, isSelected)} as rates
     order by personId, effectiveFrom
   `.execute(context.database);
   return rows.flatMap(({ personId, effectiveFrom, dailyWage, overtimeRate, totalsJson }) => {

@@ -81,7 +81,8 @@ export async function getNextPeriod(context: CoreContext): Promise<DateRange> {
 export async function listUnmarkedDays(context: CoreContext, period: DateRange): Promise<UnmarkedDay[]> {
   const latestDate = getLatestEntryDate(context.clock);
   const dates = listDates(period).filter((date) => date <= latestDate);
-  // The count skips the lookups by date for a worker who has a mark on every date.
+  // The count skips the lookups by date for a worker who has a mark on every date. The unary plus avoids
+  // the index by name, which would cost a table lookup for each party.
   const { rows } = await sql<UnmarkedDay>`
     with workers as materialized (
       select id, joinDate, ${selectPersonLabel()} as label from people
@@ -89,7 +90,7 @@ export async function listUnmarkedDays(context: CoreContext, period: DateRange):
         select count(*) from attendance
         where personId = people.id and date between ${period.start} and ${period.end}
       )
-      order by nameKey
+      order by +nameKey
     )
     select days.value as date, count(*) as workerCount, group_concat(label, ', ') as workerNames
     from json_each(${JSON.stringify(dates)}) as days cross join workers
