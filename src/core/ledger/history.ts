@@ -116,12 +116,10 @@ export async function getHistoryPage(
   return { rows, dayTotals, nextCursor: { date: lastRow.date, sequence: lastRow.sequence } };
 }
 
-async function getOpeningBalance(context: CoreContext, accountIds: string[]): Promise<Money> {
-  const query = context.database
-    .selectFrom('accounts')
-    .select('openingBalance')
-    .where('id', 'in', selectValues(accountIds));
-  return sumMoney((await query.execute()).map(({ openingBalance }) => openingBalance));
+function selectOpeningBalance({ isBalance, accountIds = [] }: TransactionFilter): RawBuilder<Money | null> {
+  return isBalance
+    ? sql`(select total(openingBalance) from accounts where id in ${selectValues(accountIds)})`
+    : sql`null`;
 }
 
 /** Returns the totals of every row of `filter`. */
@@ -136,15 +134,12 @@ export async function getHistorySummary(
       sql<number>`count(*)`.as('transactionCount'),
       sql<number>`${TOTAL_AMOUNT} filter (where ${isInflow})`.as('inflow'),
       sql<number>`${TOTAL_AMOUNT} filter (where ${isOutflow})`.as('outflow'),
+      // A second statement would have to wait until History has drawn its rows.
+      selectOpeningBalance(filter).as('openingBalance'),
     ])
     .where(buildFilterCondition(filter))
     // `IS_ACTIVE` admits the partial indexes, which are faster than the table only if they cover the query.
     .$if(hasCoveringIndex(filter), (query) => query.where(IS_ACTIVE))
     .executeTakeFirstOrThrow();
-  const openingBalance = filter.isBalance ? await getOpeningBalance(context, filter.accountIds ?? []) : null;
-  return {
-    ...totals,
-    openingBalance,
-    total: sumMoney([openingBalance ?? 0, -totals.outflow, totals.inflow]),
-  };
+  return { ...totals, total: sumMoney([totals.openingBalance ?? 0, -totals.outflow, totals.inflow]) };
 }
