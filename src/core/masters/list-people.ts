@@ -3,37 +3,36 @@ import { sql } from 'kysely';
 import type { CoreContext } from '@/core/common/context';
 import type { Person } from '@/db/tables/masters';
 
-/** In the order that `createPerson` reads. */
-const PERSON_VALUES = sql.raw(`id, name, nameKey, isArchived, createdAt, updatedAt, disambiguationLabel,
-  isCustomer, isSupplier, isWorker, isOther, phone, taxId, zoneId, joinDate`);
+const COLUMN_KINDS: Record<keyof Person, 'text' | 'boolean'> = {
+  id: 'text',
+  name: 'text',
+  nameKey: 'text',
+  isArchived: 'boolean',
+  createdAt: 'text',
+  updatedAt: 'text',
+  disambiguationLabel: 'text',
+  isCustomer: 'boolean',
+  isSupplier: 'boolean',
+  isWorker: 'boolean',
+  isOther: 'boolean',
+  phone: 'text',
+  taxId: 'text',
+  zoneId: 'text',
+  joinDate: 'text',
+};
 
-function createPerson(values: unknown[]): Person {
-  return {
-    id: values[0],
-    name: values[1],
-    nameKey: values[2],
-    isArchived: values[3] === 1,
-    createdAt: values[4],
-    updatedAt: values[5],
-    disambiguationLabel: values[6],
-    isCustomer: values[7] === 1,
-    isSupplier: values[8] === 1,
-    isWorker: values[9] === 1,
-    isOther: values[10] === 1,
-    phone: values[11],
-    taxId: values[12],
-    zoneId: values[13],
-    joinDate: values[14],
-  } satisfies Record<keyof Person, unknown> as Person;
-}
+const MEMBERS = sql.raw(
+  Object.entries(COLUMN_KINDS)
+    .map(
+      ([name, kind]) => `'${name}', ${kind === 'text' ? name : `iif(${name}, json('true'), json('false'))`}`,
+    )
+    .join(', '),
+);
 
-/**
- * Returns every person in name order. There can be thousands, which cross to JavaScript faster as one JSON text.
- * Arrays make it half as long as objects would.
- */
+/** Returns every person in name order. There can be thousands, which cross to JavaScript faster as one JSON text. */
 export async function listPeople(context: CoreContext): Promise<Person[]> {
   const { rows } = await sql<{ json: string }>`
-    select json_group_array(json_array(${PERSON_VALUES})) as json from (select * from people order by nameKey)
+    select json_group_array(json_object(${MEMBERS})) as json from (select * from people order by nameKey)
   `.execute(context.database);
-  return (JSON.parse(rows[0]?.json ?? '[]') as unknown[][]).map(createPerson);
+  return JSON.parse(rows[0]?.json ?? '[]') as Person[];
 }
