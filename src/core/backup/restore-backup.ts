@@ -4,6 +4,7 @@ import type { Result } from '@/core/common/result';
 import { getOrganisation } from '@/core/settings/organisation';
 
 import { detectCorruption } from './detect-corruption';
+import { deferIndexes } from './document/defer-indexes';
 import { BACKUP_FORMAT } from './document/format';
 import { loadDocument } from './document/load-document';
 import { runLoad } from './document/run-load';
@@ -16,9 +17,11 @@ async function replaceData(
   onProgress?: ProgressListener,
 ): Promise<void> {
   const previousGeneration = (await findReplacedData(context))?.generation ?? 0;
-  // Before first run the tables are empty, and there is nothing to keep.
-  if (await getOrganisation(context)) await keepCurrentData(context, previousGeneration + 1);
-  await loadDocument(context, backup, BACKUP_FORMAT, onProgress);
+  await deferIndexes(context.database, backup.rowCounts, async () => {
+    // Before first run the tables are empty, and there is nothing to keep.
+    if (await getOrganisation(context)) await keepCurrentData(context, previousGeneration + 1);
+    await loadDocument(context, backup, BACKUP_FORMAT, onProgress);
+  });
   // Last, because an undo reads this generation.
   await deleteReplacedData(context, previousGeneration);
 }

@@ -10,11 +10,11 @@ const MAX_SORTED_ROW_COUNT = 600_000;
  * Runs `loadRows` without the indexes of the tables in `rowCounts` and then builds them, which is faster than
  * updating them for each row. Unique indexes stay, because they reject rows. `database` must be a transaction.
  */
-export async function deferIndexes<Value>(
+export async function deferIndexes(
   database: Database,
   rowCounts: Record<string, number>,
-  loadRows: () => Promise<Value>,
-): Promise<Value> {
+  loadRows: () => Promise<void>,
+): Promise<void> {
   const tableNames = Object.entries(rowCounts)
     .filter(([, rowCount]) => rowCount <= MAX_SORTED_ROW_COUNT)
     .map(([name]) => name);
@@ -23,7 +23,6 @@ export async function deferIndexes<Value>(
     where tbl_name in ${selectValues(tableNames)} and sql like 'create index %'
     order by rowid`.execute(database);
   for (const { name } of indexes) await database.schema.dropIndex(name).execute();
-  const value = await loadRows();
+  await loadRows();
   for (const { definition } of indexes) await sql.raw(definition).execute(database);
-  return value;
 }

@@ -15,7 +15,6 @@ import type { InspectedDocument } from '../inspect-backup';
 import { checkReferences } from './check-references';
 import type { RowBatch } from './check-rows';
 import { checkControlTotals } from './control-totals';
-import { deferIndexes } from './defer-indexes';
 import { type DocumentFormat, ORGANISATION_TABLE } from './format';
 import { readDocument } from './read-document';
 import { listTableSchemas } from './table-schemas';
@@ -80,15 +79,14 @@ async function checkRequiredRecords(context: WriteContext): Promise<void> {
 /** Fills the empty tables of `format` with the rows of a document. It must run inside `runLoad`. */
 export async function loadDocument(
   context: WriteContext,
-  { source, rowCounts }: InspectedDocument,
+  { source }: InspectedDocument,
   format: DocumentFormat,
   onProgress?: ProgressListener,
 ): Promise<void> {
   const { database } = context;
   // The inspection has checked the fields and types of every row.
-  const { controlTotals } = await deferIndexes(database, rowCounts, () =>
-    readDocument(database, source, format, (batch) => insertBatch(database, batch as RowBatch), onProgress),
-  );
+  const processBatch = (batch: RowBatch<unknown>): Promise<void> => insertBatch(database, batch as RowBatch);
+  const { controlTotals } = await readDocument(database, source, format, processBatch, onProgress);
   await checkReferences(database);
   await checkRequiredRecords(context);
   if (controlTotals)
