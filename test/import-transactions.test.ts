@@ -200,6 +200,14 @@ test('imports nothing when a row has changed status since the preview', async ()
   expect(await listStoredTransactions(farm)).toEqual([]);
 });
 
+test('imports nothing when a change of the clock has put a previewed date in the future', async () => {
+  const farm = await createAprilMasters();
+  const preview = await previewCsv(farm, createLines({ date: '2026-04-20' }));
+  farm.clock.setTime('2026-04-10T10:00');
+
+  expect(await commitImport(farm, { preview })).toMatchObject({ errors: [{ code: 'previewOutdated' }] });
+});
+
 test('refuses a second commit of one preview', async () => {
   const farm = await createAprilMasters();
   const preview = await previewCsv(farm, createLines({}));

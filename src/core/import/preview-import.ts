@@ -1,3 +1,5 @@
+import memoizeOne from 'memoize-one';
+
 import type { CoreContext } from '@/core/common/context';
 import { groupBy } from '@/core/common/group-by';
 import { type ProgressListener, yieldToEventLoop } from '@/core/common/progress';
@@ -78,13 +80,16 @@ function listUnknownNames(rows: PreviewRow[]): UnknownName[] {
     .sort((first, second) => second.rowCount - first.rowCount);
 }
 
+/** A commit has the `format` object of its preview, and so reuses the cells that the preview has parsed. */
+const getCellParsers = memoizeOne(createCellParsers);
+
 /** The one path of the preview and the commit. */
 export async function planImport(
   context: CoreContext,
   { file, format, createsMissingParties }: ImportSource,
   onProgress?: ProgressListener,
 ): Promise<ImportPlan> {
-  const parsers = createCellParsers(format, await getBaseCurrency(context));
+  const parsers = getCellParsers(format, await getBaseCurrency(context));
   return PLANNERS[file.target](context, { rows: file.rows, parsers, createsMissingParties, onProgress });
 }
 

@@ -1,4 +1,6 @@
-import { getLatestEntryDate } from '@/core/common/calendar-date';
+import memoizeOne from 'memoize-one';
+
+import { type CalendarDate, getLatestEntryDate } from '@/core/common/calendar-date';
 import type { CoreContext, WriteContext } from '@/core/common/context';
 import { processInChunks } from '@/core/common/progress';
 import { createTransactionValidator } from '@/core/ledger/transaction-schema';
@@ -11,17 +13,23 @@ import {
   WRITE_CHUNK_SIZE,
   type WriteRequest,
 } from '../import-plan';
+import type { FileRow } from '../read-import-file';
 import { markDuplicates, type TransactionRowData } from './mark-duplicates';
 import { createMissingParties } from './missing-parties';
 import { readTransactionRow } from './read-transaction-row';
 import { loadTransactionMasters } from './transaction-masters';
+
+/** One validator for the preview and the commit of a file, whose field results depend on `latestDate` alone. */
+const getFileValidator = memoizeOne((_rows: FileRow[], latestDate: CalendarDate) =>
+  createTransactionValidator({ latestDate }),
+);
 
 export async function planTransactions(context: CoreContext, request: PlanRequest): Promise<ImportPlan> {
   const masters = await loadTransactionMasters(context);
   const missingParties = createMissingParties(masters.byId);
   const rowContext = {
     masters,
-    validateFields: createTransactionValidator({ latestDate: getLatestEntryDate(context.clock) }),
+    validateFields: getFileValidator(request.rows, getLatestEntryDate(context.clock)),
     missingParties: request.createsMissingParties ? missingParties : null,
   };
   const { previews, plannedRows } = await readRows(request, (reader): TransactionRowData | null => {
