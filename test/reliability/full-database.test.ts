@@ -14,6 +14,7 @@ import { BULK_WRITE_NAMES, createBulkWriteFiles, openBulkWrite } from './bulk-wr
 import { listIntegrityErrors, serialiseTables } from './database-state';
 
 const SAVE_FAILURE = createFailure({ code: 'saveFailed' });
+const FREE_PAGE_COUNTS = [0, 1, 2, 3, 4, 6, 8, 12, 16, 24, 32, 40, 48, 56, 64, 1000];
 
 let directory;
 
@@ -36,16 +37,18 @@ describe.each(BULK_WRITE_NAMES)('%s', (name) => {
     const tablesBefore = await serialiseTables(connection);
 
     // Each limit is reached at a later point of the write.
+    let result;
     let failureCount = 0;
-    for (let freePageCount = 0; ; freePageCount += Math.ceil((freePageCount + 1) / 4)) {
+    for (const freePageCount of FREE_PAGE_COUNTS) {
       await setFreePageCount(connection, freePageCount);
-      const result = await runCommand();
+      result = await runCommand();
       if (result.ok) break;
       expect(result).toEqual(SAVE_FAILURE);
       expect(await serialiseTables(connection)).toBe(tablesBefore);
       failureCount += 1;
     }
 
+    expect(result).toMatchObject({ ok: true });
     expect(failureCount).toBeGreaterThanOrEqual(3);
     expect(await listIntegrityErrors(connection)).toEqual([]);
     await connection.closeAsync();
